@@ -1,0 +1,55 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// A layer imports only from the layers after it.
+const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'database', 'adapters', 'lib', 'locales'];
+const NODE_COMPATIBLE_LAYERS = ['services', 'database', 'lib', 'locales'];
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+const DEV_IMPORT_PATTERN = {
+  regex: '^@/(dev|test|e2e|bench)/',
+  message: 'Release code imports nothing from dev/, test/, e2e/ or bench/.',
+};
+const PARENT_IMPORT_PATTERN = {
+  regex: '^\\.\\./',
+  message: 'Import other directories through the @/ alias.',
+};
+const NATIVE_IMPORT_PATTERN = {
+  regex: '^@?(react|expo)',
+  message: 'This layer also runs in Node, so it imports neither React nor a native module.',
+};
+
+function createLayerConfig(layer, layerIndex) {
+  const upwardPatterns = LAYERS.slice(0, layerIndex).map((upperLayer) => ({
+    regex: `^@/${upperLayer}/`,
+    message: `${layer}/ must not import from ${upperLayer}/.`,
+  }));
+  const nativePatterns = NODE_COMPATIBLE_LAYERS.includes(layer) ? [NATIVE_IMPORT_PATTERN] : [];
+  const patterns = [DEV_IMPORT_PATTERN, PARENT_IMPORT_PATTERN, ...upwardPatterns, ...nativePatterns];
+  return {
+    files: [`${layer}/**`],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { patterns, paths: ['@expo/vector-icons', 'date-fns'] }],
+      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'navigator', 'localStorage'],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'ios', 'android', 'screenshots', 'test-results'] },
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      // tsc checks these, and it also resolves the .ios and .android suffixes.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['index.ts'], rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORT_PATTERN] }] } },
+  ...LAYERS.map(createLayerConfig),
+]);
