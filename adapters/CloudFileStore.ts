@@ -1,0 +1,39 @@
+/** The timeout of one cloud request. */
+export const SYNC_TIMEOUT_MS = 15_000;
+
+export type CloudErrorReason =
+  'offline' | 'signedOut' | 'refused' | 'timeout' | 'storageFull' | 'unavailable' | 'notConfigured';
+
+export class CloudError extends Error {
+  readonly reason: CloudErrorReason;
+
+  constructor(reason: CloudErrorReason, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'CloudError';
+    this.reason = reason;
+  }
+}
+
+export type CloudFile = {
+  /** Unique in the store. Google Drive allows several files with one `name`. */
+  id: string;
+  name: string;
+  /** Changes whenever the content changes. */
+  revision: string;
+};
+
+/**
+ * The files in the user's private cloud area. Every method rejects with a CloudError, and an implementation
+ * applies SYNC_TIMEOUT_MS to each request that does not wait for the user.
+ */
+export interface CloudFileStore {
+  provider: 'iCloud' | 'googleDrive';
+  /** May show an account or consent prompt, so only a user action calls it. No other method prompts. */
+  requestAccess(): Promise<void>;
+  listFiles(): Promise<CloudFile[]>;
+  /** Returns null when `file` is listed but its content is not available yet. */
+  readFile(file: CloudFile): Promise<Uint8Array | null>;
+  /** Replaces the content of the file with `existingFileId`; creates a file when it is null or not found. */
+  writeFile(name: string, content: Uint8Array, existingFileId: string | null): Promise<CloudFile>;
+  deleteFile(file: CloudFile): Promise<void>;
+}

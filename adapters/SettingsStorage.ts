@@ -1,0 +1,6 @@
+/** Persistent key-value storage for small values. */
+export interface SettingsStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeAllItems(): Promise<void>;
+}

@@ -1,0 +1,110 @@
+// Every user edit goes through these functions, which validate the fields and set the sync metadata.
+import { sql, type Kysely } from 'kysely';
+import type { z } from 'zod';
+
+import { splitIntoBatches } from '@/lib/collections';
+import {
+  ENTITY_SCHEMAS,
+  TABLE_NAMES,
+  type RecordMetadata,
+  type RecordsByTable,
+  type TableName,
+  type Tables,
+} from '@/lib/schemas/entities';
+
+import type { Database } from './Database';
+
+const INSERT_BATCH_SIZE = 500;
+
+export type WriteContext = {
+  database: Database;
+  generateId(): string;
+  /** Milliseconds since the Unix epoch. */
+  getCurrentTime(): number;
+};
+
+export type RecordFields<Name extends TableName> = Omit<Tables[Name], keyof RecordMetadata>;
+
+/** Narrows every table to its metadata columns: Kysely cannot type a query on a generic table name. */
+function toMetadataDatabase(database: Database) {
+  return database as unknown as Kysely<Record<TableName, RecordMetadata>>;
+}
+
+/** Runs `operation` in a transaction, or in the one that `context` already has. */
+export function runInTransaction<Context extends { database: Database }, Result>(
+  context: Context,
+  operation: (transactionContext: Context) => Promise<Result>,
+): Promise<Result> {
+  if (context.database.isTransaction) return operation(context);
+  // Inside operation, a query on the outer context.database deadlocks.
+  return context.database.transaction().execute((database) => operation({ ...context, database }));
+}
+
+async function insertRows(database: Database, tableName: TableName, rows: RecordMetadata[]): Promise<void> {
+  for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE)) {
+    await toMetadataDatabase(database).insertInto(tableName).values(batch).execute();
+  }
+}
+
+/** Inserts complete records without validating them or changing their metadata. */
+export function seedDatabase(database: Database, records: Partial<RecordsByTable>): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    for (const tableName of TABLE_NAMES) await insertRows(transaction, tableName, records[tableName] ?? []);
+  });
+}
+
+/** Returns the id of the new record. */
+export async function insertRecord<Name extends TableName>(
+  context: WriteContext,
+  tableName: Name,
+  fields: RecordFields<Name>,
+  id = context.generateId(),
+): Promise<string> {
+  const now = context.getCurrentTime();
+  const record = ENTITY_SCHEMAS[tableName].parse({
+    ...fields,
+    id,
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+  });
+  await insertRows(context.database, tableName, [record]);
+  return id;
+}
+
+async function writeColumns(
+  context: WriteContext,
+  tableName: TableName,
+  id: string,
+  columns: Pick<RecordMetadata, 'deletedAt'>,
+): Promise<void> {
+  // updatedAt always increases, so an edit wins over the version that it replaces even on a slow clock.
+  const updatedAt = sql<number>`max(${context.getCurrentTime()}, updatedAt + 1)`;
+  await toMetadataDatabase(context.database)
+    .updateTable(tableName)
+    .set({ ...columns, updatedAt })
+    .where('id', '=', id)
+    .execute();
+}
+
+/**
+ * Writes the defined fields of `changes`, and nothing when there are none. The edit is the latest write, so
+ * it also replaces a tombstone that a sync merged while the editor was open.
+ */
+export async function updateRecord<Name extends TableName>(
+  context: WriteContext,
+  tableName: Name,
+  id: string,
+  changes: Partial<RecordFields<Name>>,
+): Promise<void> {
+  const fieldSchemas: Record<string, z.ZodType> = ENTITY_SCHEMAS[tableName].shape;
+  const changedEntries = Object.entries(changes).filter(([, value]) => value !== undefined);
+  if (changedEntries.length === 0) return;
+  for (const [fieldName, value] of changedEntries) fieldSchemas[fieldName]?.parse(value);
+  await writeColumns(context, tableName, id, { ...Object.fromEntries(changedEntries), deletedAt: null });
+}
+
+/** Turns the record into a tombstone. Its children stay unchanged; queries hide them by joining the parent. */
+export function deleteRecord(context: WriteContext, tableName: TableName, id: string): Promise<void> {
+  return writeColumns(context, tableName, id, { deletedAt: context.getCurrentTime() });
+}

@@ -1,0 +1,27 @@
+/** Equivalent to `Map.groupBy`, which Node 20 lacks. */
+export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Keeps the first item for each key. */
+export function deduplicateBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Item[] {
+  return [...groupBy(items, getKey).values()].flatMap((group) => group.slice(0, 1));
+}
+
+export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  const batchCount = Math.ceil(items.length / batchSize);
+  return Array.from({ length: batchCount }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

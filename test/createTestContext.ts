@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+
+import { openDatabase } from '@/database/openDatabase';
+import { seedDatabase } from '@/database/writes';
+
+import { createFakeClock } from './fakes/fakeClock';
+import { createFakeSettingsStorage } from './fakes/fakeSettingsStorage';
+import { openNodeSqlDriver } from './nodeSqlDriver';
+
+/** Returns a ServiceContext on in-memory SQLite that holds `records`, plus its `clock`, which starts at `now`. */
+export async function createTestContext({ records = {}, now = undefined } = {}) {
+  const clock = createFakeClock(now);
+  const database = await openDatabase(openNodeSqlDriver());
+  await seedDatabase(database, records);
+  return {
+    database,
+    settingsStorage: createFakeSettingsStorage(),
+    generateId: () => randomUUID(),
+    getCurrentTime: clock.getCurrentTime,
+    clock,
+  };
+}
+
+/** Returns the rows of `tableName` that are not tombstones, in insertion order. */
+export function listLiveRecords({ database }, tableName) {
+  return database.selectFrom(tableName).selectAll().where('deletedAt', 'is', null).orderBy('rowid').execute();
+}
