@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+
+import type { SystemSettings } from './SystemSettings';
+
+export const appSystemSettings: SystemSettings = {
+  openAppSettings: () => Linking.openSettings(),
+};
