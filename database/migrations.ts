@@ -4,6 +4,14 @@ const METADATA_COLUMNS = `
   updatedAt integer not null,
   deletedAt integer`;
 
+/** Every table in TABLE_NAMES needs these triggers, or sync does not detect its changes. */
+function createChangeTriggers(tableName: string): string[] {
+  return ['Insert', 'Update'].map(
+    (event) => `create trigger ${tableName}After${event} after ${event.toLowerCase()} on ${tableName}
+    begin update syncState set changeCount = changeCount + 1; end`,
+  );
+}
+
 // The schema has no foreign keys and no unique constraint besides id, so that no record can abort a merge.
 const VERSION_1 = [
   `create table practices (${METADATA_COLUMNS},
@@ -104,6 +112,22 @@ const VERSION_1 = [
     ('hayaSuburi', 'Haya-suburi', 4, 1, 0, 0),
     ('kote', 'Kote', 5, 1, 0, 0),
     ('do', 'Do', 6, 1, 0, 0)`,
+
+  'create table syncState (changeCount integer not null, checkpointJson text)',
+  'insert into syncState (changeCount) values (0)',
+  ...[
+    'practices',
+    'themes',
+    'suburiTypes',
+    'suburiEntries',
+    'jigeiko',
+    'longTermThemes',
+    'matches',
+    'bouts',
+    'gradings',
+    'persons',
+    'dojos',
+  ].flatMap(createChangeTriggers),
 ];
 
 /** The statements at index N migrate `user_version` N to N + 1. Append only: never edit a released entry. */

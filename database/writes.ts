@@ -1,5 +1,5 @@
 // Every user edit goes through these functions, which validate the fields and set the sync metadata.
-import { sql, type Kysely } from 'kysely';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 
 import { splitIntoBatches } from '@/lib/collections';
@@ -12,7 +12,7 @@ import {
   type Tables,
 } from '@/lib/schemas/entities';
 
-import type { Database } from './Database';
+import { toMetadataDatabase, type Database } from './Database';
 
 const INSERT_BATCH_SIZE = 500;
 
@@ -24,11 +24,6 @@ export type WriteContext = {
 };
 
 export type RecordFields<Name extends TableName> = Omit<Tables[Name], keyof RecordMetadata>;
-
-/** Narrows every table to its metadata columns: Kysely cannot type a query on a generic table name. */
-function toMetadataDatabase(database: Database) {
-  return database as unknown as Kysely<Record<TableName, RecordMetadata>>;
-}
 
 /** Runs `operation` in a transaction, or in the one that `context` already has. */
 export function runInTransaction<Context extends { database: Database }, Result>(
