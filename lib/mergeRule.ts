@@ -1,0 +1,59 @@
+import type { RecordMetadata } from '@/lib/schemas/entities';
+
+/** One version of a record or of the rank. */
+type Version = { updatedAt: number; deletedAt?: number | null; [fieldName: string]: unknown };
+
+const REFERENCE_FIELDS = [
+  { liveField: 'personId', deletedField: 'deletedPersonId' },
+  { liveField: 'dojoId', deletedField: 'deletedDojoId' },
+];
+
+function isTombstone(version: Version): boolean {
+  return typeof version.deletedAt === 'number';
+}
+
+function sortObjectKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([keyA], [keyB]) => (keyA < keyB ? -1 : 1)));
+}
+
+/**
+ * Sorts the keys and moves each reference to its live field. reconcileReferences moves a reference in both
+ * directions at one updatedAt, so both forms must count as the same version.
+ */
+function toCanonicalJson(version: Version): string {
+  const fields = { ...version };
+  for (const { liveField, deletedField } of REFERENCE_FIELDS) {
+    fields[liveField] ??= fields[deletedField];
+    delete fields[deletedField];
+  }
+  return JSON.stringify(fields, sortObjectKeys);
+}
+
+/** Last writer wins. A tie in updatedAt goes to the tombstone, then to the greater canonical JSON. */
+export function isNewerVersion(incoming: Version, current: Version): boolean {
+  if (incoming.updatedAt !== current.updatedAt) return incoming.updatedAt > current.updatedAt;
+  if (isTombstone(incoming) !== isTombstone(current)) return isTombstone(incoming);
+  // Nearly every record of a sync file is unchanged, and this check spares serializing it.
+  if (Object.keys(incoming).every((fieldName) => incoming[fieldName] === current[fieldName])) return false;
+  return toCanonicalJson(incoming) > toCanonicalJson(current);
+}
+
+/** Returns the record to write, or null to keep `current`. */
+export type MergeRule = (
+  incoming: RecordMetadata,
+  current: RecordMetadata | undefined,
+) => RecordMetadata | null;
+
+export const mergeRecord: MergeRule = (incoming, current) =>
+  current === undefined || isNewerVersion(incoming, current) ? incoming : null;
+
+/** Like mergeRecord, except that a live record replaces a tombstone, as a new write at `currentTime`. */
+export function createRestoreRule(currentTime: number): MergeRule {
+  return (incoming, current) => {
+    if (current !== undefined && isTombstone(current) && !isTombstone(incoming)) {
+      return { ...incoming, updatedAt: Math.max(currentTime, incoming.updatedAt + 1, current.updatedAt + 1) };
+    }
+    return mergeRecord(incoming, current);
+  };
+}

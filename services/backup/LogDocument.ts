@@ -1,0 +1,30 @@
+import type { RecordsByTable } from '@/lib/schemas/entities';
+import type { Rank, Settings } from '@/lib/schemas/settings';
+
+import { DocumentError } from './DocumentError';
+
+export const FORMAT_NAME = 'keikocho';
+export const FORMAT_VERSION = 1;
+
+const MAX_DOCUMENT_BYTE_COUNT = 100_000_000;
+
+/** The content of an export or sync file. */
+export type LogDocument = {
+  format: typeof FORMAT_NAME;
+  formatVersion: typeof FORMAT_VERSION;
+  rank: Rank;
+  /** Present in an export only. */
+  settings?: Pick<Settings, 'language' | 'workoutTypes'>;
+  /** Includes tombstones. */
+  records: RecordsByTable;
+};
+
+/** `byteCount` is the size of the uncompressed JSON. */
+export function assertDocumentSize(byteCount: number): void {
+  if (byteCount > MAX_DOCUMENT_BYTE_COUNT) {
+    throw new DocumentError(
+      'tooLarge',
+      `byteCount is ${byteCount}; expected at most ${MAX_DOCUMENT_BYTE_COUNT}`,
+    );
+  }
+}

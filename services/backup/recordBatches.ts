@@ -1,0 +1,31 @@
+import { splitIntoBatches, sumBy } from '@/lib/collections';
+import type { ProgressListener } from '@/lib/progress';
+import { TABLE_NAMES, type TableName } from '@/lib/schemas/entities';
+import { createTimeSlicer } from '@/lib/timeSlicer';
+
+/** One batch is one SQL statement, so this times the column count must stay below 32,766 parameters. */
+export const RECORD_BATCH_SIZE = 500;
+
+export function mapTables<Value>(getValue: (tableName: TableName) => Value): Record<TableName, Value> {
+  const entries = TABLE_NAMES.map((tableName) => [tableName, getValue(tableName)]);
+  return Object.fromEntries(entries) as Record<TableName, Value>;
+}
+
+/** Calls `processBatch` for each batch of each table, and yields to the event loop between batches. */
+export async function forEachRecordBatch<Item>(
+  records: Record<TableName, Item[]>,
+  onProgress: ProgressListener | undefined,
+  processBatch: (tableName: TableName, batch: Item[]) => void | Promise<void>,
+): Promise<void> {
+  const timeSlicer = createTimeSlicer();
+  const totalCount = sumBy(TABLE_NAMES, (tableName) => records[tableName].length);
+  let processedCount = 0;
+  for (const tableName of TABLE_NAMES) {
+    for (const batch of splitIntoBatches(records[tableName], RECORD_BATCH_SIZE)) {
+      await processBatch(tableName, batch);
+      processedCount += batch.length;
+      onProgress?.(processedCount / totalCount);
+      await timeSlicer.yieldIfExpired();
+    }
+  }
+}

@@ -1,0 +1,59 @@
+import type { PickedFile } from '@/adapters/FilePicker';
+import { createRestoreRule } from '@/lib/mergeRule';
+import { scaleProgress, type ProgressListener } from '@/lib/progress';
+import type { RecordMetadata, TableName } from '@/lib/schemas/entities';
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/schemas/settings';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { readSettings } from '@/services/settings/settings';
+
+import { DocumentError } from './DocumentError';
+import { assertDocumentSize, type LogDocument } from './LogDocument';
+import { mergeDocument } from './mergeDocument';
+import { parseDocument } from './parseDocument';
+import { mapTables } from './recordBatches';
+
+export type Backup = {
+  logDocument: LogDocument;
+  /** Tombstones are not counted. */
+  recordCounts: Record<TableName, number>;
+};
+
+function countLiveRecords(records: RecordMetadata[]): number {
+  return records.filter(({ deletedAt }) => deletedAt === null).length;
+}
+
+/** Validates `file` and changes nothing. Rejects with a DocumentError. */
+export async function readBackupFile(file: PickedFile, onProgress?: ProgressListener): Promise<Backup> {
+  assertDocumentSize(file.byteCount);
+  const json = await file.readText().catch((error: unknown) => {
+    throw new DocumentError('invalidJson', 'file is not readable as UTF-8 text', { cause: error });
+  });
+  const logDocument = await parseDocument(json, onProgress);
+  const recordCounts = mapTables((tableName) => countLiveRecords(logDocument.records[tableName]));
+  return { logDocument, recordCounts };
+}
+
+/** These settings have no updatedAt, so the file replaces only a value that is still the default. */
+function selectRestorableSettings({ settings }: LogDocument, current: Settings): Partial<Settings> {
+  if (settings === undefined) return {};
+  const hasDefaultLanguage = current.language === DEFAULT_SETTINGS.language;
+  const hasDefaultWorkoutTypes = current.workoutTypes.join() === DEFAULT_SETTINGS.workoutTypes.join();
+  return {
+    ...(hasDefaultLanguage && { language: settings.language }),
+    ...(hasDefaultWorkoutTypes && { workoutTypes: settings.workoutTypes }),
+  };
+}
+
+/** Merges `backup` into the log, all or nothing. */
+export async function restoreBackup(
+  context: ServiceContext,
+  { logDocument }: Backup,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  await mergeDocument(context, logDocument, {
+    mergeRule: createRestoreRule(context.getCurrentTime()),
+    settings: selectRestorableSettings(logDocument, await readSettings(context)),
+    onProgress: scaleProgress(onProgress, 0, 0.95),
+  });
+  onProgress?.(1);
+}

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import type { CloudFile, CloudFileStore } from '@/adapters/CloudFileStore';
+import { runAbortable } from '@/lib/runAbortable';
+import { DocumentError } from '@/services/backup/DocumentError';
+import type { LogDocument } from '@/services/backup/LogDocument';
+import { parseDocument } from '@/services/backup/parseDocument';
+
+import { compressText, decompressText } from './gzip';
+
+/** Maps a file id to the revision that was last processed. */
+export const syncCursorSchema = z.record(
+  z.string(),
+  z.object({ revision: z.string(), status: z.enum(['valid', 'invalid', 'newerVersion']) }),
+);
+
+type SyncCursor = z.infer<typeof syncCursorSchema>;
+
+/** `pending`: the file is listed, but the store has not downloaded it yet. */
+type FileContent =
+  { status: 'valid'; logDocument: LogDocument } | { status: 'invalid' | 'newerVersion' | 'pending' };
+
+/** A file whose revision is not in the cursor. It is read on demand, to hold one file in memory at a time. */
+export type FileChange = { file: CloudFile; readContent(): Promise<FileContent> };
+
+/** The log documents in the user's private cloud area. A failed request rejects with its CloudError. */
+export type CloudArea = {
+  pull(since: SyncCursor): Promise<{ files: CloudFile[]; changes: FileChange[] }>;
+  push(records: LogDocument, fileName: string, existingFileId: string | null): Promise<CloudFile>;
+  deleteAllFiles(): Promise<void>;
+};
+
+async function decodeContent(content: Uint8Array | null): Promise<FileContent> {
+  if (content === null) return { status: 'pending' };
+  try {
+    return { status: 'valid', logDocument: await parseDocument(await decompressText(content)) };
+  } catch (error) {
+    if (!(error instanceof DocumentError)) throw error;
+    return { status: error.reason === 'newerVersion' ? 'newerVersion' : 'invalid' };
+  }
+}
+
+/**
+ * When `signal` aborts, a read rejects at once and no upload starts. An upload in progress is awaited, so that
+ * it cannot recreate a file that is deleted next.
+ */
+export function createCloudArea(
+  cloudFileStore: CloudFileStore,
+  signal = new AbortController().signal,
+): CloudArea {
+  function readContent(file: CloudFile): Promise<FileContent> {
+    return runAbortable(signal, () => cloudFileStore.readFile(file).then(decodeContent));
+  }
+
+  return {
+    async pull(since) {
+      const files = await runAbortable(signal, () => cloudFileStore.listFiles());
+      const changes = files
+        .filter((file) => since[file.id]?.revision !== file.revision)
+        .map((file) => ({ file, readContent: () => readContent(file) }));
+      return { files, changes };
+    },
+    async push(records, fileName, existingFileId) {
+      const content = await runAbortable(signal, () => compressText(JSON.stringify(records)));
+      return cloudFileStore.writeFile(fileName, content, existingFileId);
+    },
+    async deleteAllFiles() {
+      for (const file of await cloudFileStore.listFiles()) await cloudFileStore.deleteFile(file);
+    },
+  };
+}
