@@ -1,3 +1,6 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/lib/limits';
 import type { WorkoutType } from '@/lib/schemas/settings';
 
 export type Workout = {
@@ -13,4 +16,70 @@ export type Workout = {
   kcal: number | null;
 };
 
+/** A workout as a health store reports it, before rounding and clamping. */
+type RawWorkout = {
+  id: string;
+  type: WorkoutType;
+  startDate: Date;
+  /** Minutes east of UTC, or null when the recording has no time zone. */
+  utcOffsetMin: number | null;
+  /** Excludes pauses. */
+  durationMs: number;
+  avgHr: number | undefined;
+  maxHr: number | undefined;
+  kcal: number | undefined;
+};
+
 export const RECENT_WORKOUT_DAY_COUNT = 30;
+
+export function getRecentWorkoutCutoff(currentTime: number): Date {
+  return new Date(currentTime - RECENT_WORKOUT_DAY_COUNT * millisecondsInDay);
+}
+
+/** Uses the device's UTC offset at `startDate` when `utcOffsetMin` is null. */
+export function normalizeWorkout(rawWorkout: RawWorkout): Workout {
+  const { id, type, startDate, utcOffsetMin, durationMs, avgHr, maxHr, kcal } = rawWorkout;
+  const durationMin = Math.round(durationMs / millisecondsInMinute);
+  return {
+    id,
+    type,
+    start: formatWithUtcOffset(startDate, utcOffsetMin ?? -startDate.getTimezoneOffset()),
+    durationMin: Math.min(Math.max(durationMin, MIN_DURATION_MIN), MAX_DURATION_MIN),
+    avgHr: normalizeMetric(avgHr),
+    maxHr: normalizeMetric(maxHr),
+    kcal: normalizeMetric(kcal),
+  };
+}
+
+/** Returns the minutes east of UTC in `timeZone` at `instant`, or null when `timeZone` is unknown. */
+export function findUtcOffsetMin(timeZone: string, instant: Date): number | null {
+  let formattedDate: string;
+  try {
+    // Hermes on iOS splits the offset across several parts in formatToParts, so this parses format instead.
+    formattedDate = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' }).format(
+      instant,
+    );
+  } catch {
+    return null;
+  }
+
+  // formattedDate ends in "GMT+09:00", or in "GMT" for an offset of 0.
+  const match = /GMT(?:([+-])(\d{2}):(\d{2}))?$/.exec(formattedDate);
+  if (!match) return null;
+  const [, sign, hours = '0', minutes = '0'] = match;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+function formatWithUtcOffset(instant: Date, utcOffsetMin: number): string {
+  const shiftedInstant = new Date(instant.getTime() + utcOffsetMin * millisecondsInMinute);
+  const localDateTime = shiftedInstant.toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
+  const sign = utcOffsetMin < 0 ? '-' : '+';
+  const hours = String(Math.floor(Math.abs(utcOffsetMin) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(utcOffsetMin) % 60).padStart(2, '0');
+  return `${localDateTime}${sign}${hours}:${minutes}`;
+}
+
+function normalizeMetric(value: number | undefined): number | null {
+  const roundedValue = Math.round(value ?? 0);
+  return roundedValue > 0 ? roundedValue : null;
+}
