@@ -1,0 +1,154 @@
+import { CloudStorage, CloudStorageError } from 'react-native-cloud-storage';
+
+import { iCloudFileStore } from './iCloudFileStore';
+
+jest.mock('react-native-cloud-storage', () => ({
+  ...jest.requireActual('react-native-cloud-storage'),
+  CloudStorage: {},
+}));
+
+const GZIP_HEADER = Uint8Array.of(0x1f, 0x8b, 0x08, 0x00);
+const FILE = { id: 'a.gz', name: 'a.gz', revision: '1772400600123.5:8' };
+
+/** The container's local directory: each entry's text by name, or null for a subdirectory. */
+let entries;
+
+function createError(code) {
+  return new CloudStorageError('Native call failed', code);
+}
+
+function readEntry(name) {
+  if (!entries.has(name)) throw createError('ERR_FILE_NOT_FOUND');
+  return entries.get(name);
+}
+
+beforeEach(() => {
+  entries = new Map();
+  Object.assign(CloudStorage, {
+    isCloudAvailable: jest.fn(async () => true),
+    readdir: jest.fn(async () => [...entries.keys()]),
+    exists: jest.fn(async (name) => entries.has(name)),
+    readFile: jest.fn(async (name) => readEntry(name)),
+    writeFile: jest.fn(async (name, text) => void entries.set(name, text)),
+    triggerSync: jest.fn(async () => undefined),
+    unlink: jest.fn(async (name) => {
+      if (!entries.delete(name)) throw createError('ERR_DELETE_ERROR');
+    }),
+    stat: jest.fn(async (name) => {
+      const text = readEntry(name);
+      return { size: text?.length ?? 64, mtimeMs: 1772400600123.5, isDirectory: () => text === null };
+    }),
+  });
+});
+
+afterEach(() => jest.useRealTimers());
+
+it.each(['requestAccess', 'listFiles'])(
+  '%s rejects with signedOut without an iCloud account',
+  async (method) => {
+    CloudStorage.isCloudAvailable.mockResolvedValue(false);
+    await expect(iCloudFileStore[method]()).rejects.toMatchObject({ reason: 'signedOut' });
+  },
+);
+
+describe('listFiles', () => {
+  it('derives the revision from the modification time and the size', async () => {
+    entries.set('a.gz', 'H4sIAA==');
+    expect(await iCloudFileStore.listFiles()).toEqual([FILE]);
+  });
+
+  it('omits directories and hidden files', async () => {
+    entries.set('Documents', null).set('.DS_Store', '');
+    expect(await iCloudFileStore.listFiles()).toEqual([]);
+  });
+
+  it('lists a placeholder under the name of its file', async () => {
+    entries.set('.a.gz.icloud', '');
+    expect(await iCloudFileStore.listFiles()).toEqual([{ id: 'a.gz', name: 'a.gz', revision: 'pending' }]);
+  });
+
+  it('starts the download of a placeholder', async () => {
+    entries.set('.a.gz.icloud', '');
+    await iCloudFileStore.listFiles();
+    expect(CloudStorage.triggerSync).toHaveBeenCalledWith('a.gz', 'app_data');
+  });
+
+  it('lists a file once when its placeholder also exists', async () => {
+    entries.set('.a.gz.icloud', '').set('a.gz', 'H4sIAA==');
+    expect(await iCloudFileStore.listFiles()).toEqual([FILE]);
+  });
+
+  it('lists a file whose download cannot start', async () => {
+    entries.set('a.gz', 'H4sIAA==');
+    CloudStorage.triggerSync.mockRejectedValue(createError('ERR_FILE_NOT_DOWNLOADABLE'));
+    expect(await iCloudFileStore.listFiles()).toEqual([FILE]);
+  });
+
+  it.each([
+    ['ERR_DIRECTORY_NOT_FOUND', 'signedOut'],
+    ['ERR_READ_ERROR', 'unavailable'],
+  ])('maps %s to the reason %s', async (code, reason) => {
+    CloudStorage.readdir.mockRejectedValue(createError(code));
+    await expect(iCloudFileStore.listFiles()).rejects.toMatchObject({ name: 'CloudError', reason });
+  });
+
+  it('rejects with timeout after 15 seconds', async () => {
+    jest.useFakeTimers();
+    CloudStorage.readdir.mockReturnValue(new Promise(() => {}));
+    const result = iCloudFileStore.listFiles().catch((error) => error);
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect(await result).toMatchObject({ reason: 'timeout' });
+  });
+});
+
+describe('readFile', () => {
+  it('decodes the stored base64', async () => {
+    entries.set('a.gz', 'H4sIAA==');
+    expect(await iCloudFileStore.readFile(FILE)).toEqual(GZIP_HEADER);
+  });
+
+  it('returns null for a file that was listed as a placeholder', async () => {
+    entries.set('a.gz', 'H4sIAA==');
+    expect(await iCloudFileStore.readFile({ ...FILE, revision: 'pending' })).toBeNull();
+  });
+
+  it.each(['ERR_FILE_NOT_FOUND', 'ERR_READ_ERROR'])('returns null on %s', async (code) => {
+    CloudStorage.readFile.mockRejectedValue(createError(code));
+    expect(await iCloudFileStore.readFile(FILE)).toBeNull();
+  });
+
+  it('returns empty content when the file is not base64', async () => {
+    entries.set('a.gz', '{"稽古":1}');
+    expect(await iCloudFileStore.readFile(FILE)).toEqual(new Uint8Array());
+  });
+});
+
+describe('writeFile', () => {
+  it('stores the content as base64 in the app data scope', async () => {
+    await iCloudFileStore.writeFile('a.gz', GZIP_HEADER, null);
+    expect(CloudStorage.writeFile).toHaveBeenCalledWith('a.gz', 'H4sIAA==', 'app_data');
+  });
+
+  it('returns the revision of the written file', async () => {
+    expect(await iCloudFileStore.writeFile('a.gz', GZIP_HEADER, null)).toEqual(FILE);
+  });
+
+  it('rejects with unavailable when the write fails', async () => {
+    CloudStorage.writeFile.mockRejectedValue(createError('ERR_WRITE_ERROR'));
+    await expect(iCloudFileStore.writeFile('a.gz', GZIP_HEADER, null)).rejects.toMatchObject({
+      reason: 'unavailable',
+    });
+  });
+});
+
+describe('deleteFile', () => {
+  it.each(['a.gz', '.a.gz.icloud'])('removes the entry %s only', async (entryName) => {
+    entries.set(entryName, '').set('b.gz', '');
+    await iCloudFileStore.deleteFile(FILE);
+    expect([...entries.keys()]).toEqual(['b.gz']);
+  });
+
+  it('resolves when the file does not exist', async () => {
+    await expect(iCloudFileStore.deleteFile(FILE)).resolves.toBeUndefined();
+  });
+});
