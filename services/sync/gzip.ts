@@ -6,16 +6,16 @@ import { createTimeSlicer } from '@/lib/timeSlicer';
 import { DocumentError } from '@/services/backup/DocumentError';
 import { assertDocumentSize } from '@/services/backup/LogDocument';
 
-const COMPRESS_CHUNK_SIZE = 16_384;
-const DECOMPRESS_CHUNK_SIZE = 4096;
+// Either chunk is about 16 KB of JSON.
+const TEXT_CHUNK_LENGTH = 16_384;
+const GZIP_CHUNK_BYTE_COUNT = 4096;
 const SIZE_FIELD_BYTE_COUNT = 4;
 
-async function pushInChunks(stream: Gzip | Gunzip, bytes: Uint8Array, chunkSize: number): Promise<void> {
-  const timeSlicer = createTimeSlicer();
-  for (let offset = 0; offset < bytes.length; offset += chunkSize) {
-    stream.push(bytes.subarray(offset, offset + chunkSize), offset + chunkSize >= bytes.length);
-    await timeSlicer.yieldIfExpired();
-  }
+/** Keeps each surrogate pair in one chunk, because half of a pair is encoded as U+FFFD. */
+function findChunkEnd(text: string, startIndex: number): number {
+  const endIndex = startIndex + TEXT_CHUNK_LENGTH;
+  const lastCodePoint = text.codePointAt(endIndex - 1) ?? 0;
+  return lastCodePoint > 0xffff ? endIndex + 1 : endIndex;
 }
 
 function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
@@ -30,11 +30,21 @@ function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
 
 /** Rejects with a DocumentError when `text` is too large for decompressText to accept. */
 export async function compressText(text: string): Promise<Uint8Array> {
-  const bytes = new TextEncoder().encode(text);
-  assertDocumentSize(bytes.length);
+  const timeSlicer = createTimeSlicer();
+  const textEncoder = new TextEncoder();
   const chunks: Uint8Array[] = [];
   const gzip = new Gzip({ level: 1, mtime: 0 }, (chunk) => chunks.push(chunk));
-  await pushInChunks(gzip, bytes, COMPRESS_CHUNK_SIZE);
+  let byteCount = 0;
+  let startIndex = 0;
+  while (startIndex < text.length) {
+    const endIndex = findChunkEnd(text, startIndex);
+    const bytes = textEncoder.encode(text.slice(startIndex, endIndex));
+    byteCount += bytes.length;
+    assertDocumentSize(byteCount);
+    gzip.push(bytes, endIndex >= text.length);
+    startIndex = endIndex;
+    await timeSlicer.yieldIfExpired();
+  }
   return concatenateChunks(chunks);
 }
 
@@ -46,6 +56,7 @@ function readDeclaredByteCount({ buffer, byteOffset, byteLength }: Uint8Array): 
 async function inflateText(content: Uint8Array): Promise<string> {
   const declaredByteCount = readDeclaredByteCount(content);
   assertDocumentSize(declaredByteCount);
+  const timeSlicer = createTimeSlicer();
   const textDecoder = new TextDecoder();
   const textChunks: string[] = [];
   let byteCount = 0;
@@ -56,7 +67,11 @@ async function inflateText(content: Uint8Array): Promise<string> {
     }
     textChunks.push(textDecoder.decode(chunk, { stream: !isFinal }));
   });
-  await pushInChunks(gunzip, content, DECOMPRESS_CHUNK_SIZE);
+  for (let startIndex = 0; startIndex < content.length; startIndex += GZIP_CHUNK_BYTE_COUNT) {
+    const endIndex = startIndex + GZIP_CHUNK_BYTE_COUNT;
+    gunzip.push(content.subarray(startIndex, endIndex), endIndex >= content.length);
+    await timeSlicer.yieldIfExpired();
+  }
   return textChunks.join('');
 }
 
