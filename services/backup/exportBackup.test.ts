@@ -1,0 +1,43 @@
+import { updateSettings } from '@/services/settings/settings';
+import { buildDojo } from '@/test/builders';
+import { createTestContext } from '@/test/createTestContext';
+import { exportDocument } from '@/test/transfer';
+
+import { exportBackup } from './exportBackup';
+
+it('names the file after the local date', async () => {
+  setTimeZone('Asia/Tokyo');
+  const context = await createTestContext({ now: '2027-01-08T21:30:00Z' });
+  const shareJsonFile = jest.fn();
+  await exportBackup(context, { shareJsonFile });
+  expect(shareJsonFile).toHaveBeenCalledWith('keikocho-2027-01-09.json', expect.any(String));
+});
+
+it('includes tombstones', async () => {
+  const context = await createTestContext({ records: { dojos: [buildDojo({ deletedAt: 1 })] } });
+  expect((await exportDocument(context)).records.dojos).toMatchObject([{ deletedAt: 1 }]);
+});
+
+it('includes language and workoutTypes, and no other setting', async () => {
+  const context = await createTestContext();
+  await updateSettings(context, { language: 'ja', syncEnabled: true });
+  expect((await exportDocument(context)).settings).toEqual({ language: 'ja', workoutTypes: ['fencing'] });
+});
+
+it.each([500, 1201])('includes each of %i records once', async (recordCount) => {
+  const dojos = Array.from({ length: recordCount }, () => buildDojo());
+  const context = await createTestContext({ records: { dojos } });
+  expect((await exportDocument(context)).records.dojos).toHaveLength(recordCount);
+});
+
+it('reports progress 1 before the share sheet opens', async () => {
+  const events = [];
+  const fileSharing = { shareJsonFile: () => events.push('share') };
+  await exportBackup(await createTestContext(), fileSharing, (fraction) => events.push(fraction));
+  expect(events.slice(-2)).toEqual([1, 'share']);
+});
+
+it('rejects when a stored record violates its schema', async () => {
+  const context = await createTestContext({ records: { dojos: [buildDojo({ name: '' })] } });
+  await expect(exportDocument(context)).rejects.toMatchObject({ reason: 'invalidRecord' });
+});

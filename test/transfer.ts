@@ -1,0 +1,99 @@
+// Utilities for the tests of export, restore and sync.
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+import { exportBackup } from '@/services/backup/exportBackup';
+import { readBackupFile, restoreBackup } from '@/services/backup/restoreBackup';
+import { createSyncEngine } from '@/services/sync/createSyncEngine';
+
+import { createTestContext } from './createTestContext';
+import { createFakeSyncFileNameStorage } from './fakes/fakeSyncFileNameStorage';
+
+export function getRecord({ database }, tableName, id) {
+  return database.selectFrom(tableName).selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function exportJson(context) {
+  const shareJsonFile = jest.fn();
+  await exportBackup(context, { shareJsonFile });
+  const [, json] = shareJsonFile.mock.lastCall;
+  return json;
+}
+
+export async function exportDocument(context) {
+  return JSON.parse(await exportJson(context));
+}
+
+export function toPickedFile(text) {
+  return { byteCount: Buffer.byteLength(text), readText: async () => text };
+}
+
+export async function restoreJson(context, json) {
+  await restoreBackup(context, await readBackupFile(toPickedFile(json)));
+}
+
+/** Returns `context` with a new sync engine and the engine's options, as after an app launch. */
+export function startInstallation(
+  cloudFileStore,
+  context,
+  syncFileNameStorage = createFakeSyncFileNameStorage(),
+) {
+  const options = {
+    connectivity: { isOnline: jest.fn(async () => true) },
+    syncFileNameStorage,
+    onStatusChange: jest.fn(),
+    onMerge: jest.fn(),
+  };
+  return {
+    ...context,
+    ...options,
+    syncEngine: createSyncEngine({ ...options, context, cloudFileStore }),
+    getStatus: () => options.onStatusChange.mock.lastCall?.[0],
+  };
+}
+
+/** Sync is off. `contextOptions` are those of createTestContext. */
+export async function createInstallation(cloudFileStore, contextOptions = {}) {
+  return startInstallation(cloudFileStore, await createTestContext(contextOptions));
+}
+
+/** Sync is on, has run once, and has no run scheduled. */
+export async function createSyncedInstallation(cloudFileStore, contextOptions = {}) {
+  const installation = await createInstallation(cloudFileStore, contextOptions);
+  await installation.settingsStorage.setItem('syncEnabled', 'true');
+  await installation.syncEngine.runSync();
+  return installation;
+}
+
+export async function syncInOrder(...installations) {
+  for (const { syncEngine } of installations) await syncEngine.runSync();
+}
+
+export async function getOwnFile(cloudFileStore, { syncFileNameStorage }) {
+  const fileName = await syncFileNameStorage.readFileName();
+  return (await cloudFileStore.listFiles()).find(({ name }) => name === fileName);
+}
+
+export async function readOwnDocument(cloudFileStore, installation) {
+  const content = await cloudFileStore.readFile(await getOwnFile(cloudFileStore, installation));
+  return JSON.parse(gunzipSync(content).toString());
+}
+
+export function toSyncContent(logDocument) {
+  return new Uint8Array(gzipSync(JSON.stringify(logDocument)));
+}
+
+/** Suspends the next call of a method. `started` resolves when the call arrives; `resumeCall` lets it run. */
+export function suspendNextCall(object, methodName) {
+  const originalMethod = object[methodName];
+  let resumeCall;
+  const resumed = new Promise((resolve) => (resumeCall = resolve));
+  const started = new Promise((resolve) => {
+    object[methodName] = async (...parameters) => {
+      object[methodName] = originalMethod;
+      resolve();
+      await resumed;
+      return originalMethod(...parameters);
+    };
+  });
+  return { started, resumeCall };
+}

@@ -1,0 +1,57 @@
+// Users hold files like these. Every later version must open them, so the fixtures are never regenerated.
+import Libsql from 'libsql';
+
+import { openDatabase } from '@/database/openDatabase';
+import { readSettings } from '@/services/settings/settings';
+
+import { createTestContext } from './createTestContext';
+import { createFakeCloudFileStore } from './fakes/fakeCloudFileStore';
+import { createFakeSettingsStorage } from './fakes/fakeSettingsStorage';
+import { openNodeSqlDriver } from './nodeSqlDriver';
+import { readFixture } from './readFixture';
+import { createTemporaryDatabasePath } from './temporaryDatabasePath';
+import { createSyncedInstallation, exportDocument, restoreJson } from './transfer';
+
+const EXPORT_JSON = readFixture('version1/export.json').toString();
+const EXPECTED_RECORDS = JSON.parse(EXPORT_JSON).records;
+const EXPECTED_RANK = { currentDan: 3, danDate: '2023-06-01', updatedAt: 1_799_400_000_000 };
+
+it('opens a version 1 database', async () => {
+  const filePath = createTemporaryDatabasePath();
+  const connection = new Libsql(filePath);
+  connection.exec(readFixture('version1/database.sql').toString());
+  connection.close();
+  const database = await openDatabase(openNodeSqlDriver(filePath));
+  const { records } = await exportDocument({ ...(await createTestContext()), database });
+  expect(records).toMatchObject(EXPECTED_RECORDS);
+});
+
+it('reads version 1 settings', async () => {
+  const settingsStorage = createFakeSettingsStorage(JSON.parse(readFixture('version1/settings.json')));
+  expect(await readSettings({ settingsStorage })).toMatchObject({
+    language: 'ja',
+    appearance: 'dark',
+    workoutTypes: ['fencing', 'martialArts'],
+    rank: EXPECTED_RANK,
+    syncEnabled: true,
+    lastSyncAt: 1_799_400_003_000,
+    storeReviewVersion: '1.0.0',
+  });
+});
+
+it('restores a version 1 export', async () => {
+  const context = await createTestContext();
+  await restoreJson(context, EXPORT_JSON);
+  expect(await exportDocument(context)).toMatchObject({
+    records: EXPECTED_RECORDS,
+    rank: EXPECTED_RANK,
+    settings: { language: 'ja', workoutTypes: ['fencing', 'martialArts'] },
+  });
+});
+
+it('merges a version 1 sync file', async () => {
+  const cloud = createFakeCloudFileStore();
+  await cloud.writeFile('keikocho-installation-1.json.gz', readFixture('version1/sync.json.gz'), null);
+  const phone = await createSyncedInstallation(cloud);
+  expect(await exportDocument(phone)).toMatchObject({ records: EXPECTED_RECORDS, rank: EXPECTED_RANK });
+});
