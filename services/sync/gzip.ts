@@ -41,10 +41,13 @@ export async function compressText(text: string): Promise<Uint8Array> {
     const bytes = textEncoder.encode(text.slice(startIndex, endIndex));
     byteCount += bytes.length;
     assertDocumentSize(byteCount);
-    gzip.push(bytes, endIndex >= text.length);
+    gzip.push(bytes);
+    // Without a flush, fflate buffers the first 96 KB and then compresses them in one long call.
+    gzip.flush();
     startIndex = endIndex;
     await timeSlicer.yieldIfExpired();
   }
+  gzip.push(new Uint8Array(), true);
   return concatenateChunks(chunks);
 }
 
