@@ -25,3 +25,18 @@ export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number
     items.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
+
+/** Orders strings by UTF-16 code unit, independent of the device's locale. */
+export function compareStrings(left: string, right: string): number {
+  return left < right ? -1 : Number(left > right);
+}
+
+/** Returns the `order` value that appends a record after `siblings`. */
+export function getNextOrder(siblings: { order: number }[]): number {
+  return Math.max(-1, ...siblings.map((sibling) => sibling.order)) + 1;
+}
+
+/** Removes `item` when `items` contains it, and appends it otherwise. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((otherItem) => otherItem !== item) : [...items, item];
+}

@@ -1,5 +1,7 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -43,4 +45,28 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 /** Returns the latest date that any record except a planned practice can have. */
 export function getMaxRecordDate(today: IsoDate): IsoDate {
   return shiftDate(today, 1);
+}
+
+/** Clamps to the end of a shorter month: 2024-02-29 plus 12 months is 2025-02-28. */
+export function shiftDateByMonths(date: IsoDate, monthCount: number): IsoDate {
+  return toIsoDate(addMonths(parseIsoDate(date), monthCount));
+}
+
+/** 0 is Sunday. */
+export function getWeekdayIndex(date: IsoDate): number {
+  return parseIsoDate(date).getDay();
+}
+
+export type CalendarDuration = { years: number; months: number; days: number };
+
+/** Returns the completed years, months and days from `startDate` to an `endDate` on or after it. */
+export function calculateDuration(startDate: IsoDate, endDate: IsoDate): CalendarDuration {
+  const calendarMonthCount = differenceInCalendarMonths(parseIsoDate(endDate), parseIsoDate(startDate));
+  const isLastMonthComplete = shiftDateByMonths(startDate, calendarMonthCount) <= endDate;
+  const monthCount = isLastMonthComplete ? calendarMonthCount : calendarMonthCount - 1;
+  return {
+    years: Math.floor(monthCount / 12),
+    months: monthCount % 12,
+    days: countDaysBetween(shiftDateByMonths(startDate, monthCount), endDate),
+  };
 }

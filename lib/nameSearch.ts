@@ -1,3 +1,5 @@
+import { compareStrings } from '@/lib/collections';
+
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const STANDARD_CHARACTERS: Record<string, string> = { 髙: '高', 﨑: '崎', '𠮷': '吉', '’': "'" };
 const VARIANT_PATTERN = new RegExp(Object.keys(STANDARD_CHARACTERS).join('|'), 'g');
@@ -24,4 +26,12 @@ export function filterByName<Item extends NamedRecord>(records: Item[], searchTe
     ({ name, phoneticName }) =>
       toSearchKey(name).includes(searchKey) || toSearchKey(phoneticName ?? '').includes(searchKey),
   );
+}
+
+/** Sorts by `phoneticName` where there is one, so that Japanese names are in kana order. */
+export function sortByName<Item extends NamedRecord>(records: Item[]): Item[] {
+  return records
+    .map((record) => ({ record, sortKey: toSearchKey(record.phoneticName ?? record.name) }))
+    .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
+    .map(({ record }) => record);
 }

@@ -1,0 +1,36 @@
+import { calculateDuration, type CalendarDuration } from '@/lib/dates';
+import type { Grading } from '@/lib/schemas/entities';
+import type { Rank } from '@/lib/schemas/settings';
+
+export type GradingAttempt = Pick<Grading, 'id' | 'dan' | 'date' | 'createdAt'>;
+
+type AttemptSummary = {
+  attemptNumber: number;
+  /** Null for the first attempt. */
+  durationSinceFirst: CalendarDuration | null;
+};
+
+/** Attempts on one date are ordered by createdAt; pass Infinity for an unsaved `grading`. */
+export function calculateAttempt(grading: GradingAttempt, savedGradings: GradingAttempt[]): AttemptSummary {
+  const earlierDates = savedGradings
+    .filter(({ id, dan }) => id !== grading.id && dan === grading.dan)
+    .filter(
+      ({ date, createdAt }) =>
+        date < grading.date || (date === grading.date && createdAt <= grading.createdAt),
+    )
+    .map(({ date }) => date)
+    .sort();
+  const [firstDate] = earlierDates;
+  return {
+    attemptNumber: earlierDates.length + 1,
+    durationSinceFirst: firstDate === undefined ? null : calculateDuration(firstDate, grading.date),
+  };
+}
+
+/** True for a pass of the dan after `currentDan`, and for any pass while the rank is unset. */
+export function isRankPromotion(
+  { dan, result }: Pick<Grading, 'dan' | 'result'>,
+  currentDan: Rank['currentDan'],
+): boolean {
+  return result === 'passed' && (currentDan === null || dan === currentDan + 1);
+}

@@ -1,0 +1,92 @@
+// A form schema's input is what an editor holds, and its output is what the editor's service receives.
+import { z } from 'zod';
+
+import type { IsoDate } from '@/lib/dates';
+
+import { ENTITY_SCHEMAS, type Practice } from './entities';
+import {
+  createRecordDateField,
+  durationField,
+  longTextField,
+  nameField,
+  optionalNameField,
+  requiredNameField,
+  themeField,
+} from './formFields';
+import { rankSchema } from './settings';
+
+const themeFormSchema = ENTITY_SCHEMAS.themes
+  .pick({ id: true, carriedFromId: true })
+  .extend({ text: themeField });
+
+export function createPracticeFormSchema(status: Practice['status'], today: IsoDate) {
+  return ENTITY_SCHEMAS.practices.pick({ startTime: true, dojoId: true, isVisiting: true }).extend({
+    date: status === 'planned' ? z.iso.date() : createRecordDateField(today),
+    durationMin: durationField,
+    // Clearing the text of a theme removes the theme.
+    themes: z.array(themeFormSchema).transform((themes) => themes.filter((theme) => theme.text !== '')),
+    newThemeText: themeField,
+  });
+}
+
+export const jigeikoFormSchema = ENTITY_SCHEMAS.jigeiko
+  .pick({ personId: true, stance: true })
+  .extend({ notes: longTextField, advice: longTextField });
+
+export const longTermThemeFormSchema = z.object({ text: longTextField.min(1, 'themeRequired') });
+
+export const suburiTypeFormSchema = z.object({ name: requiredNameField });
+
+export const personFormSchema = ENTITY_SCHEMAS.persons.pick({ dojoId: true }).extend({
+  name: requiredNameField,
+  phoneticName: optionalNameField,
+  rank: optionalNameField,
+  memo: longTextField,
+});
+
+export const dojoFormSchema = z.object({
+  name: requiredNameField,
+  area: optionalNameField,
+  memo: longTextField,
+});
+
+export function createMatchFormSchema(today: IsoDate) {
+  return ENTITY_SCHEMAS.matches
+    .pick({ kind: true })
+    .extend({ eventName: nameField, date: createRecordDateField(today), award: optionalNameField });
+}
+
+export const boutFormSchema = ENTITY_SCHEMAS.bouts.pick({
+  personId: true,
+  result: true,
+  scored: true,
+  conceded: true,
+  teamPosition: true,
+});
+
+export function createGradingFormSchema(today: IsoDate) {
+  return ENTITY_SCHEMAS.gradings
+    .pick({ dan: true, parts: true, result: true })
+    .extend({ date: createRecordDateField(today), venue: optionalNameField, reflection: longTextField });
+}
+
+export function createRankFormSchema(today: IsoDate) {
+  return z.object({
+    currentDan: rankSchema.shape.currentDan.pipe(z.number('danRequired')),
+    danDate: createRecordDateField(today).nullable(),
+  });
+}
+
+export type PracticeFormValues = z.input<ReturnType<typeof createPracticeFormSchema>>;
+export type PracticeFormOutput = z.output<ReturnType<typeof createPracticeFormSchema>>;
+export type PracticeInput = Omit<PracticeFormOutput, 'newThemeText'>;
+export type ThemeInput = z.output<typeof themeFormSchema>;
+export type JigeikoInput = z.output<typeof jigeikoFormSchema>;
+export type LongTermThemeInput = z.output<typeof longTermThemeFormSchema>;
+export type SuburiTypeInput = z.output<typeof suburiTypeFormSchema>;
+export type PersonInput = z.output<typeof personFormSchema>;
+export type DojoInput = z.output<typeof dojoFormSchema>;
+export type MatchInput = z.output<ReturnType<typeof createMatchFormSchema>>;
+export type BoutInput = z.output<typeof boutFormSchema>;
+export type GradingInput = z.output<ReturnType<typeof createGradingFormSchema>>;
+export type RankInput = z.output<ReturnType<typeof createRankFormSchema>>;
