@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+
+import { getRecord } from '@/database/reads';
+import { runInTransaction, updateRecord } from '@/database/writes';
+import { hasSameText } from '@/lib/carryOver';
+import type { IsoDate } from '@/lib/dates';
+import type { Practice, Rating } from '@/lib/schemas/entities';
+import { getToday, type ServiceContext } from '@/services/ServiceContext';
+import { updateSuburiDates } from '@/services/suburi/suburiCounts';
+
+import { applyCarryOverToPlans, findLatestReviewedPractice } from './carryOver';
+import { listPracticeSummaries } from './practiceSummaries';
+import { listSuggestionSourceIds } from './suggestions';
+import { listThemes } from './themes';
+
+/** What happens to the unmet themes of a practice once it is reviewed. */
+type ReviewEffect = 'carryOver' | 'suggestion' | 'none';
+
+export type ReviewData = NonNullable<Awaited<ReturnType<typeof findReviewData>>>;
+
+/** Finishing the review of a plan dated after today moves it to today. */
+function getReviewDate(context: ServiceContext, plan: Practice): IsoDate {
+  const today = getToday(context);
+  return plan.date > today ? today : plan.date;
+}
+
+async function getReviewEffect(context: ServiceContext, practice: Practice): Promise<ReviewEffect> {
+  const latestPractice = await findLatestReviewedPractice(context);
+  if (!latestPractice || latestPractice.id === practice.id) return 'carryOver';
+  if (practice.status === 'planned') {
+    return getReviewDate(context, practice) >= latestPractice.date ? 'carryOver' : 'suggestion';
+  }
+  return (await listSuggestionSourceIds(context)).includes(practice.id) ? 'suggestion' : 'none';
+}
+
+/** Returns null when the practice is deleted. */
+export async function findReviewData(context: ServiceContext, practiceId: string) {
+  const [practice] = await listPracticeSummaries(context, [sql`practices.id = ${practiceId}`]);
+  if (!practice) return null;
+  return {
+    practice,
+    themes: await listThemes(context, practiceId),
+    effect: await getReviewEffect(context, practice),
+  };
+}
+
+export function rateTheme(context: ServiceContext, themeId: string, rating: Rating): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const theme = await getRecord(transaction, 'themes', themeId);
+    if (theme.rating === rating) return;
+    await updateRecord(transaction, 'themes', themeId, { rating });
+
+    const source = await findLatestReviewedPractice(transaction);
+    if (source?.id !== theme.practiceId) return;
+    const sourceThemes = await listThemes(transaction, source.id);
+    const changedThemes = sourceThemes.filter((sourceTheme) => hasSameText(sourceTheme, theme));
+    await applyCarryOverToPlans(transaction, changedThemes, source.date);
+  });
+}
+
+/** Marks a plan as reviewed. Finishing a review again changes nothing. */
+export function finishReview(context: ServiceContext, practiceId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const practice = await getRecord(transaction, 'practices', practiceId);
+    if (practice.status === 'reviewed') return;
+
+    const effect = await getReviewEffect(transaction, practice);
+    const date = getReviewDate(transaction, practice);
+    const previousPractice = await findLatestReviewedPractice(transaction);
+    // reviewedAt orders the practices of one date, so it must increase even on a slow clock.
+    const reviewedAt = Math.max(transaction.getCurrentTime(), (previousPractice?.reviewedAt ?? 0) + 1);
+    await updateRecord(transaction, 'practices', practiceId, { status: 'reviewed', date, reviewedAt });
+    await updateSuburiDates(transaction, practiceId, date);
+
+    if (effect === 'carryOver')
+      await applyCarryOverToPlans(transaction, await listThemes(transaction, practiceId), date);
+  });
+}
