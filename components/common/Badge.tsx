@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { LAYOUT } from '@/components/theme/layout';
+import { RADIUS, SPACING } from '@/components/theme/metrics';
+import type { Tone } from '@/components/theme/palette';
+import { usePalette } from '@/components/theme/usePalette';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+export type BadgeProps = { label: string; tone?: Tone; icon?: IconName };
+
+export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
+  return (
+    <View style={[LAYOUT.row, styles.badge, { backgroundColor: usePalette().tint[tone] }]}>
+      {icon && <Icon name={icon} size="xs" color={tone} />}
+      <AppText variant="badge" color={tone} style={LAYOUT.shrink}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    minHeight: 22,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+
+import { LAYOUT } from '@/components/theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/components/theme/metrics';
+import type { Palette } from '@/components/theme/palette';
+import { useStyles } from '@/components/theme/usePalette';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type ChipProps = Partial<TouchableProps> & {
+  text: string;
+  icon?: IconName;
+  /** When set, the chip is a radio button. */
+  isSelected?: boolean;
+};
+
+export function Chip({ text, icon, isSelected, label = text, style, ...touchableProps }: ChipProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      label={label}
+      style={[LAYOUT.center, styles.chip, isSelected && styles.selectedChip, style]}
+      {...touchableProps}
+    >
+      {icon && <Icon name={icon} size="xs" color="primary" />}
+      <AppText
+        variant="bodyStrong"
+        color={isSelected ? 'onFill' : 'primary'}
+        numberOfLines={1}
+        style={LAYOUT.shrink}
+      >
+        {text}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    chip: {
+      flexDirection: 'row',
+      gap: SPACING.xs,
+      minHeight: MIN_TOUCH_SIZE,
+      paddingHorizontal: SPACING.xs,
+      borderWidth: 1,
+      borderColor: palette.border,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.cardBackground,
+    },
+    selectedChip: { borderColor: palette.fill.accent, backgroundColor: palette.fill.accent },
+  });

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
+import type { Tone } from '@/components/theme/palette';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './Tile';
+
+type EmptyStateProps = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: { label: string; onPress(): void };
+  /** Keeps its natural height, for content that follows it. By default it is centered in the free space. */
+  isInline?: boolean;
+};
+
+export function EmptyState({ icon, tone, title, message, action, isInline }: EmptyStateProps) {
+  return (
+    <View style={[LAYOUT.center, styles.container, !isInline && styles.expanded]}>
+      <IconTile icon={icon} tone={tone} size="xl" />
+      <View style={LAYOUT.tightStack}>
+        <AppText isCentered role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText isCentered color="secondary">
+          {message}
+        </AppText>
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+export function NoResultsState({ onClearSearch }: { onClearSearch(): void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      isInline
+      icon="search-off"
+      title={t('common.noResultsTitle')}
+      message={t('common.noResultsMessage')}
+      action={{ label: t('common.showAll'), onPress: onClearSearch }}
+    />
+  );
+}
+
+/** The empty state of one card or section. */
+export function EmptyHint({ icon, message }: { icon: IconName; message: string }) {
+  return (
+    <View style={LAYOUT.row}>
+      <IconTile icon={icon} tone="neutral" />
+      <AppText color="secondary" style={LAYOUT.fill}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md, paddingVertical: SPACING.xxl, paddingHorizontal: SPACING.md },
+  expanded: { flexGrow: 1 },
+  action: { marginTop: SPACING.xs, minWidth: 160 },
+});

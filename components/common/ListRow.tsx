@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
+import type { TextColor } from '@/components/theme/palette';
+import { useFormatters } from '@/hooks/common/useLocalization';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './Tile';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> & {
+  title: string;
+  titleColor?: TextColor;
+  maxTitleLines?: number;
+  subtitle?: string | null;
+  /** `value` and `accessory` sit beside the title, and wrap below it when the row is narrow. */
+  value?: string | null;
+  accessory?: ReactNode;
+  /** Overrides the accessibility label, which defaults to the row's text. */
+  label?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  /** Rendered below the subtitle. */
+  children?: ReactNode;
+  onPress?(): void;
+};
+
+export function ListRow(props: ListRowProps) {
+  const {
+    title,
+    titleColor,
+    maxTitleLines,
+    subtitle,
+    value,
+    accessory,
+    label,
+    icon,
+    leading,
+    trailing,
+    children,
+    onPress,
+    ...touchableProps
+  } = props;
+  const { joinList } = useFormatters();
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} /> : leading}
+      <View style={LAYOUT.fill}>
+        <View style={[LAYOUT.wrappingRow, LAYOUT.spaceBetween]}>
+          <View style={LAYOUT.shrink}>
+            <AppText variant="label" color={titleColor} numberOfLines={maxTitleLines}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="caption" color="secondary">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {value ? (
+            <AppText color="secondary" style={LAYOUT.shrink}>
+              {value}
+            </AppText>
+          ) : (
+            accessory
+          )}
+        </View>
+        {children}
+      </View>
+      {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={[LAYOUT.row, styles.row]}>{content}</View>;
+  return (
+    <Touchable
+      label={label ?? joinList([title, subtitle, value])}
+      onPress={() => onPress()}
+      style={[LAYOUT.row, styles.row]}
+      {...touchableProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/components/theme/metrics';
+import { useFormatters } from '@/hooks/common/useLocalization';
+
+import { AppText } from './AppText';
+
+export const MISSING_VALUE_TEXT = '–';
+
+export type Metric = { value: string | number | null; label: string; detail?: string | null };
+
+type MetricRowProps = { metrics: Metric[]; isCentered?: boolean };
+
+export function MetricRow({ metrics, isCentered }: MetricRowProps) {
+  const { formatNumber } = useFormatters();
+  return (
+    <View style={styles.row}>
+      {metrics.map(({ value, label, detail }) => (
+        <View key={label} accessible style={styles.metric}>
+          <AppText isCentered={isCentered} variant="title" color={value === null ? 'secondary' : 'primary'}>
+            {typeof value === 'number' ? formatNumber(value) : (value ?? MISSING_VALUE_TEXT)}
+          </AppText>
+          <AppText isCentered={isCentered} variant="caption" color="secondary">
+            {detail ? `${label}\n${detail}` : label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+    rowGap: SPACING.sm,
+  },
+  metric: { flexGrow: 1, minWidth: 52 },
+});

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import { LAYOUT } from '@/components/theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/components/theme/metrics';
+import type { Tone } from '@/components/theme/palette';
+import { usePalette } from '@/components/theme/usePalette';
+import { playSelectionHaptic } from '@/hooks/common/haptics';
+
+import { AppText } from './AppText';
+import type { SingleSelectProps } from './SingleSelectProps';
+import { Touchable } from './Touchable';
+
+type SegmentedControlProps<Value> = SingleSelectProps<Value> & { selectedTone?: Tone };
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  getOptionLabel,
+  value,
+  onChange,
+  selectedTone = 'accent',
+}: SegmentedControlProps<Value>) {
+  const palette = usePalette();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: palette.controlBackground }]}
+    >
+      {options.map((option) => {
+        const isSelected = option === value;
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            label={getOptionLabel(option)}
+            aria-checked={isSelected}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(option);
+            }}
+            style={styles.touchTarget}
+          >
+            <View
+              style={[
+                LAYOUT.center,
+                styles.segment,
+                isSelected && { backgroundColor: palette.fill[selectedTone] },
+              ]}
+            >
+              <AppText isCentered variant="bodyStrong" color={isSelected ? 'onFill' : 'secondary'}>
+                {getOptionLabel(option)}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', borderRadius: RADIUS.card },
+  touchTarget: { flexGrow: 1, minWidth: 60, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  segment: {
+    flexGrow: 1,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+});

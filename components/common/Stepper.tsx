@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { LAYOUT } from '@/components/theme/layout';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+type StepperProps = { title: string; previousLabel: string; nextLabel: string; onStep(offset: -1 | 1): void };
+
+/** Steps through days or months. */
+export function Stepper({ title, previousLabel, nextLabel, onStep }: StepperProps) {
+  return (
+    <View style={LAYOUT.row}>
+      <IconButton variant="plain" icon="chevron-left" label={previousLabel} onPress={() => onStep(-1)} />
+      <AppText isCentered variant="label" aria-live="polite" style={LAYOUT.fill}>
+        {title}
+      </AppText>
+      <IconButton variant="plain" icon="chevron-right" label={nextLabel} onPress={() => onStep(1)} />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PAGE_GUTTER, RADIUS, SPACING } from '@/components/theme/metrics';
+import { usePalette } from '@/components/theme/usePalette';
+import { useTransitionValue } from '@/components/theme/useTransitionValue';
+import { useSheetStore } from '@/store/sheetStore';
+import { hideToast, useToastStore, type Toast } from '@/store/toastStore';
+
+import { Banner } from './Banner';
+
+const TOAST_DURATION_MS = 3000;
+const ENTRY_OFFSET = -12;
+const TOAST_APPEARANCE = {
+  success: { icon: 'check-circle', tone: 'accent' },
+  error: { icon: 'error', tone: 'danger' },
+} as const;
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
+  return toast && !isSheetOpen ? <ToastView key={toast.id} {...toast} /> : null;
+}
+
+function ToastView({ type, message }: Toast) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const progress = useTransitionValue(1, 0);
+  const entryStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * ENTRY_OFFSET }],
+  }));
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  return (
+    <Animated.View
+      style={[styles.toast, { top: insets.top + SPACING.xs, boxShadow: palette.overlayShadow }, entryStyle]}
+    >
+      <Banner message={message} {...TOAST_APPEARANCE[type]} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: PAGE_GUTTER,
+    right: PAGE_GUTTER,
+    borderRadius: RADIUS.card,
+    pointerEvents: 'none',
+  },
+});

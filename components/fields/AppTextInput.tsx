@@ -1,0 +1,48 @@
+import { useState, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/components/theme/typography';
+import { usePalette } from '@/components/theme/usePalette';
+
+type AppTextInputProps = TextInputProps & {
+  /** The accessibility label. */
+  label: string;
+  variant?: TextVariant;
+  ref?: Ref<TextInput>;
+};
+
+/**
+ * Free text passes `defaultValue`, which is read once at mount: on iOS, a controlled `value` or `maxLength`
+ * interrupts Japanese conversion. Only number fields pass `value`.
+ */
+export function AppTextInput({
+  label,
+  variant = 'label',
+  defaultValue,
+  multiline,
+  style,
+  ...inputProps
+}: AppTextInputProps) {
+  const palette = usePalette();
+  const [initialText] = useState(defaultValue);
+  // On iOS, lineHeight moves the text of a single-line input off center.
+  const { lineHeight, ...fontStyle } = TYPOGRAPHY[variant];
+  return (
+    <TextInput
+      aria-label={label}
+      defaultValue={initialText}
+      multiline={multiline}
+      scrollEnabled={multiline ? false : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={palette.text.secondary}
+      cursorColor={palette.text.accent}
+      keyboardAppearance={palette.colorScheme}
+      style={[styles.input, fontStyle, multiline && { lineHeight }, { color: palette.text.primary }, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0 },
+});

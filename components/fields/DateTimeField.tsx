@@ -1,0 +1,72 @@
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
+import { useFormatters, useToday } from '@/hooks/common/useLocalization';
+import { getMaxRecordDate } from '@/lib/dates';
+
+import { FieldFrame } from './FieldFrame';
+import { FieldMessage } from './FieldMessage';
+import { useDateTimePicker, type PickerRequest } from './useDateTimePicker';
+
+type DateTimeFieldProps<Values extends FieldValues, Output> = Pick<PickerRequest, 'mode' | 'label'> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string | null>;
+  isOptional?: boolean;
+};
+
+/** A time, or a date up to tomorrow, that is bound to a field of an editor's form. */
+export function DateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  mode,
+  label,
+  isOptional,
+}: DateTimeFieldProps<Values, Output>) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime, joinList } = useFormatters();
+  const { field, fieldState } = useController({ control, name });
+  const value: string | null = field.value;
+  const { openPicker, pickerSheet } = useDateTimePicker({
+    mode,
+    label,
+    value,
+    maxDate: getMaxRecordDate(useToday()),
+    onChange: field.onChange,
+    onClear: isOptional ? () => field.onChange(null) : undefined,
+  });
+  const formatValue = mode === 'date' ? formatDate : formatTime;
+  const valueText = value === null ? t('common.notSet') : formatValue(value);
+
+  return (
+    <View style={LAYOUT.tightStack}>
+      <Touchable label={joinList([label, valueText])} onPress={openPicker}>
+        <FieldFrame hasError={fieldState.invalid} style={styles.frame}>
+          <View style={LAYOUT.fill}>
+            <AppText variant="caption" color="secondary">
+              {label}
+            </AppText>
+            <AppText
+              variant={value === null ? 'body' : 'label'}
+              color={value === null ? 'secondary' : 'primary'}
+            >
+              {valueText}
+            </AppText>
+          </View>
+          <Icon name="expand-more" />
+        </FieldFrame>
+      </Touchable>
+      <FieldMessage errorKey={fieldState.error?.message} />
+      {pickerSheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+});

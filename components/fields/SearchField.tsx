@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { LAYOUT } from '@/components/theme/layout';
+import { MIN_TOUCH_SIZE } from '@/components/theme/metrics';
+
+import { AppTextInput } from './AppTextInput';
+import { FieldFrame } from './FieldFrame';
+import { useClearableInput } from './useClearableInput';
+
+type SearchFieldProps = {
+  label: string;
+  /** The input is uncontrolled: of the values that the parent sets, only '' reaches it. */
+  searchText: string;
+  onChangeText(searchText: string): void;
+};
+
+export function SearchField({ label, searchText, onChangeText }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const inputRef = useClearableInput(searchText);
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <FieldFrame isFocused={isFocused} style={[LAYOUT.row, styles.frame]}>
+      <Icon name="search" color="accent" />
+      <AppTextInput
+        ref={inputRef}
+        variant="body"
+        label={label}
+        placeholder={label}
+        autoCorrect={false}
+        autoCapitalize="words"
+        returnKeyType="search"
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+      {searchText !== '' && (
+        <IconButton
+          variant="plain"
+          icon="close"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { minHeight: 48, paddingVertical: 0, paddingRight: 0 },
+  input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,10 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+export function useAppStateListener(listener: (isForeground: boolean) => void): void {
+  const notifyListener = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => notifyListener(state === 'active'));
+    return () => subscription.remove();
+  }, []);
+}
