@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { RowGroup } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { LongTermThemeRow } from '@/components/longTerm/LongTermThemeRow';
+import type { LongTermThemeSummary } from '@/services/longTermThemes/longTermThemes';
+
+export function LongTermSection({ themes }: { themes: LongTermThemeSummary[] }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader
+        title={t('longTerm.title')}
+        action={
+          <Button
+            variant="text"
+            size="sm"
+            label={t('common.seeAll')}
+            onPress={() => navigation.navigate('LongTermThemes')}
+          />
+        }
+      />
+      <RowGroup>
+        {themes.map((theme) => (
+          <LongTermThemeRow key={theme.id} theme={theme} maxTitleLines={3} />
+        ))}
+        {themes.length === 0 && (
+          <ListRow
+            icon="add"
+            title={t('longTerm.add')}
+            subtitle={t('longTerm.addDetail')}
+            onPress={() => navigation.navigate('LongTermThemeEditor', {})}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Touchable, type TouchableProps } from '@/components/common/Touchable';
+import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
+import type { TextVariant } from '@/components/theme/typography';
+import { useFormatters } from '@/hooks/common/useLocalization';
+
+type SummaryCardProps = Pick<TouchableProps, 'accessibilityHint' | 'onPress'> & {
+  caption: string;
+  value: string;
+  valueVariant: TextVariant;
+  graphic: ReactNode;
+};
+
+export function SummaryCard({ caption, value, valueVariant, graphic, ...touchableProps }: SummaryCardProps) {
+  const { joinList } = useFormatters();
+  return (
+    <Touchable label={joinList([caption, value])} style={LAYOUT.grow} {...touchableProps}>
+      <Card style={[LAYOUT.row, styles.card]}>
+        <View style={LAYOUT.fill}>
+          <AppText variant="caption" color="secondary">
+            {caption}
+          </AppText>
+          <AppText variant={valueVariant}>{value}</AppText>
+        </View>
+        {graphic}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minHeight: 74, gap: 0, padding: SPACING.md },
+});

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DanRing } from '@/components/grading/DanRing';
+import { useCountdownDescription } from '@/components/grading/useCountdownDescription';
+import { OPACITY, RADIUS } from '@/components/theme/metrics';
+import { usePalette } from '@/components/theme/usePalette';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import type { Eligibility } from '@/lib/eligibility';
+
+import { SummaryCard } from './SummaryCard';
+
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 28;
+const MAX_LARGE_COUNTDOWN_LENGTH = 9;
+
+/** `dailyTotals` is ordered oldest first and ends with today. */
+export function SuburiSummaryCard({ dailyTotals }: { dailyTotals: number[] }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { formatNumber, formatQuantity, joinList } = useFormatters();
+  const maxTotal = Math.max(1, ...dailyTotals);
+  const bars = dailyTotals.map((total, index) => {
+    const height = Math.max(MIN_BAR_HEIGHT, (total / maxTotal) * MAX_BAR_HEIGHT);
+    const opacity = index === dailyTotals.length - 1 ? 1 : OPACITY.inactiveBar;
+    return (
+      <View key={index} style={[styles.bar, { height, opacity, backgroundColor: palette.fill.accent }]} />
+    );
+  });
+  return (
+    <SummaryCard
+      caption={t('home.todaySuburi')}
+      value={formatQuantity(dailyTotals.at(-1) ?? 0, 'swings')}
+      valueVariant="title"
+      graphic={<View style={styles.bars}>{bars}</View>}
+      accessibilityHint={t('home.suburiHistory', { values: joinList(dailyTotals.map(formatNumber)) })}
+      onPress={() => navigation.navigate('Suburi', {})}
+    />
+  );
+}
+
+export function CountdownSummaryCard({ eligibility }: { eligibility: Eligibility }) {
+  const navigation = useNavigation();
+  const { caption, shortCaption = caption, value, ring } = useCountdownDescription(eligibility);
+  return (
+    <SummaryCard
+      caption={shortCaption}
+      value={value}
+      valueVariant={value.length > MAX_LARGE_COUNTDOWN_LENGTH ? 'bodyStrong' : 'heading'}
+      graphic={ring && <DanRing {...ring} size={44} />}
+      onPress={() => navigation.navigate('RankEditor')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'flex-end', gap: 3, marginBottom: 6 },
+  bar: { width: 5, borderRadius: RADIUS.bar },
+});

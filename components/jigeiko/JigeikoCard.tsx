@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { IconTile, InitialTile } from '@/components/common/Tile';
+import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import type { JigeikoSummary } from '@/services/jigeiko/jigeikoQueries';
+
+export function JigeikoCard({ entry }: { entry: JigeikoSummary }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { joinDetails, joinList } = useFormatters();
+  const title = entry.personName ?? t('common.deleted');
+  const subtitle = joinDetails([entry.personRank, t(`jigeiko.stances.${entry.stance}`)]);
+  const reunionText =
+    entry.reunionYears === null ? null : t('jigeiko.reunion', { count: entry.reunionYears });
+  const excerpt = entry.advice || entry.notes;
+  return (
+    <Card variant="rows">
+      <ListRow
+        label={joinList([title, subtitle, reunionText, excerpt])}
+        leading={
+          entry.personName === null ? <IconTile icon="person" tone="neutral" /> : <InitialTile text={title} />
+        }
+        title={title}
+        subtitle={subtitle}
+        onPress={() =>
+          navigation.navigate('JigeikoEditor', { practiceId: entry.practiceId, jigeikoId: entry.id })
+        }
+      >
+        {reunionText !== null && (
+          <View style={[LAYOUT.row, styles.detail]}>
+            <Badge tone="info" icon="history" label={reunionText} />
+          </View>
+        )}
+        {excerpt !== '' && (
+          <AppText numberOfLines={3} style={styles.detail}>
+            {excerpt}
+          </AppText>
+        )}
+      </ListRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { marginTop: SPACING.xs },
+});

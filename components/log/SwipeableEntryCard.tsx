@@ -1,0 +1,86 @@
+import { memo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { LAYOUT } from '@/components/theme/layout';
+import { OPACITY, RADIUS, SPACING } from '@/components/theme/metrics';
+import type { Palette } from '@/components/theme/palette';
+import { useStyles } from '@/components/theme/usePalette';
+import { useDeleteLogEntry, useOpenLogEditor } from '@/hooks/useLog';
+import type { LogEntry } from '@/services/log/logEntries';
+
+import { EntryCard } from './EntryCard';
+import { useEntryDescription } from './useEntryDescription';
+
+/** Opens its editor on a tap and reveals Delete on a swipe. Screen readers get a `delete` action instead. */
+export const SwipeableEntryCard = memo(function SwipeableEntryCard({ entry }: { entry: LogEntry }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const description = useEntryDescription(entry);
+  const openEditor = useOpenLogEditor();
+  const confirmAndDelete = useDeleteLogEntry();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  function deleteEntry() {
+    swipeableRef.current?.close();
+    void confirmAndDelete(entry);
+  }
+
+  const renderDeleteButton = () => (
+    <View style={styles.actionSlot}>
+      {isSwiped && (
+        <Pressable
+          role="button"
+          aria-label={t('common.delete')}
+          onPress={deleteEntry}
+          style={styles.deleteButton}
+        >
+          <Icon name="delete-outline" size="md" color="onFill" />
+          <AppText isCompact variant="captionStrong" color="onFill">
+            {t('common.delete')}
+          </AppText>
+        </Pressable>
+      )}
+    </View>
+  );
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      containerStyle={styles.container}
+    >
+      <Pressable
+        role="button"
+        aria-label={description.accessibilityLabel}
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={deleteEntry}
+        onPress={() => !isSwiped && openEditor(entry)}
+        style={({ pressed }) => pressed && !isSwiped && styles.pressed}
+      >
+        <EntryCard {...description} />
+      </Pressable>
+    </ReanimatedSwipeable>
+  );
+});
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    container: { overflow: 'visible' },
+    pressed: { opacity: OPACITY.pressed },
+    actionSlot: { width: 88, paddingLeft: SPACING.sm },
+    deleteButton: {
+      ...LAYOUT.center,
+      flex: 1,
+      borderRadius: RADIUS.listCard,
+      backgroundColor: palette.fill.danger,
+    },
+  });

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/common/Icon';
+import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import type { LongTermThemeSummary } from '@/services/longTermThemes/longTermThemes';
+
+export function useSourceDescription(theme: LongTermThemeSummary): { icon: IconName; label: string } {
+  const { t } = useTranslation();
+  const { formatDan, formatReference } = useFormatters();
+  const name = formatReference(theme.personName, theme.deletedPersonId);
+  switch (theme.source) {
+    case 'jigeiko':
+      return {
+        icon: 'forum',
+        label: name === null ? t('jigeiko.title') : t('longTerm.jigeikoSource', { name }),
+      };
+    case 'grading':
+      return {
+        icon: 'workspace-premium',
+        label: theme.dan === null ? t('grading.title') : t('grading.danTitle', { dan: formatDan(theme.dan) }),
+      };
+    case 'manual':
+      return { icon: 'flag', label: t('longTerm.manualSource') };
+  }
+}
+
+type LongTermThemeRowProps = Pick<ListRowProps, 'trailing' | 'maxTitleLines'> & {
+  theme: LongTermThemeSummary;
+};
+
+export function LongTermThemeRow({ theme, ...rowProps }: LongTermThemeRowProps) {
+  const navigation = useNavigation();
+  const { icon, label } = useSourceDescription(theme);
+  return (
+    <ListRow
+      icon={icon}
+      title={theme.text}
+      subtitle={label}
+      onPress={() => navigation.navigate('LongTermThemeEditor', { themeId: theme.id })}
+      {...rowProps}
+    />
+  );
+}

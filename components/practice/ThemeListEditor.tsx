@@ -1,0 +1,71 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { RowGroup } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { PAGE_GUTTER, SPACING } from '@/components/theme/metrics';
+import type { PracticeEditor } from '@/hooks/usePracticeEditor';
+import { filterMissingSuggestions } from '@/lib/carryOver';
+import type { PracticeEditorData } from '@/services/practices/getPracticeEditorData';
+
+import { NewThemeRow } from './NewThemeRow';
+import { ThemeRow } from './ThemeRow';
+
+type ThemeListEditorProps = { editor: PracticeEditor; data: PracticeEditorData };
+
+export function ThemeListEditor({ editor, data }: ThemeListEditorProps) {
+  const { t } = useTranslation();
+  const themes = useWatch({ control: editor.form.control, name: 'themes' });
+  const suggestions = filterMissingSuggestions(data.suggestions, themes);
+
+  // The carried copies of an unsaved plan get new ids at each refetch, so they are matched by their source.
+  const findStoredTheme = (id: string, carriedFromId: string | null) =>
+    data.themes.find(
+      (theme) => theme.id === id || (carriedFromId !== null && theme.carriedFromId === carriedFromId),
+    );
+
+  return (
+    <>
+      <RowGroup>
+        {themes.map(({ id, text, carriedFromId }, index) => (
+          <ThemeRow
+            key={id}
+            label={t('practice.themeField', { number: index + 1 })}
+            text={text}
+            storedTheme={findStoredTheme(id, carriedFromId)}
+            onChangeText={(nextText) => editor.setThemeText(id, nextText)}
+            onRemove={() => editor.removeTheme(id)}
+          />
+        ))}
+        <NewThemeRow editor={editor} />
+      </RowGroup>
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.suggestionList}
+          contentContainerStyle={styles.suggestionListContent}
+        >
+          {suggestions.map(({ text }) => (
+            <Chip
+              key={text}
+              icon="add"
+              text={text}
+              label={t('practice.addSuggestion', { text })}
+              onPress={() => editor.addTheme(text)}
+              style={styles.suggestion}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestionList: { flexGrow: 0, marginHorizontal: -PAGE_GUTTER },
+  suggestionListContent: { gap: SPACING.sm, paddingHorizontal: PAGE_GUTTER },
+  suggestion: { maxWidth: 264, paddingHorizontal: SPACING.lg },
+});

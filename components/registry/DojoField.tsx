@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { Button } from '@/components/common/Button';
+import { ListRow } from '@/components/common/ListRow';
+import { SelectableRow } from '@/components/common/SelectableRow';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import { useRecord } from '@/hooks/common/useRecord';
+import { useCreateDojo, useDojos } from '@/hooks/useDojos';
+
+import { NamePicker } from './NamePicker';
+
+type DojoSelection = { dojoId: string | null; onChange(dojoId: string | null): void };
+
+/** A row that shows the chosen dojo and opens the dojo picker. */
+export function DojoField({ label, dojoId, onChange }: DojoSelection & { label: string }) {
+  const { t } = useTranslation();
+  const { joinList } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const { data: dojo } = useRecord('dojos', dojoId ?? '');
+  const dojoName = dojo?.deletedAt ? t('common.deleted') : dojo?.name;
+  const title = dojoId === null ? t('dojo.choose') : (dojoName ?? '');
+
+  function selectDojo(id: string | null) {
+    setIsOpen(false);
+    onChange(id);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="place"
+        label={joinList([label, title])}
+        title={title}
+        titleColor={dojoId === null ? 'secondary' : 'primary'}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet isFullHeight title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <DojoPicker dojoId={dojoId} onChange={selectDojo} />
+        {dojoId !== null && (
+          <Button variant="neutral" label={t('dojo.none')} onPress={() => selectDojo(null)} />
+        )}
+      </BottomSheet>
+    </>
+  );
+}
+
+function DojoPicker({ dojoId, onChange }: DojoSelection) {
+  return (
+    <NamePicker
+      query={useDojos()}
+      createItem={useCreateDojo()}
+      onCreated={onChange}
+      renderRow={({ id, name, area }) => (
+        <SelectableRow
+          role="radio"
+          icon="place"
+          title={name}
+          subtitle={area}
+          isSelected={id === dojoId}
+          onPress={() => onChange(id)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { IconTile, InitialTile } from '@/components/common/Tile';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import { usePerson } from '@/hooks/usePersons';
+
+import { PersonPicker } from './PersonPicker';
+
+type PersonFieldProps = {
+  label: string;
+  personId: string | null;
+  isOptional?: boolean;
+  onChange(personId: string | null): void;
+};
+
+/** A card that shows the chosen person and opens the person picker. */
+export function PersonField({ label, personId, isOptional, onChange }: PersonFieldProps) {
+  const { t } = useTranslation();
+  const { formatAffiliation, joinList } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const { data: person, isPlaceholderData } = usePerson(personId);
+  const personName = person === null && !isPlaceholderData ? t('common.deleted') : person?.name;
+  const title = personId === null ? t('person.choose') : (personName ?? '');
+
+  function selectPerson(id: string | null) {
+    setIsOpen(false);
+    onChange(id);
+  }
+
+  return (
+    <Card variant="rows">
+      <ListRow
+        label={joinList([label, title])}
+        leading={person ? <InitialTile text={person.name} size="md" /> : <IconTile icon="person" size="md" />}
+        title={title}
+        subtitle={person ? formatAffiliation(person) : label}
+        trailing={<Icon name="expand-more" color="primary" />}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet isFullHeight title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <PersonPicker role="radio" selectedIds={[personId]} onPressPerson={selectPerson} />
+        {isOptional && personId !== null && (
+          <Button variant="neutral" label={t('person.none')} onPress={() => selectPerson(null)} />
+        )}
+      </BottomSheet>
+    </Card>
+  );
+}

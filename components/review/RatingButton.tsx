@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { AppText } from '@/components/common/AppText';
+import { Touchable } from '@/components/common/Touchable';
+import { LAYOUT } from '@/components/theme/layout';
+import { RADIUS, SPACING } from '@/components/theme/metrics';
+import { usePalette } from '@/components/theme/usePalette';
+import { useTransitionValue } from '@/components/theme/useTransitionValue';
+import type { Rating } from '@/lib/schemas/entities';
+
+import { RATING_APPEARANCE, RatingSymbol } from './RatingMark';
+
+const SELECTED_SYMBOL_SCALE = 1.15;
+
+type RatingButtonProps = { rating: Rating; isSelected: boolean; onPress(): void };
+
+export function RatingButton({ rating, isSelected, onPress }: RatingButtonProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const scale = useTransitionValue(isSelected ? SELECTED_SYMBOL_SCALE : 1);
+  const symbolStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const fillColor = palette.fill[RATING_APPEARANCE[rating].tone];
+  const colorStyle = isSelected
+    ? { backgroundColor: fillColor, borderColor: fillColor }
+    : { borderColor: palette.border };
+  const contentColor = isSelected ? 'onFill' : 'secondary';
+
+  return (
+    <Touchable
+      role="radio"
+      label={t(`rating.${rating}`)}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[LAYOUT.center, styles.button, colorStyle]}
+    >
+      <Animated.View style={symbolStyle}>
+        <RatingSymbol rating={rating} size={22} color={contentColor} />
+      </Animated.View>
+      <AppText isCentered variant="captionStrong" color={contentColor}>
+        {t(`rating.${rating}`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minHeight: 64,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+});

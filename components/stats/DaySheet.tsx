@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, type SheetProps } from '@/components/common/BottomSheet';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { EmptyHint } from '@/components/common/EmptyState';
+import { QueryFallback } from '@/components/common/QueryFallback';
+import { SheetEntryList } from '@/components/log/SheetEntryList';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import { useDayEntries, useOpenLogEditor } from '@/hooks/useLog';
+import type { IsoDate } from '@/lib/dates';
+
+type DaySheetProps = SheetProps & { date: IsoDate };
+
+export function DaySheet({ date, isOpen, onClose }: DaySheetProps) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  return (
+    <BottomSheet title={useFormatters().formatDay(date)} isOpen={isOpen} onClose={onClose}>
+      <DayEntries date={date} onClose={onClose} />
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('practice.newTitle')}
+        onPress={() => {
+          onClose();
+          navigation.navigate('PracticeEditor', { date });
+        }}
+      />
+    </BottomSheet>
+  );
+}
+
+function DayEntries({ date, onClose }: Omit<DaySheetProps, 'isOpen'>) {
+  const { t } = useTranslation();
+  const query = useDayEntries(date);
+  const openEditor = useOpenLogEditor();
+  if (!query.data) return <QueryFallback query={query} cardCount={1} />;
+  if (query.data.length === 0) {
+    return (
+      <Card>
+        <EmptyHint icon="event" message={t('stats.emptyDay')} />
+      </Card>
+    );
+  }
+  return (
+    <SheetEntryList
+      entries={query.data}
+      onPressEntry={(entry) => {
+        onClose();
+        openEditor(entry);
+      }}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { Button } from '@/components/common/Button';
+import { EmptyHint } from '@/components/common/EmptyState';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Touchable } from '@/components/common/Touchable';
+import { LAYOUT } from '@/components/theme/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import { useOpponentRanking } from '@/hooks/useStats';
+import type { StatsPeriod } from '@/lib/statsPeriods';
+import type { OpponentTotal } from '@/services/stats/opponentStats';
+
+import { StatsCard } from './StatsCard';
+
+const MAX_CARD_ROW_COUNT = 5;
+
+export function RankingCard({ period }: { period: StatsPeriod }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { formatNumber, joinList } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const query = useOpponentRanking(period);
+  const ranking = query.data ?? [];
+  const maxCount = ranking[0]?.jigeikoCount ?? 1;
+
+  function openPerson(personId: string) {
+    setIsSheetOpen(false);
+    navigation.navigate('PersonDetail', { personId });
+  }
+
+  const renderRow = ({ personId, name, jigeikoCount }: OpponentTotal, index: number) => (
+    <Touchable
+      key={personId}
+      label={joinList([String(index + 1), name, t('stats.jigeikoCount', { count: jigeikoCount })])}
+      onPress={() => openPerson(personId)}
+      style={[LAYOUT.row, styles.row]}
+    >
+      <AppText variant="label" color="secondary" style={styles.position}>
+        {index + 1}
+      </AppText>
+      <AppText variant="label" style={LAYOUT.fill}>
+        {name}
+      </AppText>
+      <ProgressBar fraction={jigeikoCount / maxCount} style={styles.bar} />
+      <AppText variant="label" style={styles.count}>
+        {formatNumber(jigeikoCount)}
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <StatsCard title={t('stats.ranking')} query={query}>
+      {ranking.length === 0 ? (
+        <EmptyHint icon="people-alt" message={t('stats.noRanking')} />
+      ) : (
+        <View style={styles.rows}>{ranking.slice(0, MAX_CARD_ROW_COUNT).map(renderRow)}</View>
+      )}
+      {ranking.length > MAX_CARD_ROW_COUNT && (
+        <Button
+          size="sm"
+          variant="secondary"
+          label={t('common.seeAll')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      <BottomSheet title={t('stats.ranking')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        <FlatList
+          data={ranking}
+          initialNumToRender={20}
+          keyExtractor={(total) => total.personId}
+          renderItem={({ item, index }) => renderRow(item, index)}
+        />
+      </BottomSheet>
+    </StatsCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginVertical: -SPACING.sm },
+  row: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.sm, paddingVertical: SPACING.xs },
+  position: { minWidth: 20 },
+  bar: { flex: 0.8 },
+  count: { minWidth: 32, textAlign: 'right' },
+});

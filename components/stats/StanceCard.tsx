@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyHint } from '@/components/common/EmptyState';
+import { RADIUS } from '@/components/theme/metrics';
+import type { Palette } from '@/components/theme/palette';
+import { useStyles } from '@/components/theme/usePalette';
+import { useStanceTotals } from '@/hooks/useStats';
+import { sumBy } from '@/lib/collections';
+import type { StatsPeriod } from '@/lib/statsPeriods';
+
+import { Legend } from './Legend';
+import { StatsCard } from './StatsCard';
+
+function formatPercent(fraction: number): string {
+  return fraction < 0.005 ? '<1%' : `${Math.round(fraction * 100)}%`;
+}
+
+export function StanceCard({ period }: { period: StatsPeriod }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const query = useStanceTotals(period);
+  const totals = query.data ?? [];
+  const totalCount = sumBy(totals, (total) => total.jigeikoCount);
+  const legendItems = totals.map(({ stance, jigeikoCount }) => ({
+    label: `${t(`jigeiko.stances.${stance}`)} ${formatPercent(jigeikoCount / totalCount)}`,
+    markerStyle: [styles.marker, styles[stance]],
+  }));
+
+  return (
+    <StatsCard title={t('stats.stances')} query={query}>
+      {totalCount === 0 ? (
+        <EmptyHint icon="donut-large" message={t('stats.noStances')} />
+      ) : (
+        <>
+          <View style={styles.bar}>
+            {totals.map(({ stance, jigeikoCount }) => (
+              <View key={stance} style={[styles.segment, styles[stance], { flexGrow: jigeikoCount }]} />
+            ))}
+          </View>
+          <Legend items={legendItems} />
+        </>
+      )}
+    </StatsCard>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    bar: { flexDirection: 'row', gap: 3 },
+    segment: { flexBasis: 4, height: 14, borderRadius: RADIUS.bar },
+    marker: { width: 10, height: 10, borderRadius: RADIUS.pill },
+    chudan: { backgroundColor: palette.fill.accent },
+    jodan: { backgroundColor: palette.fill.info },
+    nito: { backgroundColor: palette.fill.warning },
+    hasso: { backgroundColor: palette.fill.danger },
+    waki: { backgroundColor: palette.extraChartFill },
+    other: { backgroundColor: palette.fill.neutral },
+  });

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { EmptyHint } from '@/components/common/EmptyState';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { BOUT_SIDES } from '@/components/match/PointMark';
+import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
+import { useTechniqueTotals } from '@/hooks/useStats';
+import type { StatsPeriod } from '@/lib/statsPeriods';
+import type { TechniqueTotal } from '@/services/stats/opponentStats';
+
+import { StatsCard } from './StatsCard';
+
+export function TechniqueCard({ period }: { period: StatsPeriod }) {
+  const { t } = useTranslation();
+  const query = useTechniqueTotals(period);
+  const totals = query.data ?? [];
+  const maxCount = Math.max(0, ...totals.flatMap((total) => [total.scoredCount, total.concededCount]));
+
+  return (
+    <StatsCard title={t('stats.techniques')} query={query}>
+      {maxCount === 0 ? (
+        <EmptyHint icon="emoji-events" message={t('stats.noTechniques')} />
+      ) : (
+        <>
+          <View style={[LAYOUT.row, LAYOUT.spaceBetween]}>
+            {BOUT_SIDES.map((side) => (
+              <AppText key={side} variant="caption" color="secondary">
+                {t(`bout.${side}`)}
+              </AppText>
+            ))}
+          </View>
+          {totals.map((total) => (
+            <TechniqueRow key={total.technique} {...total} maxCount={maxCount} />
+          ))}
+        </>
+      )}
+    </StatsCard>
+  );
+}
+
+function TechniqueRow({
+  technique,
+  scoredCount,
+  concededCount,
+  maxCount,
+}: TechniqueTotal & { maxCount: number }) {
+  const { t } = useTranslation();
+  const name = t(`bout.techniques.${technique}`);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('stats.techniqueSummary', { technique: name, scoredCount, concededCount })}
+      style={[LAYOUT.row, styles.row]}
+    >
+      <AppText variant="label" style={styles.count}>
+        {scoredCount}
+      </AppText>
+      <ProgressBar isReversed fraction={scoredCount / maxCount} style={LAYOUT.fill} />
+      <AppText isCentered variant="label" style={styles.name}>
+        {name}
+      </AppText>
+      <ProgressBar tone="danger" fraction={concededCount / maxCount} style={LAYOUT.fill} />
+      <AppText variant="label" style={[styles.count, styles.concededCount]}>
+        {concededCount}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xs },
+  count: { minWidth: 30 },
+  concededCount: { textAlign: 'right' },
+  name: { minWidth: 76 },
+});

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Technique } from '@/lib/schemas/entities';
+import { boutFormSchema, createMatchFormSchema } from '@/lib/schemas/forms';
+import { suggestBoutResult } from '@/lib/suggestBoutResult';
+import {
+  createBout,
+  deleteBout,
+  getBoutEditorData,
+  updateBout,
+  type BoutEditorData,
+} from '@/services/matches/bouts';
+import {
+  createMatch,
+  deleteMatch,
+  getMatchEditorData,
+  updateMatch,
+  type MatchEditorData,
+} from '@/services/matches/matches';
+
+import { useInitialDate, useToday } from './common/useLocalization';
+import { useRecordEditor } from './common/useRecordEditor';
+import { useServiceQuery } from './common/useServiceQuery';
+import { useDeletePrompts } from './useDeletePrompts';
+
+export type BoutSide = 'scored' | 'conceded';
+
+export function useMatchEditorData(id: string) {
+  return useServiceQuery(['matchEditor', id], (context) => getMatchEditorData(context, id));
+}
+
+export function useMatchEditor(id: string, { match }: MatchEditorData) {
+  const initialDate = useInitialDate();
+  const storedValues = {
+    kind: match?.kind ?? 'tournament',
+    eventName: match?.eventName ?? '',
+    date: match?.date ?? initialDate,
+    award: match?.award ?? '',
+  };
+  return useRecordEditor({
+    id,
+    isSaved: match !== null,
+    schema: createMatchFormSchema(useToday()),
+    storedValues,
+    createRecord: createMatch,
+    updateRecord: updateMatch,
+    deleteRecord: deleteMatch,
+    deletePrompt: useDeletePrompts().getMatchPrompt(storedValues),
+  });
+}
+
+export function useBoutEditorData(id: string, matchId: string) {
+  return useServiceQuery(['boutEditor', id, matchId], (context) => getBoutEditorData(context, id, matchId));
+}
+
+export function useBoutEditor(id: string, matchId: string, { bout, defaults }: BoutEditorData) {
+  const { t } = useTranslation();
+  const { personId, result, scored, conceded, teamPosition } = bout ?? defaults;
+  const editor = useRecordEditor({
+    id,
+    isSaved: bout !== null,
+    schema: boutFormSchema,
+    storedValues: { personId: bout?.deletedPersonId ?? personId, result, scored, conceded, teamPosition },
+    createRecord: (context, newId, values) => createBout(context, newId, { ...values, matchId }),
+    updateRecord: updateBout,
+    deleteRecord: deleteBout,
+    deletePrompt: { title: t('bout.deleteTitle'), message: t('bout.deleteMessage') },
+  });
+
+  /** The result follows the points, unless the user has overridden the suggested one. */
+  function setPoints(side: BoutSide, points: Technique[]) {
+    const values = editor.form.getValues();
+    const isOverridden = values.result !== suggestBoutResult(values);
+    editor.setField(side, points);
+    if (!isOverridden) editor.setField('result', suggestBoutResult({ ...values, [side]: points }));
+  }
+
+  return { ...editor, setPoints };
+}

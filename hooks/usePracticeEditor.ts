@@ -1,0 +1,105 @@
+import type { IsoDate } from '@/lib/dates';
+import { selectPracticeDefaults } from '@/lib/practiceDefaults';
+import { themeField } from '@/lib/schemas/formFields';
+import { createPracticeFormSchema, type PracticeFormValues } from '@/lib/schemas/forms';
+import { getPracticeEditorData, type PracticeEditorData } from '@/services/practices/getPracticeEditorData';
+import { createPractice, deletePractice, updatePractice } from '@/services/practices/practices';
+
+import { useToday } from './common/useLocalization';
+import { useRecordEditor } from './common/useRecordEditor';
+import { useAdapters } from './common/useRuntime';
+import { useServiceQuery } from './common/useServiceQuery';
+import { useDeletePrompts } from './useDeletePrompts';
+
+const PREFILLED_FIELD_NAMES = ['startTime', 'durationMin', 'dojoId'] as const;
+
+export type PracticeEditor = ReturnType<typeof usePracticeEditor>;
+
+export function usePracticeEditorData(practiceId: string) {
+  return useServiceQuery(['practiceEditor', practiceId], (context) =>
+    getPracticeEditorData(context, practiceId),
+  );
+}
+
+/** Returns the values of the saved practice, or those of a new plan on `newPlanDate`. */
+function toFormValues(
+  { practice, templates, themes }: PracticeEditorData,
+  newPlanDate: IsoDate,
+): PracticeFormValues {
+  const { startTime, durationMin, dojoId } = practice ?? selectPracticeDefaults(templates, newPlanDate);
+  return {
+    date: practice?.date ?? newPlanDate,
+    startTime,
+    durationMin: String(durationMin),
+    dojoId: practice?.deletedDojoId ?? dojoId,
+    isVisiting: practice?.isVisiting ?? false,
+    themes: themes.map(({ id, text, carriedFromId }) => ({ id, text, carriedFromId })),
+    newThemeText: '',
+  };
+}
+
+export function usePracticeEditor(practiceId: string, data: PracticeEditorData, newPlanDate: IsoDate) {
+  const { generateId } = useAdapters();
+  const storedValues = toFormValues(data, newPlanDate);
+  const editor = useRecordEditor({
+    id: practiceId,
+    isSaved: data.practice !== null,
+    schema: createPracticeFormSchema(data.practice?.status ?? 'planned', useToday()),
+    storedValues,
+    createRecord: createPractice,
+    updateRecord: updatePractice,
+    deleteRecord: deletePractice,
+    deletePrompt: useDeletePrompts().getPracticePrompt(storedValues),
+  });
+  const { form, setField } = editor;
+
+  /** In a new plan, each field that still has its prefilled value takes the value for the new weekday. */
+  function changeDate(date: IsoDate) {
+    const previousDefaults = toFormValues(data, form.getValues('date'));
+    const nextDefaults = toFormValues(data, date);
+    for (const fieldName of PREFILLED_FIELD_NAMES) {
+      if (form.getValues(fieldName) === previousDefaults[fieldName])
+        setField(fieldName, nextDefaults[fieldName]);
+    }
+    setField('date', date);
+  }
+
+  function addTheme(text: string) {
+    setField('themes', [...form.getValues('themes'), { id: generateId(), text, carriedFromId: null }]);
+  }
+
+  function setThemeText(id: string, text: string) {
+    const themes = form.getValues('themes').map((theme) => (theme.id === id ? { ...theme, text } : theme));
+    setField('themes', themes);
+  }
+
+  function removeTheme(id: string) {
+    const themes = form.getValues('themes').filter((theme) => theme.id !== id);
+    setField('themes', themes);
+  }
+
+  /** Moves the text of the add field into the list. Text over the limit stays in the field. */
+  function commitNewTheme() {
+    const { data: text } = themeField.safeParse(form.getValues('newThemeText'));
+    if (text === undefined) return;
+    if (text !== '') addTheme(text);
+    setField('newThemeText', '');
+  }
+
+  return {
+    ...editor,
+    changeDate,
+    addTheme,
+    setThemeText,
+    removeTheme,
+    commitNewTheme,
+    saveForm(nextAction: () => void) {
+      commitNewTheme();
+      return editor.saveForm(nextAction);
+    },
+    saveAndClose() {
+      commitNewTheme();
+      return editor.saveAndClose();
+    },
+  };
+}

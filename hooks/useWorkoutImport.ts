@@ -1,0 +1,67 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Workout } from '@/lib/workout';
+import {
+  importWorkout,
+  linkWorkout,
+  listImportableWorkouts,
+  unlinkWorkout,
+} from '@/services/workouts/workoutLinks';
+import { requestConfirmation } from '@/store/dialogStore';
+import { showToast } from '@/store/toastStore';
+
+import { playSuccessHaptic } from './common/haptics';
+import { useExclusiveAction } from './common/useExclusiveAction';
+import { useServiceMutation } from './common/useServiceMutation';
+import { useServiceQuery } from './common/useServiceQuery';
+
+export function useImportableWorkouts(workouts: Workout[]) {
+  return useServiceQuery(['importableWorkouts', workouts], (context) =>
+    listImportableWorkouts(context, workouts),
+  );
+}
+
+/** Both actions end on the editor of the practice that holds the workout. */
+export function useWorkoutImport() {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const runExclusively = useExclusiveAction();
+  const writeImport = useServiceMutation(importWorkout);
+  const writeLink = useServiceMutation(linkWorkout);
+
+  function openPractice(practiceId: string, message: string) {
+    playSuccessHaptic();
+    showToast('success', message);
+    // popTo returns to the editor below this screen, or replaces this screen when there is none.
+    if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('PracticeEditor', { practiceId }));
+  }
+
+  return {
+    importAsNewPractice: (workout: Workout) =>
+      runExclusively(async () => {
+        const result = await writeImport(workout);
+        if (result.isSuccess) openPractice(result.data, t('workout.importedToast'));
+      }),
+    linkToPractice: (workout: Workout, practiceId: string) =>
+      runExclusively(async () => {
+        if ((await writeLink(practiceId, workout)).isSuccess)
+          openPractice(practiceId, t('workout.linkedToast'));
+      }),
+  };
+}
+
+export function useUnlinkWorkout() {
+  const { t } = useTranslation();
+  const writeUnlink = useServiceMutation(unlinkWorkout);
+  return async (practiceId: string) => {
+    const isConfirmed = await requestConfirmation({
+      icon: 'link-off',
+      tone: 'danger',
+      title: t('workout.unlinkTitle'),
+      message: t('workout.unlinkMessage'),
+      confirmLabel: t('workout.unlink'),
+    });
+    if (isConfirmed) await writeUnlink(practiceId);
+  };
+}
