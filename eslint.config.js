@@ -44,6 +44,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       // tsc checks these, and it also resolves the .ios and .android suffixes.
       'import/no-unresolved': 'off',
       'import/namespace': 'off',

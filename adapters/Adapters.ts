@@ -17,6 +17,8 @@ export type Adapters = {
   generateId(): string;
   /** Milliseconds since the Unix epoch. */
   getCurrentTime(): number;
+  /** Sets the color scheme of system views, such as pickers and the navigation bar. */
+  setColorScheme(colorScheme: 'light' | 'dark' | 'unspecified'): void;
   dateTimePicker: DateTimePicker;
   workoutSource: WorkoutSource;
   systemSettings: SystemSettings;

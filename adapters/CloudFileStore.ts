@@ -28,7 +28,10 @@ export type CloudFile = {
  */
 export interface CloudFileStore {
   provider: 'iCloud' | 'googleDrive';
-  /** May show an account or consent prompt, so only a user action calls it. No other method prompts. */
+  /**
+   * May show an account or consent prompt, so only a user action calls it. Another method prompts only once,
+   * after the user revokes Drive access: Google Sign-In has no silent token request.
+   */
   requestAccess(): Promise<void>;
   listFiles(): Promise<CloudFile[]>;
   /** Returns null when `file` is listed but its content is not available yet. */

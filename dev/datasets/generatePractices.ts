@@ -1,5 +1,5 @@
 import { BUILTIN_SUBURI_TYPE_IDS } from '@/lib/builtinSuburiTypes';
-import { parseIsoDate, shiftDate, type IsoDate } from '@/lib/dates';
+import { getWeekdayIndex, shiftDate, type IsoDate } from '@/lib/dates';
 import type { Practice, Rating, Stance, Theme } from '@/lib/schemas/entities';
 
 import type { LogGenerator } from './LogGenerator';
@@ -17,8 +17,8 @@ const NO_WORKOUT = { workoutId: null, avgHr: null, maxHr: null, kcal: null };
 function listPastPracticeDates({ today, practiceCount, random }: LogGenerator): IsoDate[] {
   const dates: IsoDate[] = [];
   for (let date = shiftDate(today, -1); dates.length < practiceCount - 1; date = shiftDate(date, -1)) {
-    const isPracticeDay = PRACTICE_WEEKDAYS.includes(parseIsoDate(date).getDay());
-    if (isPracticeDay && random.getFraction() < ATTENDANCE_RATE) dates.push(date);
+    const isPracticeDay = PRACTICE_WEEKDAYS.includes(getWeekdayIndex(date));
+    if (isPracticeDay && (random.getFraction() < ATTENDANCE_RATE || dates.length === 0)) dates.push(date);
   }
   return dates.reverse();
 }
@@ -36,7 +36,7 @@ function addPractice(generator: LogGenerator, date: IsoDate, status: Practice['s
   const { random, records } = generator;
   const isReviewed = status === 'reviewed';
   const isVisiting = isReviewed && random.getFraction() < 0.15;
-  const isMorning = isReviewed && parseIsoDate(date).getDay() === SATURDAY;
+  const isMorning = isReviewed && getWeekdayIndex(date) === SATURDAY;
   return generator.addRecord('practices', {
     date,
     startTime: isMorning ? '10:00' : '19:00',

@@ -1,0 +1,39 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { Adapters } from '@/adapters/Adapters';
+import { DialogHost } from '@/components/common/Dialog';
+import { ToastHost } from '@/components/common/ToastHost';
+
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootNavigator } from './navigation/RootNavigator';
+import { AppearanceProvider } from './providers/AppearanceProvider';
+import { LocalizationProvider } from './providers/LocalizationProvider';
+import { RuntimeProvider } from './providers/RuntimeProvider';
+
+// RootNavigator or ErrorScreen hides the splash screen.
+void preventAutoHideAsync();
+
+export function App({ adapters }: { adapters: Adapters }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <AppearanceProvider setColorScheme={adapters.setColorScheme}>
+            <LocalizationProvider getCurrentTime={adapters.getCurrentTime}>
+              <ErrorBoundary>
+                <RuntimeProvider adapters={adapters}>
+                  <RootNavigator />
+                  <ToastHost />
+                  <DialogHost />
+                </RuntimeProvider>
+              </ErrorBoundary>
+            </LocalizationProvider>
+          </AppearanceProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

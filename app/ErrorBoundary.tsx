@@ -1,0 +1,16 @@
+import { Component, type PropsWithChildren } from 'react';
+
+import { ErrorScreen } from './ErrorScreen';
+
+export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return <ErrorScreen cause="crash" onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

@@ -1,0 +1,55 @@
+import { Columns } from '@/components/common/Columns';
+import { QueryFallback } from '@/components/common/QueryFallback';
+import { Screen } from '@/components/common/Screen';
+import { CountdownCard } from '@/components/grading/RankCard';
+import { GettingStarted } from '@/components/home/GettingStarted';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { HomeHero } from '@/components/home/HomeHero';
+import { LongTermSection } from '@/components/home/LongTermSection';
+import { PendingReviewRow } from '@/components/home/PendingReviewRow';
+import { QuickActions } from '@/components/home/QuickActions';
+import { CountdownSummaryCard, SuburiSummaryCard } from '@/components/home/SummaryCards';
+import { SyncPausedLine } from '@/components/settings/SyncPausedLine';
+import { useEligibility } from '@/hooks/useGradings';
+import { useHomeData } from '@/hooks/useHome';
+import { useStoreReviewRequest } from '@/hooks/useStoreReviewRequest';
+import type { HomeData } from '@/services/home/getHomeData';
+
+export function HomeScreen() {
+  const query = useHomeData();
+  useStoreReviewRequest(query.data?.isStoreReviewDue ?? false);
+  return (
+    <Screen
+      header={
+        <>
+          <HomeHeader />
+          <SyncPausedLine />
+        </>
+      }
+    >
+      {query.data ? <HomeContent data={query.data} /> : <QueryFallback query={query} />}
+    </Screen>
+  );
+}
+
+function HomeContent({ data }: { data: HomeData }) {
+  const eligibility = useEligibility();
+  const hasRank = eligibility.status !== 'rankUnset';
+  const hasSummary = data.hasPractices || hasRank || data.suburiTotals.some((total) => total > 0);
+  return (
+    <>
+      <HomeHero data={data} />
+      {data.pendingReviews && <PendingReviewRow {...data.pendingReviews} />}
+      <QuickActions />
+      {hasSummary && (
+        <Columns minColumnWidth={152}>
+          <SuburiSummaryCard dailyTotals={data.suburiTotals} />
+          {hasRank && <CountdownSummaryCard eligibility={eligibility} />}
+        </Columns>
+      )}
+      {!data.hasPractices && <GettingStarted />}
+      {!hasRank && <CountdownCard />}
+      <LongTermSection themes={data.longTermThemes} />
+    </>
+  );
+}

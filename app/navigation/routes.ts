@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { IsoDate } from '@/lib/dates';
+
+export type TabParamList = Record<'Home' | 'Log' | 'Stats' | 'Registry' | 'Settings', undefined>;
+
+/** An editor without the id of its record creates a new one. */
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  PracticeEditor: { practiceId?: string; date?: IsoDate };
+  Review: { practiceId: string };
+  /** Quick suburi when `practiceId` is absent. */
+  Suburi: { practiceId?: string };
+  JigeikoList: { practiceId: string };
+  JigeikoEditor: { practiceId: string; jigeikoId?: string; personId?: string };
+  /** Links the chosen workout to `practiceId` when it is present. */
+  WorkoutImport: { practiceId?: string };
+  LongTermThemes: undefined;
+  LongTermThemeEditor: { themeId?: string };
+  MatchEditor: { matchId?: string };
+  BoutEditor: { matchId: string; boutId?: string };
+  GradingEditor: { gradingId?: string };
+  PersonDetail: { personId: string };
+  PersonEditor: { personId?: string };
+  DojoDetail: { dojoId: string };
+  DojoEditor: { dojoId?: string };
+  RankEditor: undefined;
+  WorkoutTypes: undefined;
+  SuburiTypes: undefined;
+  SuburiTypeEditor: { typeId?: string };
+  Privacy: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  RouteName
+>;
+
+// Types useNavigation in every layer.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,32 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+
+import type { Adapters } from '@/adapters/Adapters';
+import { PALETTES } from '@/components/theme/palette';
+import { PaletteContext } from '@/components/theme/usePalette';
+import { useSettingsStore } from '@/store/settingsStore';
+
+export function AppearanceProvider({
+  setColorScheme,
+  children,
+}: PropsWithChildren<Pick<Adapters, 'setColorScheme'>>) {
+  const appearance = useSettingsStore((settings) => settings.appearance);
+  const deviceColorScheme = useColorScheme();
+  const isDark = (appearance === 'system' ? deviceColorScheme : appearance) === 'dark';
+  const palette = isDark ? PALETTES.dark : PALETTES.light;
+
+  useEffect(
+    () => setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    [appearance, setColorScheme],
+  );
+  useEffect(() => void setBackgroundColorAsync(palette.background), [palette]);
+
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </PaletteContext>
+  );
+}

@@ -1,0 +1,41 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+
+import type { Adapters } from '@/adapters/Adapters';
+import { ErrorScreen } from '@/app/ErrorScreen';
+import { useAppStateListener } from '@/hooks/common/useAppStateListener';
+import { RuntimeContext, type Runtime } from '@/hooks/common/useRuntime';
+
+import { startRuntime, stopRuntime } from './startRuntime';
+
+export function RuntimeProvider({ adapters, children }: PropsWithChildren<{ adapters: Adapters }>) {
+  const [runtime, setRuntime] = useState<Runtime | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [retryCount, setRetryCount] = useState(0);
+
+  useEffect(() => {
+    const startup = startRuntime(adapters).catch((error: unknown) => {
+      console.warn(error);
+      setHasFailed(true);
+      return null;
+    });
+    let isCurrent = true;
+    void startup.then((startedRuntime) => isCurrent && setRuntime(startedRuntime));
+    return () => {
+      isCurrent = false;
+      void startup.then((startedRuntime) => startedRuntime && stopRuntime(startedRuntime));
+    };
+  }, [adapters, retryCount]);
+
+  useAppStateListener((isForeground) => {
+    if (isForeground) void runtime?.syncEngine.runSync();
+  });
+
+  if (!runtime)
+    return hasFailed && <ErrorScreen cause="startup" onRetry={() => setRetryCount(retryCount + 1)} />;
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,54 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { QueryClient } from '@tanstack/react-query';
+
+import type { Adapters } from '@/adapters/Adapters';
+import { openDatabase } from '@/database/openDatabase';
+import type { Runtime } from '@/hooks/common/useRuntime';
+import { DATABASE_QUERY_KEY } from '@/hooks/common/useServiceQuery';
+import { createSyncEngine } from '@/services/sync/createSyncEngine';
+import { reloadSettings } from '@/store/settingsStore';
+import { setSyncStatus } from '@/store/syncStatusStore';
+
+function createQueryClient(): QueryClient {
+  // Local data is stale only after a write. With gcTime 0, a reopened editor never starts from an old result.
+  const queries = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } as const;
+  return new QueryClient({ defaultOptions: { queries } });
+}
+
+export async function startRuntime(adapters: Adapters): Promise<Runtime> {
+  const { settingsStorage, generateId, getCurrentTime, cloudFileStore, connectivity, syncFileNameStorage } =
+    adapters;
+  const [database] = await Promise.all([
+    // The settings also load after a failure, so that the error screen has the chosen language.
+    adapters
+      .openSqlDriver()
+      .then(openDatabase)
+      .finally(() => reloadSettings(adapters)),
+    MaterialIcons.loadFont(),
+  ]);
+  const serviceContext = { database, settingsStorage, generateId, getCurrentTime };
+  const queryClient = createQueryClient();
+
+  async function reloadData() {
+    const filters = { queryKey: [DATABASE_QUERY_KEY] };
+    // A read that started before the write would otherwise be stored as fresh.
+    await queryClient.cancelQueries(filters);
+    await Promise.all([reloadSettings(adapters), queryClient.invalidateQueries(filters)]);
+  }
+
+  const syncEngine = createSyncEngine({
+    context: serviceContext,
+    cloudFileStore,
+    connectivity,
+    syncFileNameStorage,
+    onStatusChange: setSyncStatus,
+    onMerge: reloadData,
+  });
+  void syncEngine.runSync();
+  return { adapters, serviceContext, queryClient, syncEngine, reloadData };
+}
+
+export function stopRuntime({ serviceContext, syncEngine }: Runtime): Promise<void> {
+  syncEngine.stopSync();
+  return serviceContext.database.destroy();
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/routes';
+import { Card } from '@/components/common/Card';
+import { EmptyHint } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { FallbackScreen, Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/ScreenHeader';
+import { ScreenList } from '@/components/common/ScreenList';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { InitialTile } from '@/components/common/Tile';
+import { PersonHistoryCard } from '@/components/registry/PersonHistoryCard';
+import { ProfileCard } from '@/components/registry/ProfileCard';
+import { useDateMetric } from '@/components/registry/useDateMetric';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import { usePersonDetail } from '@/hooks/usePersons';
+import type { PersonDetail } from '@/services/registry/findPersonDetail';
+
+export function PersonDetailScreen({ navigation, route }: ScreenProps<'PersonDetail'>) {
+  const { t } = useTranslation();
+  const query = usePersonDetail(route.params.personId);
+  if (!query.data) return <FallbackScreen title={t('person.title')} query={query} />;
+
+  const editButton = (
+    <IconButton
+      icon="edit"
+      label={t('common.edit')}
+      onPress={() => navigation.navigate('PersonEditor', route.params)}
+    />
+  );
+  return (
+    <Screen hasList header={<StackHeader title={t('person.title')} action={editButton} />}>
+      <ScreenList
+        data={query.data.history}
+        renderItem={({ item }) => <PersonHistoryCard entry={item} />}
+        ListHeaderComponent={<PersonProfile {...query.data} />}
+        ListEmptyComponent={
+          <Card>
+            <EmptyHint icon="forum" message={t('person.noHistory')} />
+          </Card>
+        }
+      />
+    </Screen>
+  );
+}
+
+function PersonProfile({ person, jigeikoCount, boutCount, lastMetDate }: PersonDetail) {
+  const { t } = useTranslation();
+  const { formatReference } = useFormatters();
+  const lastMetMetric = useDateMetric(t('person.lastMet'), lastMetDate);
+  return (
+    <>
+      <ProfileCard
+        tile={<InitialTile text={person.name} size="lg" />}
+        name={person.name}
+        phoneticName={person.phoneticName}
+        badges={[
+          { icon: 'workspace-premium', label: person.rank },
+          { icon: 'place', label: formatReference(person.dojoName, person.deletedDojoId) },
+        ]}
+        memo={person.memo}
+        metrics={[
+          { value: jigeikoCount, label: t('person.jigeikoCount') },
+          { value: boutCount, label: t('person.boutCount', { count: boutCount }) },
+          lastMetMetric,
+        ]}
+      />
+      <SectionHeader title={t('person.history')} />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/routes';
+import { Card } from '@/components/common/Card';
+import { EditorScreen } from '@/components/common/EditorScreen';
+import { FallbackScreen } from '@/components/common/Screen';
+import { SectionLabel } from '@/components/common/SectionHeader';
+import { TextField } from '@/components/fields/TextField';
+import { DojoField } from '@/components/registry/DojoField';
+import { useRecord, useRecordId } from '@/hooks/common/useRecord';
+import { usePersonEditor } from '@/hooks/usePersons';
+import type { Person } from '@/lib/schemas/entities';
+
+export function PersonEditorScreen({ route }: ScreenProps<'PersonEditor'>) {
+  const { t } = useTranslation();
+  const personId = useRecordId(route.params.personId);
+  const query = useRecord('persons', personId);
+  if (query.data === undefined) return <FallbackScreen title={t('person.title')} query={query} />;
+  return <PersonForm personId={personId} person={query.data} />;
+}
+
+function PersonForm({ personId, person }: { personId: string; person: Person | null }) {
+  const { t } = useTranslation();
+  const editor = usePersonEditor(personId, person);
+  const { control } = editor.form;
+  const dojoId = useWatch({ control, name: 'dojoId' });
+  return (
+    <EditorScreen title={person ? t('person.editTitle') : t('person.newTitle')} editor={editor}>
+      <TextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+        autoFocus={!person}
+      />
+      <TextField
+        control={control}
+        name="phoneticName"
+        label={t('person.phoneticName')}
+        placeholder={t('person.phoneticNamePlaceholder')}
+      />
+      <TextField
+        control={control}
+        name="rank"
+        label={t('person.rank')}
+        placeholder={t('person.rankPlaceholder')}
+      />
+      <TextField control={control} name="memo" variant="multiline" label={t('common.memo')} />
+      <SectionLabel text={t('person.homeDojo')} />
+      <Card variant="rows">
+        <DojoField
+          label={t('person.homeDojo')}
+          dojoId={dojoId}
+          onChange={(id) => editor.setField('dojoId', id)}
+        />
+      </Card>
+    </EditorScreen>
+  );
+}

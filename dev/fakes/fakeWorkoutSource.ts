@@ -1,0 +1,37 @@
+import { formatISO } from 'date-fns/formatISO';
+
+import type { WorkoutSource } from '@/adapters/WorkoutSource';
+import type { DevOptions } from '@/dev/options';
+import { shiftDate, type IsoDate } from '@/lib/dates';
+import type { Workout } from '@/lib/workout';
+
+const FIXED_WORKOUTS = [
+  { dayOffset: -1, time: '19:02', type: 'fencing', durationMin: 90, avgHr: 138, maxHr: 181, kcal: 642 },
+  { dayOffset: -2, time: '19:05', type: 'fencing', durationMin: 75, avgHr: 131, maxHr: 174, kcal: 518 },
+  { dayOffset: -3, time: '07:10', type: 'running', durationMin: 32, avgHr: 149, maxHr: 168, kcal: 305 },
+  { dayOffset: -6, time: '06:30', type: 'fencing', durationMin: 60, avgHr: null, maxHr: null, kcal: 390 },
+  { dayOffset: -8, time: '18:30', type: 'martialArts', durationMin: 105, avgHr: 127, maxHr: 170, kcal: 688 },
+] as const;
+
+export function buildFixedWorkouts(today: IsoDate): Workout[] {
+  return FIXED_WORKOUTS.map(({ dayOffset, time, ...fields }) => {
+    const start = formatISO(new Date(`${shiftDate(today, dayOffset)}T${time}:00`));
+    return { id: `workout-${start}`, start, ...fields };
+  });
+}
+
+export function createFakeWorkoutSource(
+  scenario: DevOptions['workoutScenario'],
+  workouts: Workout[],
+  provider: WorkoutSource['provider'] = 'healthKit',
+): WorkoutSource {
+  return {
+    provider,
+    requestAccess: async () => (scenario === 'denied' || scenario === 'unavailable' ? scenario : 'granted'),
+    async listRecent(types) {
+      if (scenario === 'error') throw new Error('Injected listRecent failure');
+      if (scenario === 'timeout') return new Promise(() => {});
+      return scenario === 'fixed' ? workouts.filter((workout) => types.includes(workout.type)) : [];
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import type { Adapters } from '@/adapters/Adapters';
+import { appSystemSettings } from '@/adapters/appSystemSettings';
+import { createCommonAdapters } from '@/adapters/createCommonAdapters';
+import { App } from '@/app/App';
+import { getToday } from '@/services/ServiceContext';
+import { createFakeCloudFileStore } from '@/test/fakes/fakeCloudFileStore';
+import { createFakeSyncFileNameStorage } from '@/test/fakes/fakeSyncFileNameStorage';
+
+import { browserAdapters } from './browser/browserAdapters';
+import { openDatasetDriver } from './datasets/openDatasetDriver';
+import { buildFixedWorkouts, createFakeWorkoutSource } from './fakes/fakeWorkoutSource';
+import { loadFonts } from './loadFonts';
+import { readOptions } from './options';
+
+const isBrowser = Platform.OS === 'web';
+const isAndroid = Platform.OS === 'android';
+const { dataset, workoutScenario, cloudScenario } = readOptions(isBrowser ? window.location.search : '');
+
+const commonAdapters = createCommonAdapters(`dev-${dataset}`);
+const workouts = buildFixedWorkouts(getToday(commonAdapters));
+const cloudFileStore = createFakeCloudFileStore();
+cloudFileStore.setFault(cloudScenario === 'online' ? null : cloudScenario);
+
+const adapters: Adapters = {
+  ...commonAdapters,
+  openSqlDriver: () => loadFonts().then(() => openDatasetDriver(commonAdapters, dataset)),
+  workoutSource: createFakeWorkoutSource(
+    workoutScenario,
+    workouts,
+    isAndroid ? 'healthConnect' : 'healthKit',
+  ),
+  cloudFileStore: { ...cloudFileStore, provider: isAndroid ? 'googleDrive' : 'iCloud' },
+  syncFileNameStorage: createFakeSyncFileNameStorage(),
+  systemSettings: appSystemSettings,
+  ...(isBrowser && browserAdapters),
+};
+
+registerRootComponent(() => createElement(App, { adapters }));
