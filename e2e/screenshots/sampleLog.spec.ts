@@ -1,0 +1,177 @@
+import { test } from '@/e2e/support/fixtures';
+
+test.beforeEach(({ app }) => app.launchApp({ dataset: 'sample' }));
+
+test('Home and the practice editor', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await captureScreen('home');
+  await captureScreen('home-end', app.findControl(t('common.seeAll')));
+  await app.tapControl(t('practice.newTitle'));
+  await captureScreen('practice-new');
+  await app.tapControl(t('practice.startTime'));
+  await captureScreen('practice-time-sheet');
+  await app.closeOverlay();
+  await app.tapControl(t('dojo.title'));
+  await captureScreen('practice-dojo-sheet');
+  await app.closeOverlay();
+  await app.findField(t('practice.duration')).fill('1.5');
+  await app.saveForm();
+  await captureScreen('practice-invalid');
+  await app.goBack();
+  await captureScreen('practice-discard-dialog');
+});
+
+test('Review', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  await app.tapControl(t('review.start'));
+  for (const [index, rating] of ['achieved', 'not', 'soso'].entries()) {
+    await page
+      .getByRole('radio', { name: t(`rating.${rating}`), exact: true })
+      .nth(index)
+      .tap();
+  }
+  await captureScreen('review', app.findText(t('review.heading')));
+  await app.tapControl(t('review.finish'));
+  await captureScreen('home-themes-waiting');
+  await app.tapControl(t('home.planNext'));
+  await app.pickDateTime(t('practice.pickDate'), '2027-01-12');
+  await app.saveForm();
+  await app.findText(t('home.editPlan')).waitFor();
+  await page.clock.fastForward(3000);
+  await captureScreen('home-plan-ahead');
+  await app.tapControl(t('practice.status.pendingReview'));
+  await captureScreen('review-late');
+});
+
+test('long-term themes', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.tapControl(t('common.seeAll'));
+  await captureScreen('long-term-list');
+  await app.findText(t('grading.danTitle', { dan: t('dan.third') })).tap();
+  await captureScreen('long-term-editor');
+});
+
+test('workout import', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.tapControl(t('home.importWorkout'));
+  await captureScreen('workout-list');
+  await app.tapControl(t('workout.typesTitle'));
+  await captureScreen('workout-types');
+  await app.goBack();
+  await app.findText(t('workout.matchesPlan')).tap();
+  await captureScreen('workout-sheet');
+  await app.findText(t('practice.status.pendingReview')).tap();
+  await captureScreen('workout-linked', app.findControl(t('workout.unlink')));
+});
+
+test('suburi', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.tapControl(t('suburi.quickTitle'));
+  await captureScreen('suburi');
+  await app.findField(t('suburi.countField', { name: t('suburi.types.sayuMen') })).fill('99999');
+  await app.findField(t('suburi.countField', { name: t('suburi.types.men') })).fill('1.5');
+  await captureScreen('suburi-invalid');
+});
+
+test('jigeiko', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  await app.tapControl(t('practice.status.pendingReview'));
+  await app.tapControl(t('review.partnersTitle'));
+  await captureScreen('jigeiko-list');
+  await app.tapControl(t('jigeiko.addPartners'));
+  await page.getByRole('checkbox').nth(1).tap();
+  await page.getByRole('checkbox').nth(3).tap();
+  await captureScreen('jigeiko-partner-sheet');
+  await app.closeOverlay();
+  await app.findText(new RegExp(t('jigeiko.reunion', { count: 1 }).replace('1', '\\d'))).tap();
+  await captureScreen('jigeiko-editor');
+});
+
+test('Log, matches and gradings', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  const findFirstRow = (name) => page.getByRole('button', { name }).first();
+  await app.openTab('Log');
+  await captureScreen('log');
+  await app.swipeLeft(findFirstRow(t('practice.status.pendingReview')));
+  await captureScreen('log-swiped');
+  await app.tapControl(t('common.delete'));
+  await captureScreen('log-delete-dialog');
+  await app.closeOverlay(t('common.cancel'));
+  await app.tapControl(t('common.add'));
+  await captureScreen('log-add-sheet');
+  await app.closeOverlay();
+  await findFirstRow(t('rating.not')).tap();
+  await captureScreen('practice-reviewed');
+  await app.goBack();
+  await app.tapControl(t('log.filters.match'), 'radio');
+  await captureScreen('log-matches');
+  await findFirstRow(t('match.kinds.tournament')).tap();
+  await captureScreen('match');
+  await findFirstRow(t('bout.positions.chuken')).tap();
+  await captureScreen('match-bout');
+  await app.goBack();
+  await app.goBack();
+  await app.tapControl(t('log.filters.grading'), 'radio');
+  await captureScreen('log-gradings');
+  await findFirstRow(t('grading.attempt', { number: 2 })).tap();
+  await captureScreen('grading');
+  await captureScreen('grading-end', app.findField(t('grading.reflection')));
+  await app.goBack();
+  await app.findField(t('log.search')).fill('zzz');
+  await captureScreen('log-no-results');
+});
+
+test('Stats', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  await app.openTab('Stats');
+  await captureScreen('stats');
+  await page.getByRole('button', { name: t('stats.markers.event') }).tap();
+  await captureScreen('stats-day-sheet');
+  await app.closeOverlay();
+  await app.tapControl(t('stats.intervals.month'), 'radio');
+  await captureScreen('stats-chart', app.findControl(t('stats.intervals.month'), 'radio'));
+  await captureScreen('stats-end', app.findText(t('stats.stances')));
+  await app.tapControl(t('common.seeAll'));
+  await captureScreen('stats-ranking-sheet');
+});
+
+test('Registry', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.openTab('Registry');
+  await captureScreen('registry-persons');
+  await app.tapControl(/^(Mori-sensei|森先生)/);
+  await captureScreen('registry-person');
+  await app.tapControl(t('common.edit'));
+  await captureScreen('registry-person-editor');
+  await app.goBack();
+  await app.goBack();
+  await app.tapControl(t('registry.dojos'), 'radio');
+  await captureScreen('registry-dojos');
+  await app.tapControl(/^(Seishinkan|誠心館)/);
+  await captureScreen('registry-dojo');
+  await app.tapControl(t('common.edit'));
+  await captureScreen('registry-dojo-editor');
+});
+
+test('Settings', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.openTab('Settings');
+  await captureScreen('settings');
+  await app.tapControl(t('rank.title'));
+  await captureScreen('settings-rank');
+  await app.goBack();
+  await app.tapControl(t('settings.language'));
+  await captureScreen('settings-language-sheet');
+  await app.closeOverlay();
+  await app.tapControl(t('privacy.title'));
+  await captureScreen('settings-privacy');
+  await app.goBack();
+  await app.tapControl(t('sync.title'), 'switch');
+  await captureScreen('settings-sync-dialog');
+  await app.closeOverlay(t('sync.enableConfirm'));
+  await captureScreen('settings-synced', app.findText(t('settings.yourData')));
+  await app.tapControl(t('suburi.typesTitle'));
+  await captureScreen('suburi-types');
+  await app.tapControl(t('suburi.addType'));
+  await captureScreen('suburi-type-editor');
+});

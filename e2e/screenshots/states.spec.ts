@@ -1,0 +1,109 @@
+import { test } from '@/e2e/support/fixtures';
+
+test('empty tabs', async ({ app, captureScreen }) => {
+  await app.launchApp();
+  for (const routeName of ['Home', 'Log', 'Stats', 'Settings', 'Registry']) {
+    await app.openTab(routeName);
+    await captureScreen(`empty-${routeName.toLowerCase()}`);
+  }
+  await app.tapControl(app.t('registry.dojos'), 'radio');
+  await captureScreen('empty-dojos');
+  await app.openTab('Home');
+  await app.tapControl(app.t('common.seeAll'));
+  await captureScreen('empty-long-term');
+});
+
+test('the first practice', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.launchApp();
+  await app.tapControl(t('practice.newTitle'));
+  await captureScreen('first-practice');
+  await app.tapControl(t('review.start'));
+  await captureScreen('first-review');
+  await app.tapControl(t('review.partnersTitle'));
+  await captureScreen('first-jigeiko');
+  await app.tapControl(t('jigeiko.addPartners'));
+  await captureScreen('first-partner-sheet');
+  await app.findField(t('registry.searchOrCreate')).fill('Sato');
+  await captureScreen('first-partner-create');
+  await app.closeOverlay();
+  await app.goBack();
+  await app.tapControl(t('review.finish'));
+  await app.saveForm();
+  await app.openTab('Stats');
+  await captureScreen('first-stats');
+  await captureScreen('first-stats-end', app.findText(t('stats.ranking')));
+});
+
+test('the first match and grading', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.launchApp();
+  await app.openTab('Log');
+  await app.tapControl(t('common.add'));
+  await app.closeOverlay(t('match.newTitle'));
+  await captureScreen('first-match');
+  await app.goBack();
+  await app.tapControl(t('common.add'));
+  await app.closeOverlay(t('grading.newTitle'));
+  await captureScreen('first-grading');
+  await app.tapControl(t('grading.results.passed'), 'radio');
+  await app.saveForm();
+  await captureScreen('first-promotion-dialog');
+});
+
+for (const workoutScenario of ['denied', 'empty', 'unavailable', 'error', 'timeout']) {
+  test(`workoutScenario ${workoutScenario}`, async ({ app, captureScreen }) => {
+    await app.launchApp({ workoutScenario });
+    await app.tapControl(app.t('home.importWorkout'));
+    await captureScreen(`workout-scenario-${workoutScenario}`);
+  });
+}
+
+test('every workout imported', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  await app.launchApp();
+  for (const kcal of ['642', '518', '390']) {
+    await app.tapControl(t('home.importWorkout'));
+    await app.findText(kcal).tap();
+    await app.saveForm();
+  }
+  await app.tapControl(t('practice.status.pendingReview'));
+  await captureScreen('home-pending-sheet');
+  await app.closeOverlay();
+  await app.tapControl(t('home.importWorkout'));
+  await page.clock.fastForward(3000);
+  await captureScreen('workout-all-imported');
+});
+
+test('paused sync and data dialogs', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.launchApp({ dataset: 'sample', cloudScenario: 'offline' });
+  await app.openTab('Settings');
+  await app.tapControl(t('sync.title'), 'switch');
+  await app.closeOverlay(t('sync.enableConfirm'));
+  await captureScreen('settings-paused');
+  await app.chooseRestoreFile('{"format":"keikocho","formatVersion":99}');
+  await captureScreen('settings-restore-error');
+  await app.closeOverlay(t('common.ok'));
+  await app.tapControl(t('backup.deleteAll'));
+  await captureScreen('settings-delete-dialog');
+  await app.closeOverlay(t('common.cancel'));
+  await app.openTab('Home');
+  await captureScreen('home-paused');
+});
+
+test('the large dataset', async ({ app, captureScreen }) => {
+  await app.launchApp({ dataset: 'large' });
+  await app.openTab('Stats');
+  await captureScreen('stats-large', app.findText(app.t('stats.ranking')));
+});
+
+test('the startup error', async ({ app, page, captureScreen }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('Injected getItem failure');
+    };
+  });
+  await page.goto('/');
+  await captureScreen('startup-error', app.findControl(app.t('common.retry')));
+});
