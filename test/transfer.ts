@@ -8,10 +8,6 @@ import { createSyncEngine } from '@/services/sync/createSyncEngine';
 import { createTestContext } from './createTestContext';
 import { createFakeSyncFileNameStorage } from './fakes/fakeSyncFileNameStorage';
 
-export function getRecord({ database }, tableName, id) {
-  return database.selectFrom(tableName).selectAll().where('id', '=', id).executeTakeFirst();
-}
-
 export async function exportJson(context) {
   const shareJsonFile = jest.fn();
   await exportBackup(context, { shareJsonFile });

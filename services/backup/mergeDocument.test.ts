@@ -1,7 +1,7 @@
+import { getRecord } from '@/database/reads';
 import { updateRecord } from '@/database/writes';
 import { buildJigeiko, buildPerson, buildPractice, buildTheme } from '@/test/builders';
 import { createTestContext, listLiveRecords } from '@/test/createTestContext';
-import { getRecord } from '@/test/transfer';
 
 import { createDocument } from './createDocument';
 import { mergeDocument } from './mergeDocument';
@@ -55,13 +55,13 @@ describe('with a reference to a deleted person', () => {
 
 describe('with two practices that hold one workoutId', () => {
   const earlier = buildPractice({ id: 'earlier', createdAt: 1, workoutId: 'workout' });
-  const later = buildPractice({ id: 'later', createdAt: 2, updatedAt: 2, workoutId: 'workout' });
+  const later = buildPractice({ id: 'later', createdAt: 2, updatedAt: 2, workoutId: 'workout', avgHr: 130 });
 
   it('unlinks the later-created one and keeps its updatedAt', async () => {
     const context = await createTestContext({ records: { practices: [later] } });
     await mergeRecords(context, { practices: [earlier] });
     expect(await listLiveRecords(context, 'practices')).toMatchObject([
-      { id: 'later', workoutId: null, updatedAt: 2 },
+      { id: 'later', workoutId: null, avgHr: null, updatedAt: 2 },
       { id: 'earlier', workoutId: 'workout' },
     ]);
   });
@@ -74,7 +74,7 @@ describe('with two practices that hold one workoutId', () => {
 
   it('adopts an unlinked version from an installation that saw both', async () => {
     const context = await createTestContext({ records: { practices: [later] } });
-    await mergeRecords(context, { practices: [{ ...later, workoutId: null }] });
+    await mergeRecords(context, { practices: [{ ...later, workoutId: null, avgHr: null }] });
     expect(await getRecord(context, 'practices', 'later')).toMatchObject({ workoutId: null });
   });
 });

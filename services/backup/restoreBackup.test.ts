@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { openDatabase } from '@/database/openDatabase';
+import { getRecord } from '@/database/reads';
 import { deleteRecord, updateRecord } from '@/database/writes';
 import { reconcileReferences } from '@/services/registry/reconcileReferences';
 import { readSettings, updateSettings } from '@/services/settings/settings';
@@ -8,7 +9,7 @@ import { buildDojo, buildTheme } from '@/test/builders';
 import { createTestContext, listLiveRecords } from '@/test/createTestContext';
 import { openNodeSqlDriver } from '@/test/nodeSqlDriver';
 import { readFixture } from '@/test/readFixture';
-import { exportJson, getRecord, restoreJson, toPickedFile } from '@/test/transfer';
+import { exportJson, restoreJson, toPickedFile } from '@/test/transfer';
 
 import { readBackupFile, restoreBackup } from './restoreBackup';
 

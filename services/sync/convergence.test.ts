@@ -2,13 +2,14 @@
 import * as fc from 'fast-check';
 
 import { CloudError } from '@/adapters/CloudFileStore';
+import { findRecord } from '@/database/reads';
 import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
 import { groupBy } from '@/lib/collections';
 import { reconcileReferences } from '@/services/registry/reconcileReferences';
 import { readSettings, updateSettings } from '@/services/settings/settings';
 import { buildJigeiko, buildPerson, buildPractice } from '@/test/builders';
 import { createFakeCloudFileStore } from '@/test/fakes/fakeCloudFileStore';
-import { createInstallation, exportDocument, getRecord, syncInOrder } from '@/test/transfer';
+import { createInstallation, exportDocument, syncInOrder } from '@/test/transfer';
 
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 25);
 const SEED = Number(process.env.PROPERTY_SEED ?? 1);
@@ -83,15 +84,15 @@ function createRequestFaults({ writeFile }) {
 // A command that writes returns the key and the version that it wrote.
 const COMMANDS = {
   async editRecord(phone, { tableName, id, fields }) {
-    if (await getRecord(phone, tableName, id)) await updateRecord(phone, tableName, id, fields);
+    if (await findRecord(phone, tableName, id)) await updateRecord(phone, tableName, id, fields);
     else await insertRecord(phone, tableName, BUILDERS[tableName](fields), id);
     await reconcileReferences(phone.database);
-    return { key: `${tableName}/${id}`, version: await getRecord(phone, tableName, id) };
+    return { key: `${tableName}/${id}`, version: await findRecord(phone, tableName, id) };
   },
   async removeRecord(phone, { tableName, id }) {
     await deleteRecord(phone, tableName, id);
     await reconcileReferences(phone.database);
-    return { key: `${tableName}/${id}`, version: await getRecord(phone, tableName, id) };
+    return { key: `${tableName}/${id}`, version: await findRecord(phone, tableName, id) };
   },
   async editRank(phone, { currentDan }) {
     const updatedAt = Math.max(phone.getCurrentTime(), (await readSettings(phone)).rank.updatedAt + 1);

@@ -1,3 +1,4 @@
+import { getRecord } from '@/database/reads';
 import { deleteRecord, updateRecord } from '@/database/writes';
 import { reconcileReferences } from '@/services/registry/reconcileReferences';
 import { readSettings, updateSettings } from '@/services/settings/settings';
@@ -9,7 +10,6 @@ import {
   createSyncedInstallation,
   exportJson,
   getOwnFile,
-  getRecord,
   readOwnDocument,
   restoreJson,
   startInstallation,
@@ -143,6 +143,12 @@ describe('pushing', () => {
     await syncInOrder(phoneB, phoneA);
     expect(cloud.readFile).not.toHaveBeenCalled();
     expect(cloud.writeFile).not.toHaveBeenCalled();
+  });
+
+  it('pushes when only the rank changed', async () => {
+    await updateSettings(phoneA, { rank: { currentDan: 3, danDate: null, updatedAt: 1 } });
+    await syncInOrder(phoneA);
+    expect((await readOwnDocument(cloud, phoneA)).rank.currentDan).toBe(3);
   });
 
   it('pushes again when the own file is missing', async () => {
