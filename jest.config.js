@@ -3,7 +3,12 @@ const expoPreset = require('jest-expo/jest-preset');
 const [nodeModulesPattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 
 const sharedConfig = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The entry that Metro resolves. The worklets plugin misses the gesture callbacks in the CommonJS build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   // kysely ships ES modules only.
   transformIgnorePatterns: [nodeModulesPattern.replace('(?!(', '(?!(kysely|'), ...otherIgnorePatterns],
   setupFilesAfterEnv: ['<rootDir>/test/environment/failOnConsoleOutput.ts'],
@@ -24,7 +29,8 @@ function createPlatformProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test of a file also transforms React Native's lazy imports.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedConfig,

@@ -10,7 +10,8 @@ import { openNodeSqlDriver } from './nodeSqlDriver';
 /** Returns a ServiceContext on in-memory SQLite that holds `records`, plus its `clock`, which starts at `now`. */
 export async function createTestContext({ records = {}, now = undefined } = {}) {
   const clock = createFakeClock(now);
-  const database = await openDatabase(openNodeSqlDriver());
+  const sqlDriver = openNodeSqlDriver();
+  const database = await openDatabase(sqlDriver);
   await seedDatabase(database, records);
   return {
     database,
@@ -18,6 +19,7 @@ export async function createTestContext({ records = {}, now = undefined } = {}) 
     generateId: () => randomUUID(),
     getCurrentTime: clock.getCurrentTime,
     clock,
+    sqlDriver,
   };
 }
 

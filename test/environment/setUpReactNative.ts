@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { useCalendars, useLocales } from 'expo-localization';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -11,7 +13,9 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('expo-localization', () => ({
-  useLocales: jest.fn(() => [{ languageCode: 'en' }]),
-  useCalendars: jest.fn(() => [{ firstWeekday: 1, uses24hourClock: true }]),
-}));
+jest.mock('expo-localization', () => ({ useLocales: jest.fn(), useCalendars: jest.fn() }));
+
+beforeEach(() => {
+  useLocales.mockReturnValue([{ languageCode: 'en' }]);
+  useCalendars.mockReturnValue([{ firstWeekday: 1, uses24hourClock: true }]);
+});

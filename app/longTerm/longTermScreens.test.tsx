@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildGrading, buildLongTermTheme } from '@/test/builders';
+import { pressButton, renderApp, selectOption, typeText } from '@/test/renderApp';
+
+const renderWithTheme = (overrides = {}, records = {}) =>
+  renderApp({ records: { longTermThemes: [buildLongTermTheme({ text: 'A', ...overrides })], ...records } });
+
+it('shows a theme added by hand on Home', async () => {
+  await renderApp();
+  await pressButton('Add a long-term theme');
+  await typeText('Theme', 'A');
+  await pressButton('Save');
+  expect(screen.getByLabelText('A, Added by you')).toBeOnTheScreen();
+});
+
+it('refuses an empty theme', async () => {
+  await renderApp();
+  await pressButton('Add a long-term theme');
+  await pressButton('Save');
+  expect(screen.getByText('Enter a theme.')).toBeOnTheScreen();
+});
+
+it('saves an edit when the editor archives the theme', async () => {
+  await renderWithTheme();
+  await pressButton('A');
+  await typeText('Theme', 'B');
+  await pressButton('Archive');
+  await pressButton('See all');
+  await selectOption('Archived');
+  expect(screen.getByLabelText('Restore “B”')).toBeOnTheScreen();
+});
+
+it('restores an archived theme from the list', async () => {
+  await renderWithTheme({ status: 'archived' });
+  await pressButton('See all');
+  await selectOption('Archived');
+  await pressButton('Restore “A”');
+  await selectOption('Active');
+  expect(screen.getByLabelText('Archive “A”')).toBeOnTheScreen();
+});
+
+it('deletes a theme after a confirmation', async () => {
+  await renderWithTheme();
+  await pressButton('See all');
+  await pressButton('A');
+  await pressButton('Delete');
+  await pressButton('Delete');
+  expect(screen.getByText('No long-term themes')).toBeOnTheScreen();
+});
+
+it('opens the source of a theme', async () => {
+  await renderWithTheme(
+    { source: 'grading', sourceId: 'grading' },
+    { gradings: [buildGrading({ id: 'grading', reflection: 'B' })] },
+  );
+  await pressButton('A');
+  await pressButton('4th dan grading');
+  expect(screen.getByLabelText('Reflection')).toHaveDisplayValue('B');
+});

@@ -1,0 +1,95 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPractice, buildReviewedPractice, buildTheme } from '@/test/builders';
+import { listLiveRecords } from '@/test/createTestContext';
+import { pressButton, renderApp, selectOption } from '@/test/renderApp';
+
+async function openReview(date = '2027-01-09') {
+  const app = await renderApp({
+    records: { practices: [buildPractice({ id: 'practice', date })], themes: [buildTheme()] },
+  });
+  await pressButton('Next practice');
+  await pressButton('Review');
+  return app;
+}
+
+describe('a rating tap', () => {
+  it('is written at once', async () => {
+    const { context } = await openReview();
+    await selectOption('So-so');
+    expect(await listLiveRecords(context, 'themes')).toMatchObject([{ rating: 'soso' }]);
+  });
+
+  it('clears the selected rating', async () => {
+    const { context } = await openReview();
+    await selectOption('So-so');
+    await selectOption('So-so');
+    expect(await listLiveRecords(context, 'themes')).toMatchObject([{ rating: 'none' }]);
+  });
+
+  it('shows before the write completes', async () => {
+    const { context } = await openReview();
+    context.sqlDriver.executeStatement = () => new Promise(() => {});
+    fireEvent.press(screen.getByRole('radio', { name: 'So-so' }));
+    expect(screen.getByRole('radio', { name: 'So-so' })).toBeChecked();
+  });
+
+  it('is reverted, with an error, when the write fails', async () => {
+    const { failStatements } = await openReview();
+    failStatements(/^update/);
+    await selectOption('So-so');
+    expect(screen.getByRole('radio', { name: 'So-so' })).not.toBeChecked();
+    expect(screen.getByText('Could not save. Please try again.')).toBeOnTheScreen();
+  });
+});
+
+it('says how many themes will carry', async () => {
+  await openReview();
+  await selectOption('Not achieved');
+  expect(screen.getByText('1 theme')).toBeOnTheScreen();
+});
+
+it('says that unrated themes will not carry', async () => {
+  await openReview();
+  expect(screen.getByText('Unrated themes do not carry forward.')).toBeOnTheScreen();
+});
+
+it('shows how often and since when a theme was carried', async () => {
+  const dates = ['2027-01-02', '2027-01-05', '2027-01-07'];
+  const practices = [...dates.map((date) => buildReviewedPractice({ date })), buildPractice()];
+  const themes = practices.map(({ id }, index) =>
+    buildTheme({ id: `${index}`, practiceId: id, carriedFromId: index > 0 ? `${index - 1}` : null }),
+  );
+  await renderApp({ records: { practices, themes } });
+  await pressButton('Review');
+  expect(screen.getByText('carried ×3')).toBeOnTheScreen();
+  expect(screen.getByText('since Jan 2')).toBeOnTheScreen();
+});
+
+it('says that no plan changes when a later practice is reviewed', async () => {
+  await renderApp({
+    records: {
+      practices: [buildPractice({ date: '2027-01-05' }), buildReviewedPractice({ date: '2027-01-07' })],
+    },
+  });
+  await pressButton('To review');
+  expect(screen.getByText(/your plans will not change\. Unmet themes will be suggested/)).toBeOnTheScreen();
+});
+
+describe('finishing the review of a plan dated after today', () => {
+  it("moves the editor's date to today after the confirmation", async () => {
+    await openReview('2027-01-14');
+    await pressButton('Finish review');
+    await pressButton('Move to today');
+    expect(screen.getByRole('radio', { name: 'Sat, Jan 9' })).toBeChecked();
+  });
+
+  it('changes nothing after Cancel', async () => {
+    const { context } = await openReview('2027-01-14');
+    await pressButton('Finish review');
+    await pressButton('Cancel');
+    expect(await listLiveRecords(context, 'practices')).toMatchObject([
+      { date: '2027-01-14', status: 'planned' },
+    ]);
+  });
+});

@@ -1,0 +1,29 @@
+import { buildFixedWorkouts, createFakeWorkoutSource } from '@/dev/fakes/fakeWorkoutSource';
+import { getToday } from '@/services/ServiceContext';
+
+import { createFakeCloudFileStore } from './fakes/fakeCloudFileStore';
+import { createFakeSyncFileNameStorage } from './fakes/fakeSyncFileNameStorage';
+
+/** Returns fake adapters on the database, settings and clock of a test context. */
+export function createTestAdapters(context) {
+  return {
+    // The connection stays open, so that a test can restart the app on the same in-memory database.
+    openSqlDriver: async () => ({
+      executeStatement: (sql, parameters) => context.sqlDriver.executeStatement(sql, parameters),
+      closeConnection: async () => {},
+    }),
+    settingsStorage: context.settingsStorage,
+    generateId: context.generateId,
+    getCurrentTime: context.getCurrentTime,
+    setColorScheme: jest.fn(),
+    dateTimePicker: { presentation: 'dialog', openDialog: jest.fn() },
+    workoutSource: createFakeWorkoutSource('fixed', buildFixedWorkouts(getToday(context))),
+    systemSettings: { openAppSettings: jest.fn(async () => {}) },
+    cloudFileStore: createFakeCloudFileStore(),
+    connectivity: { isOnline: jest.fn(async () => true) },
+    syncFileNameStorage: createFakeSyncFileNameStorage(),
+    fileSharing: { shareJsonFile: jest.fn(async () => {}), deleteCachedFiles: jest.fn(async () => {}) },
+    filePicker: { pickFile: jest.fn(async () => null) },
+    storeReview: { requestReview: jest.fn(async () => {}) },
+  };
+}
