@@ -3,8 +3,9 @@ import { listPendingReviews } from '@/services/home/pendingReviews';
 
 import { useServiceQuery } from './common/useServiceQuery';
 
+/** Stays enabled under other screens: most of them close onto Home, which must not show the old state first. */
 export function useHomeData() {
-  return useServiceQuery(['home'], getHomeData);
+  return useServiceQuery(['home'], getHomeData, { enabled: true });
 }
 
 export function usePendingReviews() {

@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Technique } from '@/lib/schemas/entities';
+import type { Bout, Technique } from '@/lib/schemas/entities';
 import { boutFormSchema, createMatchFormSchema } from '@/lib/schemas/forms';
 import { suggestBoutResult } from '@/lib/suggestBoutResult';
 import {
@@ -67,13 +68,20 @@ export function useBoutEditor(id: string, matchId: string, { bout, defaults }: B
     deletePrompt: { title: t('bout.deleteTitle'), message: t('bout.deleteMessage') },
   });
 
-  /** The result follows the points, unless the user has overridden the suggested one. */
+  const [isResultOverridden, setIsResultOverridden] = useState(
+    result !== suggestBoutResult({ scored, conceded }),
+  );
+
+  /** The result follows the points until the user overrides the suggested one. */
   function setPoints(side: BoutSide, points: Technique[]) {
-    const values = editor.form.getValues();
-    const isOverridden = values.result !== suggestBoutResult(values);
     editor.setField(side, points);
-    if (!isOverridden) editor.setField('result', suggestBoutResult({ ...values, [side]: points }));
+    if (!isResultOverridden) editor.setField('result', suggestBoutResult(editor.form.getValues()));
   }
 
-  return { ...editor, setPoints };
+  function setResult(nextResult: Bout['result']) {
+    editor.setField('result', nextResult);
+    setIsResultOverridden(nextResult !== suggestBoutResult(editor.form.getValues()));
+  }
+
+  return { ...editor, setPoints, setResult };
 }

@@ -210,8 +210,7 @@ export const en = {
     linkTitle: 'Link a workout',
     linkDetail: 'Heart rate and calories from your watch',
     typesTitle: 'Workout types',
-    typesHint:
-      'Watches have no kendo workout, so most kendoka record it as fencing. Select every type that you use.',
+    typesHint: 'Health apps have no kendo workout. Select each type that you record your practice as.',
     selectedTypes: '{{count}} types',
     types: {
       fencing: 'Fencing',

@@ -212,8 +212,7 @@ export const ja: Translation = {
     linkTitle: 'ワークアウトをひも付ける',
     linkDetail: 'ウォッチの心拍数と消費カロリー',
     typesTitle: 'ワークアウトの種類',
-    typesHint:
-      'ウォッチには剣道の種目がないため、フェンシングで記録する方が多いようです。使っている種類をすべて選んでください。',
+    typesHint: 'ワークアウトには剣道の種目がありません。稽古の記録に使っている種類をすべて選んでください。',
     selectedTypes: '{{count}}種類',
     types: {
       fencing: 'フェンシング',

@@ -54,7 +54,7 @@ function BoutForm({ boutId, matchId, data }: { boutId: string; matchId: string; 
         getOptionLabel={(option) => t(`bout.results.${option}`)}
         value={result}
         selectedTone={BOUT_RESULT_TONES[result]}
-        onChange={(option) => editor.setField('result', option)}
+        onChange={editor.setResult}
       />
       <SectionLabel text={t('bout.teamPosition')} />
       <ChipGroup

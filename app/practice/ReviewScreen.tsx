@@ -85,7 +85,7 @@ function ReviewContent({ data }: { data: ReviewData }) {
           icon="flag"
           title={t('review.noThemesTitle')}
           message={t('review.noThemesMessage')}
-          action={{ label: t('review.addThemes'), onPress: openEditor }}
+          action={{ label: t('review.addThemes'), variant: 'secondary', onPress: openEditor }}
         />
       )}
       <RowGroup>

@@ -16,6 +16,7 @@ import { StanceCard } from '@/components/stats/StanceCard';
 import { TechniqueCard } from '@/components/stats/TechniqueCard';
 import { TrendCard } from '@/components/stats/TrendCard';
 import { useToday } from '@/hooks/common/useLocalization';
+import { useEligibility } from '@/hooks/useGradings';
 import { useHasStatsRecords } from '@/hooks/useStats';
 import { getMonthStart } from '@/lib/calendar';
 import { shiftDateByMonths } from '@/lib/dates';
@@ -25,6 +26,7 @@ export function StatsScreen() {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const query = useHasStatsRecords();
+  const hasRank = useEligibility().status !== 'rankUnset';
   const emptyState = (
     <EmptyState
       icon="bar-chart"
@@ -49,7 +51,7 @@ export function StatsScreen() {
         <>
           {query.data ? <StatsCards /> : emptyState}
           <CountdownCard />
-          <Footnote text={t('rank.footnote')} />
+          {hasRank && <Footnote text={t('rank.footnote')} />}
         </>
       )}
     </Screen>

@@ -24,7 +24,7 @@ export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
 const styles = StyleSheet.create({
   badge: {
     maxWidth: '100%',
-    minHeight: 22,
+    paddingVertical: 3,
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,

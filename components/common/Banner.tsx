@@ -14,7 +14,7 @@ export function Banner({ message, icon, tone = 'info' }: BannerProps) {
   return (
     <View style={[LAYOUT.row, styles.banner, { backgroundColor: usePalette().tint[tone] }]}>
       <Icon name={icon} color={tone} />
-      <AppText variant="bodyStrong" color={tone} style={LAYOUT.fill}>
+      <AppText variant="bodyStrong" color={tone} style={LAYOUT.shrink}>
         {message}
       </AppText>
     </View>

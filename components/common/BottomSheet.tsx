@@ -42,7 +42,7 @@ function SheetPanel({ title, isFullHeight, onClose, children }: BottomSheetProps
   const insets = useSafeAreaInsets();
   const offset = useTransitionValue(0, ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const insetStyle = { marginTop: insets.top + SPACING.xxxl, paddingBottom: insets.bottom + SPACING.md };
+  const insetStyle = { marginTop: insets.top + SPACING.xs, paddingBottom: insets.bottom + SPACING.md };
 
   useEffect(() => registerOpenSheet(), []);
 

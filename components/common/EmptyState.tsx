@@ -15,7 +15,7 @@ type EmptyStateProps = {
   tone?: Tone;
   title: string;
   message: string;
-  action?: { label: string; onPress(): void };
+  action?: { label: string; variant?: 'secondary'; onPress(): void };
   /** Keeps its natural height, for content that follows it. By default it is centered in the free space. */
   isInline?: boolean;
 };
@@ -28,7 +28,7 @@ export function EmptyState({ icon, tone, title, message, action, isInline }: Emp
         <AppText isCentered role="heading" variant="title">
           {title}
         </AppText>
-        <AppText isCentered color="secondary">
+        <AppText isCentered color="secondary" style={styles.message}>
           {message}
         </AppText>
       </View>
@@ -64,6 +64,7 @@ export function EmptyHint({ icon, message }: { icon: IconName; message: string }
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.md, paddingVertical: SPACING.xxl, paddingHorizontal: SPACING.md },
+  message: { alignSelf: 'center', maxWidth: 272 },
   expanded: { flexGrow: 1 },
   action: { marginTop: SPACING.xs, minWidth: 160 },
 });

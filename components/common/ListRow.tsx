@@ -16,6 +16,8 @@ export type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked' | 'disab
   titleColor?: TextColor;
   maxTitleLines?: number;
   subtitle?: string | null;
+  /** A second line below `subtitle`. */
+  detail?: string | null;
   /** `value` and `accessory` sit beside the title, and wrap below it when the row is narrow. */
   value?: string | null;
   accessory?: ReactNode;
@@ -36,6 +38,7 @@ export function ListRow(props: ListRowProps) {
     titleColor,
     maxTitleLines,
     subtitle,
+    detail,
     value,
     accessory,
     label,
@@ -47,6 +50,7 @@ export function ListRow(props: ListRowProps) {
     ...touchableProps
   } = props;
   const { joinList } = useFormatters();
+  const captionText = [subtitle, detail].filter(Boolean).join('\n');
   const content = (
     <>
       {icon ? <IconTile icon={icon} /> : leading}
@@ -56,11 +60,11 @@ export function ListRow(props: ListRowProps) {
             <AppText variant="label" color={titleColor} numberOfLines={maxTitleLines}>
               {title}
             </AppText>
-            {subtitle ? (
+            {captionText !== '' && (
               <AppText variant="caption" color="secondary">
-                {subtitle}
+                {captionText}
               </AppText>
-            ) : null}
+            )}
           </View>
           {value ? (
             <AppText color="secondary" style={LAYOUT.shrink}>
@@ -79,7 +83,7 @@ export function ListRow(props: ListRowProps) {
   if (!onPress) return <View style={[LAYOUT.row, styles.row]}>{content}</View>;
   return (
     <Touchable
-      label={label ?? joinList([title, subtitle, value])}
+      label={label ?? joinList([title, subtitle, detail, value])}
       onPress={() => onPress()}
       style={[LAYOUT.row, styles.row]}
       {...touchableProps}

@@ -5,6 +5,7 @@ import { useFormatters } from '@/hooks/common/useLocalization';
 
 import { AppText } from './AppText';
 
+const MIN_TOTAL_WIDTH_PERCENT = 78;
 export const MISSING_VALUE_TEXT = '–';
 
 export type Metric = { value: string | number | null; label: string; detail?: string | null };
@@ -13,10 +14,12 @@ type MetricRowProps = { metrics: Metric[]; isCentered?: boolean };
 
 export function MetricRow({ metrics, isCentered }: MetricRowProps) {
   const { formatNumber } = useFormatters();
+  // The columns are equal, unless a long value needs more of the row.
+  const minWidth = `${MIN_TOTAL_WIDTH_PERCENT / metrics.length}%` as const;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCentered && styles.centeredRow]}>
       {metrics.map(({ value, label, detail }) => (
-        <View key={label} accessible style={styles.metric}>
+        <View key={label} accessible style={{ minWidth }}>
           <AppText isCentered={isCentered} variant="title" color={value === null ? 'secondary' : 'primary'}>
             {typeof value === 'number' ? formatNumber(value) : (value ?? MISSING_VALUE_TEXT)}
           </AppText>
@@ -34,8 +37,9 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     columnGap: SPACING.xs,
     rowGap: SPACING.sm,
   },
-  metric: { flexGrow: 1, minWidth: 52 },
+  centeredRow: { justifyContent: 'space-around' },
 });

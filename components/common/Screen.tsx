@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import { useStyles } from '@/components/theme/usePalette';
 
 import { QueryFallback, type QueryState } from './QueryFallback';
 import { StackHeader } from './ScreenHeader';
+import { useBottomInset } from './useBottomInset';
 
 // Keeps the error line below the focused field visible.
 const FOCUSED_FIELD_MARGIN = 56;
@@ -30,11 +30,10 @@ export function Screen({ header, footer, hasList, refreshControl, children }: Sc
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  // The tab bar already covers the bottom inset.
-  const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const bottomInset = useBottomInset();
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>{header}</View>
       {hasList ? (
         children
@@ -43,7 +42,10 @@ export function Screen({ header, footer, hasList, refreshControl, children }: Sc
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={LAYOUT.pageContent}
+          contentContainerStyle={[
+            LAYOUT.pageContent,
+            !footer && { paddingBottom: SPACING.xxl + bottomInset },
+          ]}
         >
           {children}
         </KeyboardAwareScrollView>

@@ -3,6 +3,9 @@ import { useEffect, useRef } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
+
+import { useBottomInset } from './useBottomInset';
 
 type ScreenListProps<Item> = FlatListProps<Item> & {
   /** Identifies the search or filter. The list scrolls to the top when it changes. */
@@ -12,6 +15,7 @@ type ScreenListProps<Item> = FlatListProps<Item> & {
 /** A virtualized list with the page's spacing, for a Screen with `hasList`. */
 export function ScreenList<Item>({ filterKey, ...listProps }: ScreenListProps<Item>) {
   const listRef = useRef<FlatList<Item>>(null);
+  const bottomInset = useBottomInset();
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
@@ -20,7 +24,7 @@ export function ScreenList<Item>({ filterKey, ...listProps }: ScreenListProps<It
       ref={listRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={LAYOUT.pageContent}
+      contentContainerStyle={[LAYOUT.pageContent, { paddingBottom: SPACING.xxl + bottomInset }]}
       ListHeaderComponentStyle={LAYOUT.stack}
       windowSize={7}
       {...listProps}

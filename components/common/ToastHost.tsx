@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PAGE_GUTTER, RADIUS, SPACING } from '@/components/theme/metrics';
+import { RADIUS, SPACING } from '@/components/theme/metrics';
 import { usePalette } from '@/components/theme/usePalette';
 import { useTransitionValue } from '@/components/theme/useTransitionValue';
 import { useSheetStore } from '@/store/sheetStore';
@@ -51,8 +51,9 @@ function ToastView({ type, message }: Toast) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: PAGE_GUTTER,
-    right: PAGE_GUTTER,
+    alignSelf: 'center',
+    minWidth: 180,
+    maxWidth: '90%',
     borderRadius: RADIUS.card,
     pointerEvents: 'none',
   },

@@ -48,5 +48,7 @@ export function PendingReviewRow({ practiceCount, oldestId, oldestDate }: Pendin
 function PendingReviewList({ onSelect }: { onSelect(practiceId: string): void }) {
   const query = usePendingReviews();
   if (!query.data) return <QueryFallback query={query} />;
-  return <SheetEntryList entries={query.data} onPressEntry={(entry) => onSelect(entry.id)} />;
+  return (
+    <SheetEntryList hasMonthHeadings entries={query.data} onPressEntry={(entry) => onSelect(entry.id)} />
+  );
 }

@@ -10,17 +10,20 @@ import { NamePicker } from './NamePicker';
 type PersonPickerProps = {
   role: 'radio' | 'checkbox';
   selectedIds: (string | null)[];
-  /** The persons to mark as already added. They stay selectable. */
+  /** The persons who are already added. They are listed last and stay selectable. */
   addedIds?: (string | null)[];
   onPressPerson(personId: string): void;
 };
 
 export function PersonPicker({ role, selectedIds, addedIds = [], onPressPerson }: PersonPickerProps) {
   const { t } = useTranslation();
-  const { formatAffiliation, joinDetails } = useFormatters();
+  const { formatAffiliation } = useFormatters();
+  const { data, isError, refetch } = usePersons();
+  const isAdded = ({ id }: { id: string }) => addedIds.includes(id);
+  const persons = data && [...data.filter((person) => !isAdded(person)), ...data.filter(isAdded)];
   return (
     <NamePicker
-      query={usePersons()}
+      query={{ data: persons, isError, refetch }}
       createItem={useCreatePerson()}
       onCreated={onPressPerson}
       renderRow={(person, clearSearch) => (
@@ -28,10 +31,7 @@ export function PersonPicker({ role, selectedIds, addedIds = [], onPressPerson }
           role={role}
           leading={<InitialTile text={person.name} />}
           title={person.name}
-          subtitle={joinDetails([
-            addedIds.includes(person.id) && t('jigeiko.alreadyAdded'),
-            formatAffiliation(person),
-          ])}
+          subtitle={isAdded(person) ? t('jigeiko.alreadyAdded') : formatAffiliation(person)}
           isSelected={selectedIds.includes(person.id)}
           onPress={() => {
             clearSearch();

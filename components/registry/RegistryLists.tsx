@@ -18,7 +18,7 @@ type ListProps = { searchText: string; onClearSearch(): void; onAdd(): void };
 export function PersonList({ onAdd, ...searchProps }: ListProps) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { formatAffiliation, formatShortDate, joinDetails } = useFormatters();
+  const { formatAffiliation, formatShortDate } = useFormatters();
   return (
     <SearchableList
       {...searchProps}
@@ -35,10 +35,8 @@ export function PersonList({ onAdd, ...searchProps }: ListProps) {
         <ListRow
           leading={<InitialTile text={person.name} />}
           title={person.name}
-          subtitle={joinDetails([
-            formatAffiliation(person),
-            person.lastMetDate && t('person.lastMetOn', { date: formatShortDate(person.lastMetDate) }),
-          ])}
+          subtitle={formatAffiliation(person)}
+          detail={person.lastMetDate && t('person.lastMetOn', { date: formatShortDate(person.lastMetDate) })}
           onPress={() => navigation.navigate('PersonDetail', { personId: person.id })}
         />
       )}

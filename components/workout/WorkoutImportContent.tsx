@@ -68,14 +68,18 @@ function useSelectedTypeNames(): string {
 function ReadErrorRow({ error, onRetry }: { error: Error; onRetry(): void }) {
   const { t } = useTranslation();
   return (
-    <Card variant="rows">
-      <ListRow
-        leading={<IconTile icon="error-outline" tone="danger" />}
-        title={error instanceof TimeoutError ? t('workout.readTimedOut') : t('workout.readFailed')}
-        subtitle={t('workout.nothingSaved')}
-        trailing={<Button size="sm" variant="secondary" label={t('common.retry')} onPress={onRetry} />}
-      />
-    </Card>
+    <>
+      <Card variant="rows">
+        <ListRow
+          leading={<IconTile icon="error-outline" tone="danger" />}
+          title={error instanceof TimeoutError ? t('workout.readTimedOut') : t('workout.readFailed')}
+          subtitle={t('workout.nothingSaved')}
+          trailing={<Button size="sm" variant="secondary" label={t('common.retry')} onPress={onRetry} />}
+        />
+      </Card>
+      <SectionLabel text={t('workout.accessHelp')} />
+      <AccessHelp />
+    </>
   );
 }
 

@@ -6,7 +6,7 @@ import { generatePractices } from './generatePractices';
 import { createLogGenerator, type LogGenerator, type LogOptions, type LogSize } from './LogGenerator';
 
 export const SAMPLE_LOG_SIZE: LogSize = {
-  practiceCount: 280,
+  practiceCount: 300,
   partnersPerPractice: 5,
   personCount: 14,
   matchCount: 8,

@@ -12,7 +12,7 @@ import { updateSettings } from '@/services/settings/settings';
 import { generateLog, LARGE_LOG_SIZE, SAMPLE_LOG_SIZE } from './generateLog';
 import { VOCABULARIES } from './vocabulary';
 
-const DATASET_SEED = 7;
+const DATASET_SEED = 31;
 const LOG_SIZES = { sample: SAMPLE_LOG_SIZE, large: LARGE_LOG_SIZE };
 
 /** Opens the database and, when the file is new, fills it with `dataset` in the device's language. */

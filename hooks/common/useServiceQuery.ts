@@ -25,7 +25,12 @@ export function useDatabaseQueryOptions(queryKey: QueryKey) {
 export function useServiceQuery<Data>(
   queryKey: QueryKey,
   readData: (context: ServiceContext) => Promise<Data>,
+  overrides?: { enabled: boolean },
 ) {
   const { serviceContext } = useRuntime();
-  return useQuery<Data>({ ...useDatabaseQueryOptions(queryKey), queryFn: () => readData(serviceContext) });
+  return useQuery<Data>({
+    ...useDatabaseQueryOptions(queryKey),
+    ...overrides,
+    queryFn: () => readData(serviceContext),
+  });
 }
