@@ -39,10 +39,14 @@ export async function createDocument(
   context: ServiceContext,
   onProgress?: ProgressListener,
 ): Promise<LogDocument> {
+  const timeSlicer = createTimeSlicer();
   const { rank } = await readSettings(context);
   const records = await readAllRecords(context.database, scaleProgress(onProgress, 0, 0.5));
-  return validateDocument(
+  const logDocument = await validateDocument(
     { format: FORMAT_NAME, formatVersion: FORMAT_VERSION, rank, records },
     scaleProgress(onProgress, 0.5, 1),
   );
+  // The caller's JSON.stringify cannot be split, so it starts in a new time slice.
+  await timeSlicer.yieldIfExpired();
+  return logDocument;
 }
