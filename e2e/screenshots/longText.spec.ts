@@ -46,6 +46,7 @@ test('long text', async ({ app, page, locale, captureScreen }) => {
   await app.chooseRestoreFile(buildLongTextExport(locale.slice(0, 2)));
   await captureScreen('settings-restore-dialog');
   await app.closeOverlay(t('backup.restoreConfirm'));
+  await app.findText(t('backup.restoredToast')).waitFor();
   await page.clock.fastForward(3000);
   await app.openTab('Home');
   await captureScreen('text-home');

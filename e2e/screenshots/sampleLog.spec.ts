@@ -32,6 +32,7 @@ test('Review', async ({ app, page, captureScreen }) => {
   }
   await captureScreen('review', app.findText(t('review.heading')));
   await app.tapControl(t('review.finish'));
+  await app.findControl(t('home.planNext')).waitFor();
   await captureScreen('home-themes-waiting');
   await app.tapControl(t('home.planNext'));
   await app.pickDateTime(t('practice.pickDate'), '2027-01-12');

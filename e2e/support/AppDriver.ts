@@ -43,6 +43,12 @@ export async function createAppDriver(page, language) {
     goBack: () => tapControl(t('common.back')),
     saveForm: () => tapControl(t('common.save')),
 
+    rateTheme: (text, rating) =>
+      page
+        .getByRole('radiogroup', { name: text })
+        .getByRole('radio', { name: t(`rating.${rating}`), exact: true })
+        .tap(),
+
     async launchApp(options = {}) {
       await page.goto(`/?${new URLSearchParams(options)}`);
       await findControl(t('suburi.quickTitle')).waitFor({ timeout: 60_000 });

@@ -1,0 +1,46 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { test } from '@/e2e/support/fixtures';
+
+// Each screen: its tab, the buttons that lead to it, and a text that shows that it has loaded.
+const SCREENS = [
+  ['Home', 'Home', [], 'Next practice'],
+  ['the practice editor', 'Home', ['New practice'], 'Themes'],
+  ['Review', 'Home', ['Review'], 'How did it go?'],
+  ['Quick suburi', 'Home', ['Quick suburi'], 'Sayu-men'],
+  ['the workout import', 'Home', ['Import workout'], 'avg bpm'],
+  [
+    'the partner picker',
+    'Home',
+    ['To review', 'Who did you practice with?', 'Add partners'],
+    'Already added',
+  ],
+  ['Log', 'Log', [], 'January 2027'],
+  ['the match editor', 'Log', [/Jan 3.*Tournament/], 'Conceded'],
+  ['the grading editor', 'Log', ['Add', 'New grading'], 'Jitsugi'],
+  ['Stats', 'Stats', [], 'Hansoku'],
+  ['Registry', 'Registry', [], 'Anna Weber'],
+  ['a person', 'Registry', ['Anna Weber'], 'History'],
+  ['Settings', 'Settings', [], 'Cloud sync'],
+  ['a dialog', 'Settings', ['Delete all data'], 'Delete all data?'],
+];
+
+test.use({ reducedMotion: 'reduce' });
+
+for (const [screenName, tabName, buttonNames, loadedText] of SCREENS) {
+  test(`${screenName} has no WCAG A or AA violation`, async ({ app, page }) => {
+    await app.launchApp({ dataset: 'sample' });
+    await app.openTab(tabName);
+    for (const buttonName of buttonNames) await app.tapControl(buttonName);
+    await expect(app.findText(loadedText)).toBeVisible();
+
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .analyze();
+
+    expect(
+      violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join('\n')}`),
+    ).toEqual([]);
+  });
+}
