@@ -88,6 +88,7 @@ const VERSION_1 = [
     area text,
     memo text not null)`,
 
+  'create index practicesById on practices (id, deletedAt, status, date)',
   'create index practicesByDate on practices (date, startTime) where deletedAt is null',
   'create index practicesByStatus on practices (status, date, reviewedAt) where deletedAt is null',
   'create index practicesByDojo on practices (dojoId, date)',
@@ -95,7 +96,7 @@ const VERSION_1 = [
   'create index themesByPractice on themes (practiceId, "order")',
   'create index suburiEntriesByPractice on suburiEntries (practiceId, date)',
   'create index jigeikoByPractice on jigeiko (practiceId, deletedAt, personId, stance)',
-  'create index jigeikoByPerson on jigeiko (personId, deletedAt, practiceId)',
+  'create index jigeikoByPerson on jigeiko (personId, deletedAt, practiceId, stance)',
   'create index longTermThemesByStatus on longTermThemes (status, createdAt) where deletedAt is null',
   'create index longTermThemesBySource on longTermThemes (sourceId)',
   'create index matchesByDate on matches (date) where deletedAt is null',

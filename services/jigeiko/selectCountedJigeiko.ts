@@ -7,10 +7,10 @@ import { getToday, type ServiceContext } from '@/services/ServiceContext';
 /** A subquery of `personId`, `stance` and `date` for the live jigeiko of the counted practices in `period`. */
 export function selectCountedJigeiko(context: ServiceContext, period: StatsPeriod) {
   const today = getToday(context);
-  // `cross join` makes practices the outer loop, so each practice is tested once.
+  // `cross join` makes jigeiko the outer loop, so grouping by person follows an index and needs no sort.
   return sql`
-    select jigeiko.personId, jigeiko.stance, practices.date from practices
-    cross join jigeiko on jigeiko.practiceId = practices.id and jigeiko.deletedAt is null
+    select jigeiko.personId, jigeiko.stance, practices.date from jigeiko
+    cross join practices on practices.id = jigeiko.practiceId and jigeiko.deletedAt is null
     where ${isCountedPractice(today)} and practices.date >= ${getPeriodStartDate(period, today)}
   `;
 }
