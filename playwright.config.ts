@@ -10,7 +10,7 @@ const NARROW_VIEWPORT = { width: 320, height: 640 };
 function findChromium(): string {
   const candidatePaths = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_FILE_NAMES.map((fileName) => path.join(directory, fileName)));
+    .flatMap((directory: string) => CHROMIUM_FILE_NAMES.map((fileName) => path.join(directory, fileName)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
   return executablePath;

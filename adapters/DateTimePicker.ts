@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-export type DateTimePickerOptions = {
+type DateTimePickerOptions = {
   mode: 'date' | 'time';
   value: Date;
   maximumDate?: Date;

@@ -13,6 +13,7 @@ import {
 } from '@/lib/schemas/entities';
 
 import { toMetadataDatabase, type Database } from './Database';
+import { getRecord } from './reads';
 
 const INSERT_BATCH_SIZE = 500;
 
@@ -48,13 +49,12 @@ export function seedDatabase(database: Database, records: Partial<RecordsByTable
   });
 }
 
-/** Returns the id of the new record. */
 export async function insertRecord<Name extends TableName>(
   context: WriteContext,
   tableName: Name,
   fields: RecordFields<Name>,
   id = context.generateId(),
-): Promise<string> {
+): Promise<void> {
   const now = context.getCurrentTime();
   const record = ENTITY_SCHEMAS[tableName].parse({
     ...fields,
@@ -64,7 +64,6 @@ export async function insertRecord<Name extends TableName>(
     deletedAt: null,
   });
   await insertRows(context.database, tableName, [record]);
-  return id;
 }
 
 async function writeColumns(
@@ -83,8 +82,8 @@ async function writeColumns(
 }
 
 /**
- * Writes the defined fields of `changes`, and nothing when there are none. The edit is the latest write, so
- * it also replaces a tombstone that a sync merged while the editor was open.
+ * Writes the defined fields of `changes`. A save is the latest write, so even without changes it replaces a
+ * tombstone that a sync merged while the editor was open.
  */
 export async function updateRecord<Name extends TableName>(
   context: WriteContext,
@@ -94,7 +93,7 @@ export async function updateRecord<Name extends TableName>(
 ): Promise<void> {
   const fieldSchemas: Record<string, z.ZodType> = ENTITY_SCHEMAS[tableName].shape;
   const changedEntries = Object.entries(changes).filter(([, value]) => value !== undefined);
-  if (changedEntries.length === 0) return;
+  if (changedEntries.length === 0 && (await getRecord(context, tableName, id)).deletedAt === null) return;
   for (const [fieldName, value] of changedEntries) fieldSchemas[fieldName]?.parse(value);
   await writeColumns(context, tableName, id, { ...Object.fromEntries(changedEntries), deletedAt: null });
 }

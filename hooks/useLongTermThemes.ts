@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NAME_LENGTH } from '@/lib/limits';
 import type { LongTermTheme } from '@/lib/schemas/entities';
 import { longTermThemeFormSchema } from '@/lib/schemas/forms';
+import { truncateText } from '@/lib/text';
 import {
   createLongTermTheme,
   createLongTermThemeFromSource,
@@ -56,6 +58,9 @@ export function useLongTermThemeEditor(id: string, theme: LongTermTheme | null) 
     createRecord: createLongTermTheme,
     updateRecord: updateLongTermTheme,
     deleteRecord: deleteLongTermTheme,
-    deletePrompt: { title: t('longTerm.deleteTitle'), message: t('longTerm.deleteMessage', storedValues) },
+    deletePrompt: {
+      title: t('longTerm.deleteTitle'),
+      message: t('longTerm.deleteMessage', { text: truncateText(storedValues.text, MAX_NAME_LENGTH) }),
+    },
   });
 }

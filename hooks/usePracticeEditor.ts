@@ -86,6 +86,13 @@ export function usePracticeEditor(practiceId: string, data: PracticeEditorData, 
     setField('newThemeText', '');
   }
 
+  /** Adds the text still in the add field, and removes each theme whose text was cleared. */
+  function finalizeThemes() {
+    commitNewTheme();
+    const themes = form.getValues('themes').filter((theme) => theme.text.trim() !== '');
+    setField('themes', themes);
+  }
+
   return {
     ...editor,
     changeDate,
@@ -94,11 +101,11 @@ export function usePracticeEditor(practiceId: string, data: PracticeEditorData, 
     removeTheme,
     commitNewTheme,
     saveForm(nextAction: () => void) {
-      commitNewTheme();
+      finalizeThemes();
       return editor.saveForm(nextAction);
     },
     saveAndClose() {
-      commitNewTheme();
+      finalizeThemes();
       return editor.saveAndClose();
     },
   };

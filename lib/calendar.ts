@@ -20,6 +20,10 @@ export function isInRange(date: IsoDate, { startDate, endDate }: DateRange): boo
   return startDate <= date && date <= endDate;
 }
 
+export function mergeRanges(earlierRange: DateRange, laterRange: DateRange): DateRange {
+  return { startDate: earlierRange.startDate, endDate: laterRange.endDate };
+}
+
 export function getMonthStart(date: IsoDate): IsoDate {
   return `${date.slice(0, 7)}-01`;
 }

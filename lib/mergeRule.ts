@@ -1,3 +1,4 @@
+import { compareStrings } from '@/lib/collections';
 import type { RecordMetadata } from '@/lib/schemas/entities';
 
 /** One version of a record or of the rank. */
@@ -14,7 +15,7 @@ function isTombstone(version: Version): boolean {
 
 function sortObjectKeys(_key: string, value: unknown): unknown {
   if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([keyA], [keyB]) => (keyA < keyB ? -1 : 1)));
+  return Object.fromEntries(Object.entries(value).sort(([keyA], [keyB]) => compareStrings(keyA, keyB)));
 }
 
 /**

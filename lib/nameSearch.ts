@@ -7,7 +7,7 @@ const VARIANT_PATTERN = new RegExp(Object.keys(STANDARD_CHARACTERS).join('|'), '
 type NamedRecord = { name: string; phoneticName?: string | null };
 
 /** Folds width, diacritics, case, kana script, spaces and common kanji variants. */
-export function toSearchKey(text: string): string {
+function toSearchKey(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -30,7 +30,7 @@ type RawWorkout = {
   kcal: number | undefined;
 };
 
-export const RECENT_WORKOUT_DAY_COUNT = 30;
+const RECENT_WORKOUT_DAY_COUNT = 30;
 
 export function getRecentWorkoutCutoff(currentTime: number): Date {
   return new Date(currentTime - RECENT_WORKOUT_DAY_COUNT * millisecondsInDay);

@@ -8,7 +8,7 @@ import { listThemes } from '@/services/practices/themes';
 export async function planPractice(context, date, texts = [], overrides = {}) {
   const id = context.generateId();
   const newThemes = texts.map((text) => ({ id: context.generateId(), text, carriedFromId: null }));
-  const themes = [...(await buildCarriedThemes(context)), ...newThemes];
+  const themes = [...(await buildCarriedThemes(context, id)), ...newThemes];
   await createPractice(context, id, {
     date,
     startTime: null,

@@ -45,9 +45,9 @@ function GradingForm({ gradingId, data }: { gradingId: string; data: GradingEdit
         onChange={(option) => editor.setField('dan', option)}
       />
       <Columns minColumnWidth={168}>
-        <DateTimeField control={control} name="date" mode="date" label={t('common.date')} />
+        <DateTimeField editor={editor} name="date" mode="date" label={t('common.date')} />
         <TextField
-          control={control}
+          editor={editor}
           name="venue"
           label={t('grading.venue')}
           placeholder={t('common.notSet')}
@@ -64,7 +64,7 @@ function GradingForm({ gradingId, data }: { gradingId: string; data: GradingEdit
         onChange={(option) => editor.setField('result', option)}
       />
       <TextField
-        control={control}
+        editor={editor}
         name="reflection"
         variant="multiline"
         label={t('grading.reflection')}

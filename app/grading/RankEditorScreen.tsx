@@ -11,7 +11,7 @@ import { DanPicker } from '@/components/grading/DanPicker';
 import { RankCard } from '@/components/grading/RankCard';
 import { useCountdownDescription } from '@/components/grading/useCountdownDescription';
 import { useToday } from '@/hooks/common/useLocalization';
-import { useRankEditor } from '@/hooks/useGradings';
+import { useRankEditor } from '@/hooks/useRank';
 import { calculateEligibility } from '@/lib/eligibility';
 
 export function RankEditorScreen() {
@@ -30,7 +30,7 @@ export function RankEditorScreen() {
       <Chip text={t('dan.none')} isSelected={currentDan === 0} onPress={() => setCurrentDan(0)} />
       <FieldMessage errorKey={formState.errors.currentDan?.message} />
       {currentDan !== 0 && (
-        <DateTimeField control={control} name="danDate" mode="date" label={t('rank.dateGained')} isOptional />
+        <DateTimeField editor={editor} name="danDate" mode="date" label={t('rank.dateGained')} isOptional />
       )}
       {eligibility.status === 'rankUnset' ? (
         <Footnote text={t('rank.editorHint')} />

@@ -51,6 +51,17 @@ describe('a pass of the next dan', () => {
   });
 });
 
+it('does not repeat a declined rank update on a later save', async () => {
+  await openNewGrading();
+  await selectOption('Passed');
+  await pressButton('Save');
+  await pressButton('Not now');
+  await pressButton('4th dan grading');
+  await typeText('Venue', 'Budokan');
+  await pressButton('Save');
+  expect(screen.queryByText('Update rank')).toBeNull();
+});
+
 it('saves each part as passed, failed or not taken', async () => {
   const { context } = await openNewGrading();
   for (const [part, name] of [

@@ -10,7 +10,7 @@ import { PendingReviewRow } from '@/components/home/PendingReviewRow';
 import { QuickActions } from '@/components/home/QuickActions';
 import { CountdownSummaryCard, SuburiSummaryCard } from '@/components/home/SummaryCards';
 import { SyncPausedLine } from '@/components/settings/SyncPausedLine';
-import { useEligibility } from '@/hooks/useGradings';
+import { useEligibility } from '@/hooks/useRank';
 import { useHomeData } from '@/hooks/useHome';
 import { useStoreReviewRequest } from '@/hooks/useStoreReviewRequest';
 import type { HomeData } from '@/services/home/getHomeData';

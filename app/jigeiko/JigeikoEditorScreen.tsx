@@ -55,14 +55,14 @@ function JigeikoForm({ jigeikoId, data }: { jigeikoId: string; data: JigeikoEdit
         onChange={(option) => editor.setField('stance', option)}
       />
       <TextField
-        control={control}
+        editor={editor}
         name="notes"
         variant="multiline"
         label={t('jigeiko.notes')}
         placeholder={t('jigeiko.notesPlaceholder')}
       />
       <TextField
-        control={control}
+        editor={editor}
         name="advice"
         variant="multiline"
         label={t('jigeiko.advice')}

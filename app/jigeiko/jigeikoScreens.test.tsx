@@ -60,7 +60,7 @@ describe('a new entry', () => {
     });
     await pressButton('Add partners');
     await pressControl('checkbox', '佐藤');
-    await pressButton('Add 1 partner');
+    await pressButton('Next');
     return app;
   }
 

@@ -34,7 +34,7 @@ function LongTermThemeForm({ themeId, theme }: { themeId: string; theme: LongTer
   return (
     <EditorScreen title={t('longTerm.editorTitle')} editor={editor}>
       <TextField
-        control={editor.form.control}
+        editor={editor}
         name="text"
         variant="multiline"
         label={t('longTerm.field')}

@@ -46,15 +46,15 @@ function MatchForm({ matchId, data }: { matchId: string; data: MatchEditorData }
         onChange={(option) => editor.setField('kind', option)}
       />
       <TextField
-        control={control}
+        editor={editor}
         name="eventName"
         label={t('match.eventName')}
         placeholder={t('match.eventNamePlaceholder')}
         autoCapitalize="words"
       />
       <Columns minColumnWidth={168}>
-        <DateTimeField control={control} name="date" mode="date" label={t('common.date')} />
-        <TextField control={control} name="award" label={t('match.award')} placeholder={t('common.none')} />
+        <DateTimeField editor={editor} name="date" mode="date" label={t('common.date')} />
+        <TextField editor={editor} name="award" label={t('match.award')} placeholder={t('common.none')} />
       </Columns>
       <SectionHeader
         title={t('match.bouts')}

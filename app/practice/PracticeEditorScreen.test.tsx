@@ -80,6 +80,15 @@ describe('themes', () => {
     expect(await listLiveRecords(context, 'practices')).toEqual([]);
   });
 
+  it('removes the row of a cleared theme on a save that keeps the editor open', async () => {
+    await openSavedPractice({ practices: [buildPractice()] });
+    await submitTheme('A');
+    await typeText('Theme 1', '');
+    await pressButton('Suburi');
+    await pressButton('Done');
+    expect(screen.queryByLabelText('Theme 1')).toBeNull();
+  });
+
   it('moves a tapped suggestion into the list', async () => {
     await openNewPractice({ longTermThemes: [buildLongTermTheme({ text: 'A' })] });
     await pressButton('Add “A”');

@@ -17,6 +17,7 @@ import { DayStrip } from '@/components/practice/DayStrip';
 import { PracticeSections } from '@/components/practice/PracticeSections';
 import { ThemeListEditor } from '@/components/practice/ThemeListEditor';
 import { DojoField } from '@/components/registry/DojoField';
+import { LinkedWorkoutCard } from '@/components/workout/WorkoutCard';
 import { useInitialDate } from '@/hooks/common/useLocalization';
 import { useRecordId } from '@/hooks/common/useRecord';
 import { usePracticeEditor, usePracticeEditorData } from '@/hooks/usePracticeEditor';
@@ -54,14 +55,15 @@ function PracticeForm({ practiceId, data, newPlanDate }: PracticeFormProps) {
       <FieldMessage errorKey={formState.errors.date?.message} />
       <Columns minColumnWidth={128}>
         <DateTimeField
-          control={control}
+          editor={editor}
           name="startTime"
           mode="time"
           label={t('practice.startTime')}
           isOptional
         />
-        <TextField control={control} name="durationMin" variant="number" label={t('practice.duration')} />
+        <TextField editor={editor} name="durationMin" variant="number" label={t('practice.duration')} />
       </Columns>
+      {data.practice?.workoutId ? <LinkedWorkoutCard practice={data.practice} /> : null}
       <RowGroup>
         <DojoField label={t('dojo.title')} dojoId={dojoId} onChange={(id) => editor.setField('dojoId', id)} />
         <SwitchRow

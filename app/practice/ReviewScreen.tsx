@@ -15,7 +15,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { FallbackScreen, Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
 import { ThemeRatingCard } from '@/components/review/ThemeRatingCard';
-import { useFormatters, useToday } from '@/hooks/common/useLocalization';
+import { useFormatters } from '@/hooks/common/useLocalization';
 import { useReview, useReviewData } from '@/hooks/useReview';
 import type { ReviewData } from '@/services/practices/review';
 
@@ -32,13 +32,11 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>) {
 function ReviewContent({ data }: { data: ReviewData }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const today = useToday();
   const { formatDay, formatReference, joinDetails } = useFormatters();
   const { themes, carriedThemeCount, isFuturePlan, setRating, finishAndClose } = useReview(data);
-  const { id: practiceId, date, status, dojoName, deletedDojoId, partnerCount, workoutId } = data.practice;
+  const { id: practiceId, date, dojoName, deletedDojoId, partnerCount } = data.practice;
   const themeCount = themes.length;
   const ratedCount = themes.filter((theme) => theme.rating !== 'none').length;
-  const isPossiblySkipped = status === 'planned' && date < today && workoutId === null && partnerCount === 0;
   // popTo returns to the editor below this screen, or replaces this screen when there is none.
   const openEditor = () => navigation.dispatch(StackActions.popTo('PracticeEditor', { practiceId }));
 
@@ -97,7 +95,7 @@ function ReviewContent({ data }: { data: ReviewData }) {
           }
           onPress={() => navigation.navigate('JigeikoList', { practiceId })}
         />
-        {isPossiblySkipped && (
+        {data.isPossiblySkipped && (
           <ListRow
             icon="event-busy"
             title={t('review.skippedTitle')}

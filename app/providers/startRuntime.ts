@@ -4,10 +4,11 @@ import { QueryClient } from '@tanstack/react-query';
 import type { Adapters } from '@/adapters/Adapters';
 import { openDatabase } from '@/database/openDatabase';
 import type { Runtime } from '@/hooks/common/useRuntime';
-import { DATABASE_QUERY_KEY } from '@/hooks/common/useServiceQuery';
 import { createSyncEngine } from '@/services/sync/createSyncEngine';
 import { reloadSettings } from '@/store/settingsStore';
 import { setSyncStatus } from '@/store/syncStatusStore';
+
+import { createDataReloader } from './createDataReloader';
 
 function createQueryClient(): QueryClient {
   // Local data is stale only after a write. With gcTime 0, a reopened editor never starts from an old result.
@@ -28,14 +29,7 @@ export async function startRuntime(adapters: Adapters): Promise<Runtime> {
   ]);
   const serviceContext = { database, settingsStorage, generateId, getCurrentTime };
   const queryClient = createQueryClient();
-
-  async function reloadData() {
-    const filters = { queryKey: [DATABASE_QUERY_KEY] };
-    // A read that started before the write would otherwise be stored as fresh.
-    await queryClient.cancelQueries(filters);
-    await Promise.all([reloadSettings(adapters), queryClient.invalidateQueries(filters)]);
-  }
-
+  const reloadData = createDataReloader(queryClient, adapters);
   const syncEngine = createSyncEngine({
     context: serviceContext,
     cloudFileStore,

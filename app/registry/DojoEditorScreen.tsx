@@ -19,18 +19,17 @@ export function DojoEditorScreen({ route }: ScreenProps<'DojoEditor'>) {
 function DojoForm({ dojoId, dojo }: { dojoId: string; dojo: Dojo | null }) {
   const { t } = useTranslation();
   const editor = useDojoEditor(dojoId, dojo);
-  const { control } = editor.form;
   return (
     <EditorScreen title={dojo ? t('dojo.editTitle') : t('dojo.newTitle')} editor={editor}>
       <TextField
-        control={control}
+        editor={editor}
         name="name"
         label={t('common.name')}
         autoCapitalize="words"
         autoFocus={!dojo}
       />
-      <TextField control={control} name="area" label={t('dojo.area')} autoCapitalize="words" />
-      <TextField control={control} name="memo" variant="multiline" label={t('common.memo')} />
+      <TextField editor={editor} name="area" label={t('dojo.area')} autoCapitalize="words" />
+      <TextField editor={editor} name="memo" variant="multiline" label={t('common.memo')} />
     </EditorScreen>
   );
 }

@@ -28,25 +28,25 @@ function PersonForm({ personId, person }: { personId: string; person: Person | n
   return (
     <EditorScreen title={person ? t('person.editTitle') : t('person.newTitle')} editor={editor}>
       <TextField
-        control={control}
+        editor={editor}
         name="name"
         label={t('common.name')}
         autoCapitalize="words"
         autoFocus={!person}
       />
       <TextField
-        control={control}
+        editor={editor}
         name="phoneticName"
         label={t('person.phoneticName')}
         placeholder={t('person.phoneticNamePlaceholder')}
       />
       <TextField
-        control={control}
+        editor={editor}
         name="rank"
         label={t('person.rank')}
         placeholder={t('person.rankPlaceholder')}
       />
-      <TextField control={control} name="memo" variant="multiline" label={t('common.memo')} />
+      <TextField editor={editor} name="memo" variant="multiline" label={t('common.memo')} />
       <SectionLabel text={t('person.homeDojo')} />
       <Card variant="rows">
         <DojoField

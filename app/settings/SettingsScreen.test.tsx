@@ -83,6 +83,11 @@ describe('cloud sync', () => {
     expect(await adapters.cloudFileStore.listFiles()).toEqual([]);
   });
 
+  it('runs at launch', async () => {
+    const { adapters } = await renderApp({ settings: { syncEnabled: true } });
+    expect(await adapters.cloudFileStore.listFiles()).toHaveLength(1);
+  });
+
   it('shows the time of the last sync', async () => {
     await enableSync();
     expect(screen.getByText('Last synced: Today, 12:00')).toBeOnTheScreen();

@@ -10,23 +10,23 @@ import { CurrentRankCard } from '@/components/grading/RankCard';
 import { DataSection } from '@/components/settings/DataSection';
 import { OptionRow } from '@/components/settings/OptionRow';
 import { useSuburiTypes } from '@/hooks/useSuburi';
-import { useUpdateSettings } from '@/hooks/useUpdateSettings';
+import { useSetting } from '@/hooks/useSetting';
 import { APP_VERSION } from '@/lib/appVersion';
 import { APPEARANCE_SETTINGS, LANGUAGE_SETTINGS } from '@/lib/schemas/settings';
-import { useSettingsStore } from '@/store/settingsStore';
 
 export function SettingsScreen() {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const settings = useSettingsStore();
-  const updateSettings = useUpdateSettings();
+  const [language, setLanguage] = useSetting('language');
+  const [appearance, setAppearance] = useSetting('appearance');
+  const [workoutTypes] = useSetting('workoutTypes');
   const { data: suburiTypes } = useSuburiTypes();
 
   function formatWorkoutTypes(): string {
-    const [firstType, ...otherTypes] = settings.workoutTypes;
+    const [firstType, ...otherTypes] = workoutTypes;
     if (!firstType) return t('common.none');
     if (otherTypes.length === 0) return t(`workout.types.${firstType}`);
-    return t('workout.selectedTypes', { count: settings.workoutTypes.length });
+    return t('workout.selectedTypes', { count: workoutTypes.length });
   }
 
   return (
@@ -38,16 +38,16 @@ export function SettingsScreen() {
           label={t('settings.language')}
           options={LANGUAGE_SETTINGS}
           getOptionLabel={(option) => t(`settings.languages.${option}`)}
-          value={settings.language}
-          onChange={(language) => updateSettings({ language })}
+          value={language}
+          onChange={setLanguage}
         />
         <OptionRow
           icon="dark-mode"
           label={t('settings.appearance')}
           options={APPEARANCE_SETTINGS}
           getOptionLabel={(option) => t(`settings.appearances.${option}`)}
-          value={settings.appearance}
-          onChange={(appearance) => updateSettings({ appearance })}
+          value={appearance}
+          onChange={setAppearance}
         />
         <ListRow
           icon="watch"

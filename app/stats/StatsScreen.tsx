@@ -16,7 +16,7 @@ import { StanceCard } from '@/components/stats/StanceCard';
 import { TechniqueCard } from '@/components/stats/TechniqueCard';
 import { TrendCard } from '@/components/stats/TrendCard';
 import { useToday } from '@/hooks/common/useLocalization';
-import { useEligibility } from '@/hooks/useGradings';
+import { useEligibility } from '@/hooks/useRank';
 import { useHasStatsRecords } from '@/hooks/useStats';
 import { getMonthStart } from '@/lib/calendar';
 import { shiftDateByMonths } from '@/lib/dates';

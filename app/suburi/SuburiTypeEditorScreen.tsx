@@ -22,7 +22,7 @@ function SuburiTypeForm({ typeId, type }: { typeId: string; type: SuburiType | n
   return (
     <EditorScreen title={t('suburi.typeTitle')} editor={editor}>
       <TextField
-        control={editor.form.control}
+        editor={editor}
         name="name"
         label={t('common.name')}
         placeholder={t('suburi.typePlaceholder')}

@@ -6,10 +6,9 @@ import type { IconName } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
 import { SelectableRow } from '@/components/common/SelectableRow';
-import { useUpdateSettings } from '@/hooks/useUpdateSettings';
+import { useSetting } from '@/hooks/useSetting';
 import { toggleItem } from '@/lib/collections';
 import { WORKOUT_TYPES, type WorkoutType } from '@/lib/schemas/settings';
-import { useSettingsStore } from '@/store/settingsStore';
 
 const WORKOUT_TYPE_ICONS: Record<WorkoutType, IconName> = {
   fencing: 'sports-kabaddi',
@@ -24,8 +23,7 @@ const WORKOUT_TYPE_ICONS: Record<WorkoutType, IconName> = {
 
 export function WorkoutTypesScreen() {
   const { t } = useTranslation();
-  const workoutTypes = useSettingsStore((settings) => settings.workoutTypes);
-  const updateSettings = useUpdateSettings();
+  const [workoutTypes, setWorkoutTypes] = useSetting('workoutTypes');
   return (
     <Screen header={<StackHeader title={t('workout.typesTitle')} />}>
       <AppText color="secondary">{t('workout.typesHint')}</AppText>
@@ -37,7 +35,7 @@ export function WorkoutTypesScreen() {
             icon={WORKOUT_TYPE_ICONS[type]}
             title={t(`workout.types.${type}`)}
             isSelected={workoutTypes.includes(type)}
-            onPress={() => updateSettings({ workoutTypes: toggleItem(workoutTypes, type) })}
+            onPress={() => setWorkoutTypes(toggleItem(workoutTypes, type))}
           />
         ))}
       </RowGroup>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -24,6 +24,8 @@ type BottomSheetProps = SheetProps & {
   title: string;
   /** Keeps the height constant while a search changes the content. */
   isFullHeight?: boolean;
+  /** Called once the native modal is gone. On iOS, removing the sheet's screen any earlier can freeze the app. */
+  onDismiss?(): void;
   /** Mounted only while the sheet is open. */
   children: ReactNode;
 };
@@ -36,7 +38,7 @@ export function BottomSheet(props: BottomSheetProps) {
   );
 }
 
-function SheetPanel({ title, isFullHeight, onClose, children }: BottomSheetProps) {
+function SheetPanel({ title, isFullHeight, onClose, onDismiss, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -44,7 +46,10 @@ function SheetPanel({ title, isFullHeight, onClose, children }: BottomSheetProps
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const insetStyle = { marginTop: insets.top + SPACING.xs, paddingBottom: insets.bottom + SPACING.md };
 
+  const notifyDismiss = useEffectEvent(() => onDismiss?.());
+
   useEffect(() => registerOpenSheet(), []);
+  useEffect(() => () => notifyDismiss(), []);
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>

@@ -45,7 +45,7 @@ const createStyles = (palette: Palette) =>
       flexDirection: 'row',
       gap: SPACING.xs,
       minHeight: MIN_TOUCH_SIZE,
-      paddingHorizontal: SPACING.xs,
+      paddingHorizontal: SPACING.lg,
       borderWidth: 1,
       borderColor: palette.border,
       borderRadius: RADIUS.pill,

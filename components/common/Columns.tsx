@@ -1,28 +1,44 @@
-import { Children, isValidElement } from 'react';
+import { Children, isValidElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
-import { SPACING } from '@/components/theme/metrics';
-import { MAX_FONT_SCALE } from '@/components/theme/typography';
+import { LAYOUT } from '@/components/theme/layout';
+import { PAGE_GUTTER, SPACING } from '@/components/theme/metrics';
+import { useFontScale } from '@/components/theme/useFontScale';
+import { splitIntoBatches } from '@/lib/collections';
+
+const GAP = SPACING.sm;
 
 type ColumnsProps = ViewProps & {
   /** In dp at 100% text size. A row holds fewer columns when they would be narrower. */
   minColumnWidth: number;
-  /** Defaults to the number of children. */
   maxColumnCount?: number;
 };
 
-/** Lays its children out in equal columns that wrap on a narrow screen or at a large text size. */
-export function Columns({ minColumnWidth, maxColumnCount, children, style, ...viewProps }: ColumnsProps) {
-  const { fontScale } = useWindowDimensions();
-  const cells = Children.toArray(children).filter(isValidElement);
-  // With the gap, this basis leaves no room for one more column; flexGrow then fills the row.
-  const flexBasis = `${100 / ((maxColumnCount ?? cells.length) + 1)}%` as const;
-  const minWidth = minColumnWidth * Math.min(fontScale, MAX_FONT_SCALE);
+/** Lays its children out in equal columns. It computes the rows, because Yoga stretches wrapped flexible cells. */
+export function Columns({
+  minColumnWidth,
+  maxColumnCount = Infinity,
+  children,
+  style,
+  ...viewProps
+}: ColumnsProps) {
+  const [width, setWidth] = useState(useWindowDimensions().width - 2 * PAGE_GUTTER);
+  const fittingCount = Math.floor((width + GAP) / (minColumnWidth * useFontScale() + GAP));
+  const columnCount = Math.max(1, Math.min(fittingCount, maxColumnCount));
+  const rows = splitIntoBatches(Children.toArray(children).filter(isValidElement), columnCount);
   return (
-    <View style={[styles.columns, style]} {...viewProps}>
-      {cells.map((cell) => (
-        <View key={cell.key} style={{ flexGrow: 1, flexBasis, minWidth }}>
-          {cell}
+    <View
+      style={[styles.rows, style]}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      {...viewProps}
+    >
+      {rows.map((cells, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {cells.map((cell) => (
+            <View key={cell.key} style={LAYOUT.fill}>
+              {cell}
+            </View>
+          ))}
         </View>
       ))}
     </View>
@@ -30,5 +46,6 @@ export function Columns({ minColumnWidth, maxColumnCount, children, style, ...vi
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  rows: { gap: GAP },
+  row: { flexDirection: 'row', gap: GAP },
 });

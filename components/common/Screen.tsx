@@ -1,6 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT } from '@/components/theme/layout';
@@ -36,7 +40,9 @@ export function Screen({ header, footer, hasList, refreshControl, children }: Sc
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>{header}</View>
       {hasList ? (
-        children
+        <KeyboardAvoidingView behavior="padding" style={LAYOUT.fill}>
+          {children}
+        </KeyboardAvoidingView>
       ) : (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}

@@ -10,9 +10,6 @@ import { AppText } from './AppText';
 import type { SingleSelectProps } from './SingleSelectProps';
 import { Touchable } from './Touchable';
 
-// The segments are about equal, unless a long label needs more of the row.
-const MIN_TOTAL_WIDTH_PERCENT = 88;
-
 type SegmentedControlProps<Value> = SingleSelectProps<Value> & { selectedTone?: Tone };
 
 export function SegmentedControl<Value extends string>({
@@ -42,7 +39,7 @@ export function SegmentedControl<Value extends string>({
               playSelectionHaptic();
               onChange(option);
             }}
-            style={[styles.touchTarget, { minWidth: `${MIN_TOTAL_WIDTH_PERCENT / options.length}%` }]}
+            style={styles.touchTarget}
           >
             <View
               style={[
@@ -66,7 +63,7 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', borderRadius: RADIUS.card },
   touchTarget: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
   segment: {
-    flexGrow: 1,
+    minWidth: 56,
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,

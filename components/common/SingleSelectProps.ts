@@ -3,6 +3,6 @@ export type SingleSelectProps<Value> = {
   label: string;
   options: readonly Value[];
   getOptionLabel(option: Value): string;
-  value: Value | null;
+  value?: Value | null;
   onChange(value: NoInfer<Value>): void;
 };

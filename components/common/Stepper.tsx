@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { LAYOUT } from '@/components/theme/layout';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -9,10 +10,11 @@ type StepperProps = { title: string; previousLabel: string; nextLabel: string; o
 
 /** Steps through days or months. */
 export function Stepper({ title, previousLabel, nextLabel, onStep }: StepperProps) {
+  useAnnouncement(title);
   return (
     <View style={LAYOUT.row}>
       <IconButton variant="plain" icon="chevron-left" label={previousLabel} onPress={() => onStep(-1)} />
-      <AppText isCentered variant="label" aria-live="polite" style={LAYOUT.fill}>
+      <AppText isCentered variant="label" style={LAYOUT.fill}>
         {title}
       </AppText>
       <IconButton variant="plain" icon="chevron-right" label={nextLabel} onPress={() => onStep(1)} />

@@ -1,5 +1,5 @@
 import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/components/theme/typography';
 import { usePalette } from '@/components/theme/usePalette';
@@ -24,13 +24,16 @@ export function AppTextInput({
   ...inputProps
 }: AppTextInputProps) {
   const palette = usePalette();
-  const [initialText] = useState(defaultValue);
+  // A change of text color or size makes the native view show defaultValue again, so it is reread then.
+  const attributesKey = `${palette.colorScheme}/${useWindowDimensions().fontScale}`;
+  const [snapshot, setSnapshot] = useState({ attributesKey, defaultValue });
+  if (snapshot.attributesKey !== attributesKey) setSnapshot({ attributesKey, defaultValue });
   // On iOS, lineHeight moves the text of a single-line input off center.
   const { lineHeight, ...fontStyle } = TYPOGRAPHY[variant];
   return (
     <TextInput
       aria-label={label}
-      defaultValue={initialText}
+      defaultValue={snapshot.defaultValue}
       multiline={multiline}
       scrollEnabled={multiline ? false : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,4 +1,4 @@
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import type { Editor } from '@/hooks/common/useEditor';
 import { useFormatters, useToday } from '@/hooks/common/useLocalization';
 import { getMaxRecordDate } from '@/lib/dates';
 
@@ -15,14 +16,14 @@ import { FieldMessage } from './FieldMessage';
 import { useDateTimePicker, type PickerRequest } from './useDateTimePicker';
 
 type DateTimeFieldProps<Values extends FieldValues, Output> = Pick<PickerRequest, 'mode' | 'label'> & {
-  control: Control<Values, unknown, Output>;
+  editor: Editor<Values, Output>;
   name: FieldPathByValue<Values, string | null>;
   isOptional?: boolean;
 };
 
 /** A time, or a date up to tomorrow, that is bound to a field of an editor's form. */
 export function DateTimeField<Values extends FieldValues, Output>({
-  control,
+  editor,
   name,
   mode,
   label,
@@ -30,7 +31,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
 }: DateTimeFieldProps<Values, Output>) {
   const { t } = useTranslation();
   const { formatDate, formatTime, joinList } = useFormatters();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control: editor.form.control, name });
   const value: string | null = field.value;
   const { openPicker, pickerSheet } = useDateTimePicker({
     mode,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { LAYOUT } from '@/components/theme/layout';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { countCodePoints } from '@/lib/text';
 import type { Translation } from '@/locales/en';
 
@@ -21,11 +22,13 @@ export function FieldMessage({ errorKey, text = '', maxLength = Infinity }: Fiel
   const { t } = useTranslation();
   const length = countCodePoints(text);
   const hasCounter = length >= maxLength * COUNTER_THRESHOLD;
-  if (!errorKey && !hasCounter) return null;
+  const errorText = errorKey && t(`validation.${errorKey as keyof Translation['validation']}`);
+  useAnnouncement(errorText);
+  if (!errorText && !hasCounter) return null;
   return (
     <View style={LAYOUT.row}>
-      <AppText role="alert" aria-live="polite" variant="captionStrong" color="danger" style={LAYOUT.fill}>
-        {errorKey && t(`validation.${errorKey as keyof Translation['validation']}`)}
+      <AppText role="alert" variant="captionStrong" color="danger" style={LAYOUT.fill}>
+        {errorText}
       </AppText>
       {hasCounter && (
         <AppText variant="caption" color={length > maxLength ? 'danger' : 'secondary'}>

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { Pressable, StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
-import { TYPOGRAPHY } from '@/components/theme/typography';
+import type { Editor } from '@/hooks/common/useEditor';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@/lib/limits';
 
 import { AppTextInput } from './AppTextInput';
@@ -18,7 +18,7 @@ type TextFieldProps<Values extends FieldValues, Output> = Pick<
   TextInputProps,
   'placeholder' | 'autoFocus' | 'autoCapitalize'
 > & {
-  control: Control<Values, unknown, Output>;
+  editor: Editor<Values, Output>;
   name: FieldPathByValue<Values, string>;
   label: string;
   variant?: keyof typeof MAX_LENGTHS;
@@ -26,19 +26,26 @@ type TextFieldProps<Values extends FieldValues, Output> = Pick<
 
 /** A labeled input that is bound to a string field of an editor's form. */
 export function TextField<Values extends FieldValues, Output>({
-  control,
+  editor,
   name,
   label,
+  placeholder,
   variant = 'name',
   ...inputProps
 }: TextFieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control: editor.form.control, name });
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const text: string = field.value;
   const variantProps = {
-    name: { defaultValue: text, returnKeyType: 'done', style: text === '' && styles.placeholder },
-    multiline: { defaultValue: text, multiline: true, variant: 'body', style: styles.multilineInput },
+    name: { defaultValue: text, returnKeyType: 'done' },
+    multiline: {
+      defaultValue: text,
+      placeholder,
+      multiline: true,
+      variant: 'body',
+      style: styles.multilineInput,
+    },
     number: { value: text, inputMode: 'numeric', selectTextOnFocus: true },
   } as const;
 
@@ -49,18 +56,27 @@ export function TextField<Values extends FieldValues, Output>({
           <AppText aria-hidden variant="caption" color="secondary">
             {label}
           </AppText>
-          <AppTextInput
-            ref={inputRef}
-            label={label}
-            onChangeText={field.onChange}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => {
-              setIsFocused(false);
-              field.onBlur();
-            }}
-            {...variantProps[variant]}
-            {...inputProps}
-          />
+          <View>
+            {/* A native placeholder would have the input's bold weight and read as a value. */}
+            {variant === 'name' && text === '' && (
+              <AppText aria-hidden color="secondary" numberOfLines={1} style={styles.placeholder}>
+                {placeholder}
+              </AppText>
+            )}
+            <AppTextInput
+              key={editor.revision}
+              ref={inputRef}
+              label={label}
+              onChangeText={field.onChange}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => {
+                setIsFocused(false);
+                field.onBlur();
+              }}
+              {...variantProps[variant]}
+              {...inputProps}
+            />
+          </View>
         </FieldFrame>
       </Pressable>
       <FieldMessage errorKey={fieldState.error?.message} text={text} maxLength={MAX_LENGTHS[variant]} />
@@ -69,6 +85,6 @@ export function TextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  placeholder: { fontWeight: TYPOGRAPHY.body.fontWeight },
+  placeholder: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   multilineInput: { minHeight: 56, marginTop: SPACING.xs, textAlignVertical: 'top' },
 });

@@ -1,6 +1,6 @@
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { DialogPickerOptions, InlinePickerProps } from '@/adapters/DateTimePicker';
 import { BottomSheet } from '@/components/common/BottomSheet';
@@ -80,7 +80,7 @@ function InlinePickerForm({ InlinePicker, label, options, onClose }: InlinePicke
 
   return (
     <>
-      <View style={LAYOUT.center}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={LAYOUT.center}>
         <InlinePicker
           {...options}
           value={selection}
@@ -90,7 +90,7 @@ function InlinePickerForm({ InlinePicker, label, options, onClose }: InlinePicke
           colorScheme={palette.colorScheme}
           accentColor={palette.text.accent}
         />
-      </View>
+      </ScrollView>
       <View style={LAYOUT.row}>
         {clearButton && (
           <Button

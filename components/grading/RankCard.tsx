@@ -11,7 +11,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useEligibility, useRank } from '@/hooks/useGradings';
+import { useEligibility, useRank } from '@/hooks/useRank';
 
 import { DanRing } from './DanRing';
 import { useCountdownDescription, type RankDescription } from './useCountdownDescription';

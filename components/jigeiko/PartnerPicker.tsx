@@ -19,7 +19,6 @@ export function PartnerPicker({ addedIds, onSubmit }: PartnerPickerProps) {
   const runExclusively = useExclusiveAction();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [hasFailed, setHasFailed] = useState(false);
-  const hasSelection = selectedIds.length > 0;
 
   async function submitSelection() {
     const isSuccess = await onSubmit(selectedIds);
@@ -37,8 +36,10 @@ export function PartnerPicker({ addedIds, onSubmit }: PartnerPickerProps) {
       />
       {hasFailed && <Banner icon="error" tone="danger" message={t('errors.saveFailed')} />}
       <Button
-        label={hasSelection ? t('jigeiko.addSelected', { count: selectedIds.length }) : t('common.add')}
-        disabled={!hasSelection}
+        label={
+          selectedIds.length > 1 ? t('jigeiko.addSelected', { count: selectedIds.length }) : t('common.next')
+        }
+        disabled={selectedIds.length === 0}
         onPress={() => runExclusively(submitSelection)}
       />
     </>

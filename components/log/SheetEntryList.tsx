@@ -16,14 +16,15 @@ export function SheetEntryList({ entries, hasMonthHeadings, onPressEntry }: Shee
   return (
     <FlatList
       data={entries}
-      renderItem={({ item, index }) => (
-        <MonthGroupItem
-          date={item.date}
-          previousDate={hasMonthHeadings ? entries[index - 1]?.date : item.date}
-        >
-          <PressableEntryCard entry={item} onPress={onPressEntry} />
-        </MonthGroupItem>
-      )}
+      renderItem={({ item, index }) => {
+        const card = <PressableEntryCard entry={item} onPress={onPressEntry} />;
+        if (!hasMonthHeadings) return card;
+        return (
+          <MonthGroupItem date={item.date} previousDate={entries[index - 1]?.date}>
+            {card}
+          </MonthGroupItem>
+        );
+      }}
       contentContainerStyle={LAYOUT.stack}
     />
   );

@@ -7,7 +7,7 @@ import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { LAYOUT } from '@/components/theme/layout';
-import { OPACITY, RADIUS, SPACING } from '@/components/theme/metrics';
+import { MOTION_DURATION_MS, OPACITY, RADIUS, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
 import { useDeleteLogEntry, useOpenLogEditor } from '@/hooks/useLog';
@@ -26,18 +26,20 @@ export const SwipeableEntryCard = memo(function SwipeableEntryCard({ entry }: { 
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
 
-  function deleteEntry() {
+  // The delay keeps a repeated tap from landing on the dialog's Delete button, which can open at the same position.
+  function closeRowAndDelete() {
     swipeableRef.current?.close();
-    void confirmAndDelete(entry);
+    setTimeout(() => confirmAndDelete(entry), MOTION_DURATION_MS);
   }
 
+  // gesture-handler's Pressable does not map role and aria-label to the native props.
   const renderDeleteButton = () => (
     <View style={styles.actionSlot}>
       {isSwiped && (
         <Pressable
-          role="button"
-          aria-label={t('common.delete')}
-          onPress={deleteEntry}
+          accessibilityRole="button"
+          accessibilityLabel={t('common.delete')}
+          onPress={closeRowAndDelete}
           style={styles.deleteButton}
         >
           <Icon name="delete-outline" size="md" color="onFill" />
@@ -59,10 +61,10 @@ export const SwipeableEntryCard = memo(function SwipeableEntryCard({ entry }: { 
       containerStyle={styles.container}
     >
       <Pressable
-        role="button"
-        aria-label={description.accessibilityLabel}
+        accessibilityRole="button"
+        accessibilityLabel={description.accessibilityLabel}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={deleteEntry}
+        onAccessibilityAction={() => confirmAndDelete(entry)}
         onPress={() => !isSwiped && openEditor(entry)}
         style={({ pressed }) => pressed && !isSwiped && styles.pressed}
       >

@@ -42,7 +42,7 @@ function describePractice(practice: PracticeSummary, context: TextContext): Entr
   return {
     title: formatReference(practice.dojoName, practice.deletedDojoId) ?? t('practice.title'),
     details: joinDetails([
-      practice.workoutId === null && startTime && formatTime(startTime),
+      startTime && formatTime(startTime),
       formatQuantity(practice.durationMin, 'minutes'),
       avgHr !== null && formatQuantity(avgHr, 'heartRate'),
       kcal !== null && formatQuantity(kcal, 'calories'),

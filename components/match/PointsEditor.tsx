@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Chip } from '@/components/common/Chip';
-import { Columns } from '@/components/common/Columns';
+import { ChipGroup } from '@/components/common/ChipGroup';
 import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
@@ -40,16 +39,13 @@ export function PointsEditor({ side, points, onChange }: PointsEditorProps) {
         ))}
         {points.length === 0 && <AppText color="secondary">{t('common.none')}</AppText>}
       </View>
-      <Columns minColumnWidth={76} maxColumnCount={3}>
-        {TECHNIQUES.map((technique) => (
-          <Chip
-            key={technique}
-            text={t(`bout.techniques.${technique}`)}
-            label={t('bout.addPoint', getLabelValues(technique))}
-            onPress={() => onChange([...points, technique])}
-          />
-        ))}
-      </Columns>
+      <ChipGroup
+        label={t(`bout.${side}`)}
+        options={TECHNIQUES}
+        getOptionLabel={(technique) => t('bout.addPoint', getLabelValues(technique))}
+        getOptionText={(technique) => t(`bout.techniques.${technique}`)}
+        onChange={(technique) => onChange([...points, technique])}
+      />
     </Card>
   );
 }

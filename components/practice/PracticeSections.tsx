@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { LinkedWorkoutCard } from '@/components/workout/WorkoutCard';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { PracticeEditor } from '@/hooks/usePracticeEditor';
 import type { PracticeEditorData } from '@/services/practices/getPracticeEditorData';
@@ -16,36 +15,32 @@ export function PracticeSections({ practiceId, editor, data }: PracticeSectionsP
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { practice, suburiTotal, partnerCount } = data;
-  const hasWorkout = practice !== null && practice.workoutId !== null;
 
   const saveAndOpen = (routeName: 'Suburi' | 'JigeikoList' | 'WorkoutImport') =>
     editor.saveForm(() => navigation.navigate(routeName, { practiceId }));
 
   return (
-    <>
-      <RowGroup>
+    <RowGroup>
+      <ListRow
+        icon="repeat"
+        title={t('suburi.title')}
+        value={suburiTotal > 0 ? formatQuantity(suburiTotal, 'swings') : null}
+        onPress={() => saveAndOpen('Suburi')}
+      />
+      <ListRow
+        icon="people-alt"
+        title={t('jigeiko.title')}
+        value={partnerCount > 0 ? t('units.partners', { count: partnerCount }) : null}
+        onPress={() => saveAndOpen('JigeikoList')}
+      />
+      {!practice?.workoutId && (
         <ListRow
-          icon="repeat"
-          title={t('suburi.title')}
-          value={suburiTotal > 0 ? formatQuantity(suburiTotal, 'swings') : null}
-          onPress={() => saveAndOpen('Suburi')}
+          icon="watch"
+          title={t('workout.linkTitle')}
+          subtitle={t('workout.linkDetail')}
+          onPress={() => saveAndOpen('WorkoutImport')}
         />
-        <ListRow
-          icon="people-alt"
-          title={t('jigeiko.title')}
-          value={partnerCount > 0 ? t('units.partners', { count: partnerCount }) : null}
-          onPress={() => saveAndOpen('JigeikoList')}
-        />
-        {!hasWorkout && (
-          <ListRow
-            icon="watch"
-            title={t('workout.linkTitle')}
-            subtitle={t('workout.linkDetail')}
-            onPress={() => saveAndOpen('WorkoutImport')}
-          />
-        )}
-      </RowGroup>
-      {hasWorkout && <LinkedWorkoutCard practice={practice} />}
-    </>
+      )}
+    </RowGroup>
   );
 }

@@ -19,21 +19,15 @@ export function ThemeListEditor({ editor, data }: ThemeListEditorProps) {
   const themes = useWatch({ control: editor.form.control, name: 'themes' });
   const suggestions = filterMissingSuggestions(data.suggestions, themes);
 
-  // The carried copies of an unsaved plan get new ids at each refetch, so they are matched by their source.
-  const findStoredTheme = (id: string, carriedFromId: string | null) =>
-    data.themes.find(
-      (theme) => theme.id === id || (carriedFromId !== null && theme.carriedFromId === carriedFromId),
-    );
-
   return (
     <>
       <RowGroup>
-        {themes.map(({ id, text, carriedFromId }, index) => (
+        {themes.map(({ id, text }, index) => (
           <ThemeRow
-            key={id}
+            key={`${editor.revision}/${id}`}
             label={t('practice.themeField', { number: index + 1 })}
             text={text}
-            storedTheme={findStoredTheme(id, carriedFromId)}
+            storedTheme={data.themes.find((theme) => theme.id === id)}
             onChangeText={(nextText) => editor.setThemeText(id, nextText)}
             onRemove={() => editor.removeTheme(id)}
           />
@@ -67,5 +61,5 @@ export function ThemeListEditor({ editor, data }: ThemeListEditorProps) {
 const styles = StyleSheet.create({
   suggestionList: { flexGrow: 0, marginHorizontal: -PAGE_GUTTER },
   suggestionListContent: { gap: SPACING.sm, paddingHorizontal: PAGE_GUTTER },
-  suggestion: { maxWidth: 264, paddingHorizontal: SPACING.lg },
+  suggestion: { maxWidth: 264 },
 });

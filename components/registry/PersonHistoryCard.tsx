@@ -10,6 +10,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { BoutResultBadge } from '@/components/match/BoutCard';
 import { PointMarks } from '@/components/match/PointMark';
 import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { PersonHistoryEntry } from '@/services/registry/findPersonDetail';
 
@@ -39,7 +40,7 @@ export function PersonHistoryCard({ entry }: { entry: PersonHistoryEntry }) {
   const dojoName = formatReference(entry.dojoName, entry.deletedDojoId);
   const caption = joinDetails([formatDate(entry.date), dojoName, t(`jigeiko.stances.${entry.stance}`)]);
   const hasAdvice = entry.advice !== '';
-  const text = entry.advice || entry.notes || t('jigeiko.title');
+  const text = entry.advice || entry.notes;
   return (
     <Touchable
       label={joinList([caption, text])}
@@ -51,9 +52,7 @@ export function PersonHistoryCard({ entry }: { entry: PersonHistoryEntry }) {
         tile={hasAdvice ? <IconTile icon="forum" /> : <IconTile icon="people-alt" tone="neutral" />}
         caption={caption}
       >
-        <AppText color={hasAdvice ? 'primary' : 'secondary'} numberOfLines={8}>
-          {text}
-        </AppText>
+        {text !== '' && <AppText numberOfLines={8}>{text}</AppText>}
       </HistoryCardLayout>
     </Touchable>
   );
@@ -71,7 +70,7 @@ function HistoryCardLayout({
   return (
     <Card style={styles.card}>
       {tile}
-      <View style={[LAYOUT.fill, LAYOUT.tightStack]}>
+      <View style={[LAYOUT.fill, LAYOUT.tightStack, styles.content]}>
         <AppText variant="caption" color="secondary">
           {caption}
         </AppText>
@@ -82,5 +81,6 @@ function HistoryCardLayout({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
+  card: { flexDirection: 'row', paddingVertical: SPACING.md },
+  content: { justifyContent: 'center' },
 });

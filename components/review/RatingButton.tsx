@@ -4,7 +4,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
-import { LAYOUT } from '@/components/theme/layout';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import { usePalette } from '@/components/theme/usePalette';
 import { useTransitionValue } from '@/components/theme/useTransitionValue';
@@ -33,7 +32,7 @@ export function RatingButton({ rating, isSelected, onPress }: RatingButtonProps)
       label={t(`rating.${rating}`)}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[LAYOUT.center, styles.button, colorStyle]}
+      style={[styles.button, colorStyle]}
     >
       <Animated.View style={symbolStyle}>
         <RatingSymbol rating={rating} size={22} color={contentColor} />
@@ -48,9 +47,10 @@ export function RatingButton({ rating, isSelected, onPress }: RatingButtonProps)
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minHeight: 64,
+    alignItems: 'center',
     gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },

@@ -26,7 +26,7 @@ export function SyncPausedLine() {
   const { status } = useSync();
   if (status.state !== 'paused') return null;
   return (
-    <View aria-live="polite" style={[LAYOUT.row, styles.line]}>
+    <View style={[LAYOUT.row, styles.line]}>
       <Icon name="cloud-off" size="xs" color="warning" />
       <SyncPausedText reason={status.reason} />
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { ChipGroup } from '@/components/common/ChipGroup';
+import { Chip } from '@/components/common/Chip';
 import { EmptyHint } from '@/components/common/EmptyState';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -78,14 +78,16 @@ export function TrendCard({ monthDate }: { monthDate: IsoDate }) {
             selectedIndex={points.indexOf(selectedPoint)}
             onSelect={(index) => setSelectedDate(points[index]?.startDate)}
           />
-          <ChipGroup
-            columnCount={2}
-            label={t('stats.metric')}
-            options={TREND_METRICS}
-            getOptionLabel={(option) => t(`stats.metrics.${option}`)}
-            value={metric}
-            onChange={setMetric}
-          />
+          <View role="radiogroup" aria-label={t('stats.metric')} style={LAYOUT.wrappingRow}>
+            {TREND_METRICS.map((option) => (
+              <Chip
+                key={option}
+                text={t(`stats.metrics.${option}`)}
+                isSelected={option === metric}
+                onPress={() => setMetric(option)}
+              />
+            ))}
+          </View>
         </>
       ) : (
         <EmptyHint icon="bar-chart" message={t('stats.noTrend')} />

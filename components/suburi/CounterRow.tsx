@@ -8,6 +8,7 @@ import { FieldMessage } from '@/components/fields/FieldMessage';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '@/components/theme/typography';
+import { useFontScale } from '@/components/theme/useFontScale';
 import { usePalette } from '@/components/theme/usePalette';
 import { playSelectionHaptic } from '@/hooks/common/haptics';
 import { MAX_SUBURI_COUNT } from '@/lib/limits';
@@ -15,6 +16,9 @@ import { suburiCountField } from '@/lib/schemas/formFields';
 import { clampSuburiCount } from '@/lib/suburiCount';
 
 import { StepButton } from './StepButton';
+
+const MIN_NAME_WIDTH = 76;
+const MAX_LARGE_DIGIT_COUNT = 3;
 
 /** The text being typed, and the count from before the first keystroke. */
 type Draft = { text: string; initialCount: number; errorKey?: string };
@@ -25,6 +29,8 @@ export function CounterRow({ name, count, onChange }: CounterRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [draft, setDraft] = useState<Draft | null>(null);
+  const fontScale = useFontScale();
+  const text = draft?.text ?? String(count);
   const validTextColor = count === 0 ? palette.text.secondary : palette.text.primary;
 
   function stepCount(delta: number) {
@@ -34,17 +40,17 @@ export function CounterRow({ name, count, onChange }: CounterRowProps) {
   }
 
   /** Writes on each keystroke. Invalid text restores initialCount, so "1.5" does not leave its prefix 1 stored. */
-  function changeText(text: string) {
+  function changeText(nextText: string) {
     const initialCount = draft?.initialCount ?? count;
-    const { data: typedCount, error } = suburiCountField.safeParse(text.trim() || '0');
-    setDraft({ text, initialCount, errorKey: error?.issues[0]?.message });
+    const { data: typedCount, error } = suburiCountField.safeParse(nextText.trim() || '0');
+    setDraft({ text: nextText, initialCount, errorKey: error?.issues[0]?.message });
     onChange(typedCount ?? initialCount);
   }
 
   return (
     <View style={styles.container}>
       <View style={LAYOUT.wrappingRow}>
-        <AppText variant="label" style={LAYOUT.shrink}>
+        <AppText variant="label" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           {name}
         </AppText>
         <View style={styles.controls}>
@@ -56,11 +62,11 @@ export function CounterRow({ name, count, onChange }: CounterRowProps) {
           />
           <AppTextInput
             selectTextOnFocus
-            variant="title"
+            variant={text.length > MAX_LARGE_DIGIT_COUNT ? 'heading' : 'title'}
             inputMode="numeric"
             label={t('suburi.countField', { name })}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            value={draft?.text ?? String(count)}
+            value={text}
             onChangeText={changeText}
             onBlur={() => setDraft(draft?.errorKey ? draft : null)}
             style={[styles.input, { color: draft?.errorKey ? palette.text.danger : validTextColor }]}
@@ -80,6 +86,7 @@ export function CounterRow({ name, count, onChange }: CounterRowProps) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  name: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row', marginLeft: 'auto' },
-  input: { width: 88, minHeight: MIN_TOUCH_SIZE, textAlign: 'center' },
+  input: { width: 72, minHeight: MIN_TOUCH_SIZE, textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
@@ -23,6 +23,7 @@ export function WorkoutList({ caption, items, practiceId }: WorkoutListProps) {
   const { importAsNewPractice, linkToPractice } = useWorkoutImport();
   const [selectedItem, setSelectedItem] = useState<ImportableWorkout | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const actionAfterDismissRef = useRef<(() => void) | null>(null);
 
   function getBadgeLabel({ candidatePractices }: ImportableWorkout): string | null {
     const practices = candidatePractices.filter(({ id }) => practiceId === undefined || id === practiceId);
@@ -32,15 +33,17 @@ export function WorkoutList({ caption, items, practiceId }: WorkoutListProps) {
       : t('workout.sameDay');
   }
 
-  function saveWorkout({ workout }: ImportableWorkout, targetPracticeId?: string) {
-    setIsSheetOpen(false);
-    void (targetPracticeId ? linkToPractice(workout, targetPracticeId) : importAsNewPractice(workout));
-  }
-
   function selectWorkout(item: ImportableWorkout) {
-    if (practiceId || item.candidatePractices.length === 0) return saveWorkout(item, practiceId);
+    if (practiceId) return linkToPractice(item.workout, practiceId);
+    if (item.candidatePractices.length === 0) return importAsNewPractice(item.workout);
+    actionAfterDismissRef.current = null;
     setSelectedItem(item);
     setIsSheetOpen(true);
+  }
+
+  function closeSheetThenRun(action: () => void) {
+    actionAfterDismissRef.current = action;
+    setIsSheetOpen(false);
   }
 
   return (
@@ -59,17 +62,18 @@ export function WorkoutList({ caption, items, practiceId }: WorkoutListProps) {
           title={t('workout.choosePractice')}
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
+          onDismiss={() => actionAfterDismissRef.current?.()}
         >
           <SheetEntryList
             entries={selectedItem.candidatePractices}
-            onPressEntry={({ id }) => saveWorkout(selectedItem, id)}
+            onPressEntry={({ id }) => closeSheetThenRun(() => linkToPractice(selectedItem.workout, id))}
           />
           <Card variant="rows">
             <ListRow
               icon="add"
               title={t('practice.newTitle')}
               subtitle={t('workout.newPracticeDetail')}
-              onPress={() => saveWorkout(selectedItem)}
+              onPress={() => closeSheetThenRun(() => importAsNewPractice(selectedItem.workout))}
             />
           </Card>
         </BottomSheet>

@@ -1,8 +1,6 @@
 const MODULUS = 2_147_483_647;
 const MULTIPLIER = 48_271;
 
-export type Random = ReturnType<typeof createRandom>;
-
 /** A Park–Miller generator: one `seed` always yields the same sequence. */
 export function createRandom(seed: number) {
   let state = (Math.abs(seed) % (MODULUS - 1)) + 1;

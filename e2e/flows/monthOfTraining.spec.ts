@@ -70,7 +70,7 @@ for (const locale of ['en-GB', 'ja-JP']) {
         await app.tapControl(t('jigeiko.title'));
         await app.tapControl(t('jigeiko.addPartners'));
         await createInPicker(app, '髙橋先生');
-        await app.closeOverlay(t('jigeiko.addSelected', { count: 1 }));
+        await app.closeOverlay(t('common.next'));
         await app.findField(t('jigeiko.advice')).fill('中心を取る 🥋');
         await app.tapControl(t('longTerm.createFrom.jigeiko'));
         await expect(app.findText(t('longTerm.created'))).toBeVisible();

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
+import { useEffect, useReducer, useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -25,17 +25,19 @@ type Submission<Values, Output> = {
   previousValues: Values;
 };
 
-type EditorOptions<Values, Output> = {
+export type EditorOptions<Values, Output> = {
   schema: z.ZodType<Output, Values>;
   /** The values of the stored record, or the defaults of a new one. */
   storedValues: NoInfer<Values>;
   writeRecord(context: ServiceContext, submission: Submission<Values, Output>): Promise<void>;
   /** Runs after every successful save. */
-  onSaved?(values: NoInfer<Output>): Promise<void>;
+  onSaved?(submission: Submission<Values, Output>): Promise<void>;
 };
 
-type Editor<Values extends FieldValues, Output> = {
+export type Editor<Values extends FieldValues, Output> = {
   form: UseFormReturn<Values, unknown, Output>;
+  /** Increases when stored values replace those on screen. Uncontrolled inputs use it as their `key`. */
+  revision: number;
   /** Sets a field as a user edit does. */
   setField: UseFormSetValue<Values>;
   /** Validates and writes the form, then calls `nextAction`. After a failure the form keeps its values. */
@@ -61,6 +63,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
   const closeScreens = useUnsavedChangesGuard(isDirty);
   const runExclusively = useExclusiveAction();
   const writeSubmission = useServiceMutation(writeRecord);
+  const [revision, incrementRevision] = useReducer((count: number) => count + 1, 0);
   const previousValuesRef = useRef(storedValues);
   const appliedJsonRef = useRef(JSON.stringify(storedValues));
 
@@ -70,6 +73,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
     if (isDirty || storedJson === appliedJsonRef.current) return;
     appliedJsonRef.current = storedJson;
     previousValuesRef.current = storedValues;
+    if (storedJson !== JSON.stringify(form.getValues())) incrementRevision();
     form.reset(storedValues);
   }, [form, isDirty, storedValues]);
 
@@ -90,7 +94,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
       form.reset(inputValues);
       Keyboard.dismiss();
       await nextAction();
-      await onSaved?.(values);
+      await onSaved?.(submission);
     }
     return runExclusively(form.handleSubmit(submitValues, () => showToast('error', t('validation.summary'))));
   };
@@ -104,5 +108,5 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
   const setField: UseFormSetValue<Values> = (fieldName, value) =>
     form.setValue(fieldName, value, { shouldDirty: true, shouldValidate: true });
 
-  return { form, setField, saveForm, saveAndClose, closeScreens };
+  return { form, revision, setField, saveForm, saveAndClose, closeScreens };
 }

@@ -6,7 +6,7 @@ import type { TableName } from '@/lib/schemas/entities';
 import { useAdapters } from './useRuntime';
 import { useServiceQuery } from './useServiceQuery';
 
-/** Returns `routeId`, or the id that a new record will have. A fixed id makes a repeated save harmless. */
+/** Returns `routeId`, or the id that a new record will have. */
 export function useRecordId(routeId: string | undefined): string {
   const { generateId } = useAdapters();
   const [newId] = useState(generateId);

@@ -1,17 +1,14 @@
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { z } from 'zod';
 
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { useConfirmedDelete, type DeletePrompt } from './useConfirmedDelete';
-import { useEditor } from './useEditor';
+import { useEditor, type EditorOptions } from './useEditor';
 
-type RecordEditorOptions<Values, Output> = {
+type RecordEditorOptions<Values, Output> = Omit<EditorOptions<Values, Output>, 'writeRecord'> & {
   id: string;
   isSaved: boolean;
-  schema: z.ZodType<Output, Values>;
-  storedValues: NoInfer<Values>;
   createRecord(context: ServiceContext, id: string, values: NoInfer<Output>): Promise<void>;
   updateRecord(
     context: ServiceContext,
@@ -21,7 +18,6 @@ type RecordEditorOptions<Values, Output> = {
   ): Promise<void>;
   deleteRecord(context: ServiceContext, id: string): Promise<void>;
   deletePrompt: DeletePrompt;
-  onSaved?(values: NoInfer<Output>): Promise<void>;
   /** Set when the record's detail screen is below the editor; a delete closes both. */
   hasDetailScreen?: boolean;
 };

@@ -25,7 +25,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
   });
 
   return (screenCount = 1) => {
-    if (isClosingRef.current) return;
+    // After a slow save, the user may already have left this screen.
+    if (!navigation.isFocused()) return;
     isClosingRef.current = true;
     navigation.dispatch(StackActions.pop(screenCount));
   };

@@ -161,8 +161,6 @@ export type RecordMetadata = z.infer<typeof metadataSchema>;
 export type Practice = Tables['practices'];
 export type Theme = Tables['themes'];
 export type SuburiType = Tables['suburiTypes'];
-export type SuburiEntry = Tables['suburiEntries'];
-export type Jigeiko = Tables['jigeiko'];
 export type LongTermTheme = Tables['longTermThemes'];
 export type Match = Tables['matches'];
 export type Bout = Tables['bouts'];
@@ -171,5 +169,5 @@ export type Person = Tables['persons'];
 export type Dojo = Tables['dojos'];
 
 export type Rating = Theme['rating'];
-export type Stance = Jigeiko['stance'];
+export type Stance = (typeof STANCES)[number];
 export type Technique = (typeof TECHNIQUES)[number];

@@ -23,8 +23,7 @@ export function createPracticeFormSchema(status: Practice['status'], today: IsoD
   return ENTITY_SCHEMAS.practices.pick({ startTime: true, dojoId: true, isVisiting: true }).extend({
     date: status === 'planned' ? z.iso.date() : createRecordDateField(today),
     durationMin: durationField,
-    // Clearing the text of a theme removes the theme.
-    themes: z.array(themeFormSchema).transform((themes) => themes.filter((theme) => theme.text !== '')),
+    themes: z.array(themeFormSchema),
     newThemeText: themeField,
   });
 }
@@ -78,8 +77,7 @@ export function createRankFormSchema(today: IsoDate) {
 }
 
 export type PracticeFormValues = z.input<ReturnType<typeof createPracticeFormSchema>>;
-export type PracticeFormOutput = z.output<ReturnType<typeof createPracticeFormSchema>>;
-export type PracticeInput = Omit<PracticeFormOutput, 'newThemeText'>;
+export type PracticeInput = Omit<z.output<ReturnType<typeof createPracticeFormSchema>>, 'newThemeText'>;
 export type ThemeInput = z.output<typeof themeFormSchema>;
 export type JigeikoInput = z.output<typeof jigeikoFormSchema>;
 export type LongTermThemeInput = z.output<typeof longTermThemeFormSchema>;

@@ -48,7 +48,9 @@ export async function getHomeData(context: ServiceContext) {
     hasPractices: nextPractice !== null || pendingReviews !== null || reviewedPractices.length > 0,
     nextPractice,
     /** The themes of nextPractice or, without one, the themes that wait to carry over. */
-    themes: nextPractice ? await listThemes(context, nextPractice.id) : await buildCarriedThemes(context),
+    themes: nextPractice
+      ? await listThemes(context, nextPractice.id)
+      : await buildCarriedThemes(context, 'unplanned'),
     pendingReviews,
     longTermThemes: await listLongTermThemes(context, 'active', MAX_LONG_TERM_THEME_COUNT),
     suburiTotals: await listRecentSuburiTotals(context, today),

@@ -1,7 +1,7 @@
 import { deleteRecord, insertRecord, runInTransaction, updateRecord } from '@/database/writes';
 import { getNextOrder } from '@/lib/collections';
 import type { JigeikoInput } from '@/lib/schemas/forms';
-import { resetDeletedPerson } from '@/services/registry/referenceChanges';
+import { resolvePersonColumns } from '@/services/registry/resolveReferences';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { getDefaultStance, selectPracticeJigeiko } from './jigeikoQueries';
@@ -12,7 +12,8 @@ export async function createJigeiko(
   input: JigeikoInput & { practiceId: string },
 ): Promise<void> {
   const order = getNextOrder(await selectPracticeJigeiko(context, input.practiceId).execute());
-  await insertRecord(context, 'jigeiko', { ...input, deletedPersonId: null, order }, id);
+  const personColumns = await resolvePersonColumns(context, input.personId);
+  await insertRecord(context, 'jigeiko', { ...input, ...personColumns, order }, id);
 }
 
 /** Appends one entry per person, each with that person's default stance. */
@@ -31,12 +32,13 @@ export function addPartners(context: ServiceContext, practiceId: string, personI
   });
 }
 
-export function updateJigeiko(
+export async function updateJigeiko(
   context: ServiceContext,
   id: string,
   changes: Partial<JigeikoInput>,
 ): Promise<void> {
-  return updateRecord(context, 'jigeiko', id, resetDeletedPerson(changes));
+  const personColumns = await resolvePersonColumns(context, changes.personId);
+  await updateRecord(context, 'jigeiko', id, { ...changes, ...personColumns });
 }
 
 export function deleteJigeiko(context: ServiceContext, id: string): Promise<void> {

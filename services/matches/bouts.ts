@@ -2,7 +2,7 @@ import { findRecord } from '@/database/reads';
 import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
 import { getNextOrder } from '@/lib/collections';
 import type { BoutInput } from '@/lib/schemas/forms';
-import { resetDeletedPerson } from '@/services/registry/referenceChanges';
+import { resolvePersonColumns } from '@/services/registry/resolveReferences';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 export type BoutSummary = Awaited<ReturnType<typeof listBouts>>[number];
@@ -34,11 +34,17 @@ export async function createBout(
   input: BoutInput & { matchId: string },
 ): Promise<void> {
   const order = getNextOrder(await listBouts(context, input.matchId));
-  await insertRecord(context, 'bouts', { ...input, deletedPersonId: null, order }, id);
+  const personColumns = await resolvePersonColumns(context, input.personId);
+  await insertRecord(context, 'bouts', { ...input, ...personColumns, order }, id);
 }
 
-export function updateBout(context: ServiceContext, id: string, changes: Partial<BoutInput>): Promise<void> {
-  return updateRecord(context, 'bouts', id, resetDeletedPerson(changes));
+export async function updateBout(
+  context: ServiceContext,
+  id: string,
+  changes: Partial<BoutInput>,
+): Promise<void> {
+  const personColumns = await resolvePersonColumns(context, changes.personId);
+  await updateRecord(context, 'bouts', id, { ...changes, ...personColumns });
 }
 
 export function deleteBout(context: ServiceContext, id: string): Promise<void> {

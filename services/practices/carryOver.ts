@@ -20,12 +20,15 @@ export function findLatestReviewedPractice(context: ServiceContext) {
   return selectReviewedPractices(context).limit(1).executeTakeFirst();
 }
 
-/** Returns unsaved copies of the themes that a new practice starts with. */
-export async function buildCarriedThemes(context: ServiceContext): Promise<PracticeTheme[]> {
+/** Returns the unsaved copies that the new practice `practiceId` starts with. Their ids are stable across calls. */
+export async function buildCarriedThemes(
+  context: ServiceContext,
+  practiceId: string,
+): Promise<PracticeTheme[]> {
   const source = await findLatestReviewedPractice(context);
   if (!source) return [];
   return filterUnmetThemes(await listThemes(context, source.id)).map((theme, order) => ({
-    id: context.generateId(),
+    id: `${practiceId}-${order}`,
     text: theme.text,
     rating: 'none',
     carriedFromId: theme.id,

@@ -54,6 +54,11 @@ describe('the suggestions', () => {
     expect(await listSuggestions({ longTermThemes })).toEqual(['A']);
   });
 
+  it('shorten a long-term theme to the limit of a theme', async () => {
+    const longTermThemes = [buildLongTermTheme({ text: '𠮷'.repeat(300) })];
+    expect(await listSuggestions({ longTermThemes })).toEqual([`${'𠮷'.repeat(199)}…`]);
+  });
+
   it('include so-so and unmet themes of the last three reviewed practices', async () => {
     const themes = [
       buildRatedTheme('day-1', 'A', 'not'),

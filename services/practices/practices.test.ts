@@ -1,10 +1,20 @@
-import { buildPractice, buildReviewedPractice, buildTheme } from '@/test/builders';
+import { buildDojo, buildPractice, buildReviewedPractice, buildTheme } from '@/test/builders';
 import { createTestContext, listLiveRecords } from '@/test/createTestContext';
 import { planPractice } from '@/test/practiceActions';
 
 import { updatePractice } from './practices';
 
 describe('createPractice', () => {
+  it('stores a dojo that was deleted meanwhile as deletedDojoId', async () => {
+    const context = await createTestContext({
+      records: { dojos: [buildDojo({ id: 'dojo', deletedAt: 1 })] },
+    });
+    await planPractice(context, '2027-01-09', [], { dojoId: 'dojo' });
+    expect(await listLiveRecords(context, 'practices')).toMatchObject([
+      { dojoId: null, deletedDojoId: 'dojo' },
+    ]);
+  });
+
   it('writes nothing when one theme is invalid', async () => {
     const context = await createTestContext();
     await expect(planPractice(context, '2027-01-09', ['A', 'x'.repeat(201)])).rejects.toThrow(

@@ -3,7 +3,7 @@ import { deleteRecord, insertRecord, runInTransaction, updateRecord } from '@/da
 import type { IsoDate } from '@/lib/dates';
 import type { Practice } from '@/lib/schemas/entities';
 import type { PracticeInput } from '@/lib/schemas/forms';
-import { resetDeletedDojo } from '@/services/registry/referenceChanges';
+import { resolveDojoColumns } from '@/services/registry/resolveReferences';
 import { assertRecordDate, type ServiceContext } from '@/services/ServiceContext';
 import { updateSuburiDates } from '@/services/suburi/suburiCounts';
 
@@ -16,10 +16,11 @@ export const UNLINKED_WORKOUT_FIELDS = { workoutId: null, avgHr: null, maxHr: nu
 export function createPractice(context: ServiceContext, id: string, input: PracticeInput): Promise<void> {
   const { themes, ...fields } = input;
   return runInTransaction(context, async (transaction) => {
+    const dojoColumns = await resolveDojoColumns(transaction, fields.dojoId);
     await insertRecord(
       transaction,
       'practices',
-      { ...fields, ...UNLINKED_WORKOUT_FIELDS, deletedDojoId: null, status: 'planned', reviewedAt: null },
+      { ...fields, ...UNLINKED_WORKOUT_FIELDS, ...dojoColumns, status: 'planned', reviewedAt: null },
       id,
     );
     await appendThemes(transaction, id, themes);
@@ -38,24 +39,29 @@ async function applyCarryOverToMovedPlan(
   }
 }
 
-/** `previousValues.themes` is the list that `changes.themes` was edited from. */
+/** `previousValues.themes` is the list that `changes.themes` was edited from; it defaults to the stored list. */
 export function updatePractice(
   context: ServiceContext,
   id: string,
   changes: Partial<PracticeInput>,
-  previousValues: Pick<PracticeInput, 'themes'> = { themes: [] },
+  previousValues?: Pick<PracticeInput, 'themes'>,
 ): Promise<void> {
   const { date, startTime, durationMin, dojoId, isVisiting, themes } = changes;
   return runInTransaction(context, async (transaction) => {
     const practice = await getRecord(transaction, 'practices', id);
     if (date && practice.status === 'reviewed') assertRecordDate(transaction, date);
-    await updateRecord(
-      transaction,
-      'practices',
-      id,
-      resetDeletedDojo({ date, startTime, durationMin, dojoId, isVisiting }),
-    );
-    if (themes) await saveThemeEdits(transaction, id, previousValues.themes, themes);
+    const dojoColumns = await resolveDojoColumns(transaction, dojoId);
+    await updateRecord(transaction, 'practices', id, {
+      date,
+      startTime,
+      durationMin,
+      isVisiting,
+      ...dojoColumns,
+    });
+    if (themes) {
+      const previousThemes = previousValues?.themes ?? (await listThemes(transaction, id));
+      await saveThemeEdits(transaction, id, previousThemes, themes);
+    }
     if (date) await updateSuburiDates(transaction, id, date);
     if (date && practice.status === 'planned') await applyCarryOverToMovedPlan(transaction, practice, date);
   });

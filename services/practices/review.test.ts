@@ -1,4 +1,4 @@
-import { buildPractice, buildReviewedPractice, buildTheme } from '@/test/builders';
+import { buildPractice, buildReviewedPractice, buildSuburiEntry, buildTheme } from '@/test/builders';
 import { createTestContext, listLiveRecords } from '@/test/createTestContext';
 
 import { findReviewData, finishReview } from './review';
@@ -42,6 +42,16 @@ describe('findReviewData', () => {
   ])('reports for %s the effect %s', async (practiceId, expectedEffect) => {
     const context = await createTestContext({ records: { practices } });
     expect((await findReviewData(context, practiceId)).effect).toBe(expectedEffect);
+  });
+
+  it.each([
+    [0, true],
+    [300, false],
+  ])('reports a past plan with %i suburi as isPossiblySkipped %j', async (count, expected) => {
+    const context = await createTestContext({
+      records: { practices, suburiEntries: [buildSuburiEntry({ practiceId: 'earlier-plan', count })] },
+    });
+    expect((await findReviewData(context, 'earlier-plan')).isPossiblySkipped).toBe(expected);
   });
 
   it('returns a finite carryCount for a carriedFromId cycle', async () => {

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
 import { getRecord } from '@/database/reads';
 import { runInTransaction, updateRecord } from '@/database/writes';
@@ -9,6 +9,7 @@ import { getToday, type ServiceContext } from '@/services/ServiceContext';
 import { updateSuburiDates } from '@/services/suburi/suburiCounts';
 
 import { applyCarryOverToPlans, findLatestReviewedPractice } from './carryOver';
+import { isCountedPractice } from './isCountedPractice';
 import { listPracticeSummaries } from './practiceSummaries';
 import { listSuggestionSourceIds } from './suggestions';
 import { listThemes } from './themes';
@@ -35,11 +36,18 @@ async function getReviewEffect(context: ServiceContext, practice: Practice): Pro
 
 /** Returns null when the practice is deleted. */
 export async function findReviewData(context: ServiceContext, practiceId: string) {
-  const [practice] = await listPracticeSummaries(context, [sql`practices.id = ${practiceId}`]);
+  const hasId = sql<SqlBool>`practices.id = ${practiceId}`;
+  const [practice] = await listPracticeSummaries(context, [hasId]);
   if (!practice) return null;
+  const countedPractices = await listPracticeSummaries(context, [
+    hasId,
+    isCountedPractice(getToday(context)),
+  ]);
   return {
     practice,
     themes: await listThemes(context, practiceId),
+    /** A past plan with no sign that it took place. */
+    isPossiblySkipped: practice.date < getToday(context) && countedPractices.length === 0,
     effect: await getReviewEffect(context, practice),
   };
 }

@@ -1,4 +1,6 @@
 import { filterUnresolvedThemes } from '@/lib/carryOver';
+import { MAX_THEME_LENGTH } from '@/lib/limits';
+import { truncateText } from '@/lib/text';
 import { listLongTermThemes } from '@/services/longTermThemes/longTermThemes';
 import type { ServiceContext } from '@/services/ServiceContext';
 
@@ -10,7 +12,7 @@ const SUGGESTION_PRACTICE_COUNT = 3;
 export type ThemeSuggestion = { text: string };
 
 /**
- * Returns the ids of the last three reviewed practices, latest first, followed by the practice whose review was
+ * Returns the ids of the last three reviewed practices, latest first, followed by the three whose reviews were
  * finished last. A late review carries nothing, so this is how its unmet themes reach the next plan.
  */
 export async function listSuggestionSourceIds(context: ServiceContext): Promise<string[]> {
@@ -20,7 +22,7 @@ export async function listSuggestionSourceIds(context: ServiceContext): Promise<
     .clearOrderBy()
     .orderBy('reviewedAt', 'desc')
     .orderBy('date', 'desc')
-    .limit(1)
+    .limit(SUGGESTION_PRACTICE_COUNT)
     .execute();
   return [...new Set([...latestByDate, ...latestByReview].map((practice) => practice.id))];
 }
@@ -29,5 +31,7 @@ export async function listThemeSuggestions(context: ServiceContext): Promise<The
   const longTermThemes = await listLongTermThemes(context, 'active');
   const sourceIds = await listSuggestionSourceIds(context);
   const recentThemes = await Promise.all(sourceIds.map((practiceId) => listThemes(context, practiceId)));
-  return [...longTermThemes, ...filterUnresolvedThemes(recentThemes.flat())].map(({ text }) => ({ text }));
+  return [...longTermThemes, ...filterUnresolvedThemes(recentThemes.flat())].map(({ text }) => ({
+    text: truncateText(text, MAX_THEME_LENGTH),
+  }));
 }

@@ -9,7 +9,6 @@ import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
 import { reconcileReferences } from './reconcileReferences';
 
-export type DojoSummary = Awaited<ReturnType<typeof listDojos>>[number];
 export type DojoDetail = NonNullable<Awaited<ReturnType<typeof findDojoDetail>>>;
 
 function selectDojoSummaries(context: ServiceContext) {

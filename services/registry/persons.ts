@@ -8,7 +8,7 @@ import { selectCountedJigeiko } from '@/services/jigeiko/selectCountedJigeiko';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { reconcileReferences } from './reconcileReferences';
-import { resetDeletedDojo } from './referenceChanges';
+import { resolveDojoColumns } from './resolveReferences';
 
 export type PersonWithDojo = Person & { dojoName: string | null };
 export type PersonSummary = Pick<
@@ -21,17 +21,18 @@ export type PersonSummary = Pick<
 /** Returns the live persons, most recently met first, counting jigeiko and bouts. */
 export async function listPersons(context: ServiceContext): Promise<PersonSummary[]> {
   const { rows } = await sql<PersonSummary>`
-    with meetings as (
-      select personId, date from (${selectCountedJigeiko(context, 'allTime')})
-      union all
-      select bouts.personId, matches.date from bouts
-      join matches on matches.id = bouts.matchId
-      where bouts.deletedAt is null and matches.deletedAt is null
+    with lastJigeiko as (
+      select personId, max(date) as date from (${selectCountedJigeiko(context, 'allTime')}) group by personId
+    ), lastBouts as (
+      select personId, max(date) as date from bouts join matches on matches.id = bouts.matchId
+      where bouts.deletedAt is null and matches.deletedAt is null group by personId
     )
-    select persons.id, persons.name, phoneticName, rank, dojos.name as dojoName, deletedDojoId, lastMetDate
+    select persons.id, persons.name, phoneticName, rank, dojos.name as dojoName, deletedDojoId,
+      coalesce(max(lastJigeiko.date, lastBouts.date), lastJigeiko.date, lastBouts.date) as lastMetDate
     from persons
     left join dojos on dojos.id = persons.dojoId
-    left join (select personId, max(date) as lastMetDate from meetings group by personId) on personId = persons.id
+    left join lastJigeiko on lastJigeiko.personId = persons.id
+    left join lastBouts on lastBouts.personId = persons.id
     where persons.deletedAt is null
     order by lastMetDate desc, persons.name
   `.execute(context.database);
@@ -59,16 +60,18 @@ export async function createPerson(
   id: string,
   input: Pick<PersonInput, 'name'> & Partial<PersonInput>,
 ): Promise<void> {
-  const defaults = { phoneticName: null, rank: null, dojoId: null, deletedDojoId: null, memo: '' };
-  await insertRecord(context, 'persons', { ...defaults, ...input }, id);
+  const defaults = { phoneticName: null, rank: null, memo: '' };
+  const dojoColumns = await resolveDojoColumns(context, input.dojoId ?? null);
+  await insertRecord(context, 'persons', { ...defaults, ...input, ...dojoColumns }, id);
 }
 
-export function updatePerson(
+export async function updatePerson(
   context: ServiceContext,
   id: string,
   changes: Partial<PersonInput>,
 ): Promise<void> {
-  return updateRecord(context, 'persons', id, resetDeletedDojo(changes));
+  const dojoColumns = await resolveDojoColumns(context, changes.dojoId);
+  await updateRecord(context, 'persons', id, { ...changes, ...dojoColumns });
 }
 
 export function deletePerson(context: ServiceContext, id: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { getMonthRange, isInRange } from '@/lib/calendar';
+import { getMonthRange, isInRange, mergeRanges } from '@/lib/calendar';
 import { sumBy } from '@/lib/collections';
 import type { DateRange, IsoDate } from '@/lib/dates';
 import { listTrendRanges, type TrendOptions } from '@/lib/statsPeriods';
@@ -63,7 +63,7 @@ export async function getMonthSummary(context: ServiceContext, monthDate: IsoDat
 /** Returns 12 points, oldest first, empty ones included. */
 export async function listTrendPoints(context: ServiceContext, options: TrendOptions): Promise<TrendPoint[]> {
   const ranges = listTrendRanges(options, getToday(context));
-  const fullRange = ranges.reduce((first, last) => ({ startDate: first.startDate, endDate: last.endDate }));
+  const fullRange = ranges.reduce(mergeRanges);
   const days = await listPracticeDays(context, fullRange);
   return ranges.map((range) => ({
     ...range,

@@ -26,6 +26,14 @@ describe('importWorkout', () => {
     ]);
   });
 
+  it('takes the usual dojo of that weekday', async () => {
+    const context = await createTestContext({
+      records: { practices: [buildPractice({ date: '2027-01-01', dojoId: 'dojo' })] },
+    });
+    await importWorkout(context, buildWorkout());
+    expect((await listLiveRecords(context, 'practices'))[1].dojoId).toBe('dojo');
+  });
+
   it('carries the unmet themes', async () => {
     const context = await createTestContext({
       records: {

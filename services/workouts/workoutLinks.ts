@@ -2,9 +2,11 @@ import { sql } from 'kysely';
 
 import { isInList } from '@/database/reads';
 import { runInTransaction, updateRecord } from '@/database/writes';
+import { selectPracticeDefaults } from '@/lib/practiceDefaults';
 import type { Workout } from '@/lib/workout';
 import { filterImportableWorkouts, getWorkoutStart, sortByNearestStart } from '@/lib/workoutImport';
 import { buildCarriedThemes } from '@/services/practices/carryOver';
+import { listPracticeTemplates } from '@/services/practices/listPracticeTemplates';
 import { createPractice, UNLINKED_WORKOUT_FIELDS } from '@/services/practices/practices';
 import { listPracticeSummaries, type PracticeSummary } from '@/services/practices/practiceSummaries';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -60,12 +62,15 @@ export function importWorkout(context: ServiceContext, workout: Workout): Promis
     const [linkedPractice] = await listLinkedPractices(transaction, [workout]);
     if (linkedPractice) return linkedPractice.id;
     const practiceId = context.generateId();
+    const { date, startTime } = getWorkoutStart(workout);
+    const { dojoId } = selectPracticeDefaults(await listPracticeTemplates(transaction), date);
     await createPractice(transaction, practiceId, {
-      ...getWorkoutStart(workout),
+      date,
+      startTime,
       durationMin: workout.durationMin,
-      dojoId: null,
+      dojoId,
       isVisiting: false,
-      themes: await buildCarriedThemes(transaction),
+      themes: await buildCarriedThemes(transaction, practiceId),
     });
     await linkWorkout(transaction, practiceId, workout);
     return practiceId;

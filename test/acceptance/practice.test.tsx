@@ -57,7 +57,7 @@ it('acceptance 4: a jigeiko on 2024-05-01 after one on 2021-04-01 shows a reunio
   await pressButton('Jigeiko');
   await pressButton('Add partners');
   await pressControl('checkbox', 'Mori');
-  await pressButton('Add 1 partner');
+  await pressButton('Next');
 
   expect(screen.getByText('First practice together in 3 years')).toBeOnTheScreen();
 });
