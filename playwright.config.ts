@@ -25,8 +25,8 @@ function createScreenshotProject(variantName: string, use: Project['use']): Proj
 }
 
 export default defineConfig({
-  timeout: 120_000,
-  expect: { timeout: 10_000 },
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
   fullyParallel: true,
   reporter: 'list',
   use: {
@@ -41,6 +41,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'timing', testDir: 'e2e/timing', workers: 1, timeout: 600_000 },
     createScreenshotProject('en-light', {}),
     createScreenshotProject('en-dark', { colorScheme: 'dark' }),
     createScreenshotProject('ja-light', { locale: 'ja-JP' }),

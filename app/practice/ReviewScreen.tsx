@@ -54,7 +54,7 @@ function ReviewContent({ data }: { data: ReviewData }) {
             label={t('review.carriesForward')}
             value={t('units.themes', { count: carriedThemeCount })}
           />
-          <Button icon="check" label={t('review.finish')} onPress={finishAndClose} />
+          <Button icon="check" label={t('review.finish')} onPress={finishAndClose} style={LAYOUT.grow} />
         </>
       }
     >

@@ -58,7 +58,7 @@ function SheetPanel({ title, isFullHeight, onClose, onDismiss, children }: Botto
         style={[styles.panel, isFullHeight && LAYOUT.fill, insetStyle, slideStyle]}
       >
         <View style={LAYOUT.row}>
-          <AppText role="heading" variant="heading" style={LAYOUT.fill}>
+          <AppText isCompact role="heading" variant="heading" style={LAYOUT.fill}>
             {title}
           </AppText>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />

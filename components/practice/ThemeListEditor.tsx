@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { RowGroup } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { PAGE_GUTTER, SPACING } from '@/components/theme/metrics';
+import { useFontScale } from '@/components/theme/useFontScale';
 import type { PracticeEditor } from '@/hooks/usePracticeEditor';
 import { filterMissingSuggestions } from '@/lib/carryOver';
 import type { PracticeEditorData } from '@/services/practices/getPracticeEditorData';
@@ -12,11 +13,14 @@ import type { PracticeEditorData } from '@/services/practices/getPracticeEditorD
 import { NewThemeRow } from './NewThemeRow';
 import { ThemeRow } from './ThemeRow';
 
+const MAX_SUGGESTION_WIDTH = 280;
+
 type ThemeListEditorProps = { editor: PracticeEditor; data: PracticeEditorData };
 
 export function ThemeListEditor({ editor, data }: ThemeListEditorProps) {
   const { t } = useTranslation();
   const themes = useWatch({ control: editor.form.control, name: 'themes' });
+  const fontScale = useFontScale();
   const suggestions = filterMissingSuggestions(data.suggestions, themes);
 
   return (
@@ -49,7 +53,7 @@ export function ThemeListEditor({ editor, data }: ThemeListEditorProps) {
               text={text}
               label={t('practice.addSuggestion', { text })}
               onPress={() => editor.addTheme(text)}
-              style={styles.suggestion}
+              style={{ maxWidth: MAX_SUGGESTION_WIDTH * fontScale }}
             />
           ))}
         </ScrollView>
@@ -61,5 +65,4 @@ export function ThemeListEditor({ editor, data }: ThemeListEditorProps) {
 const styles = StyleSheet.create({
   suggestionList: { flexGrow: 0, marginHorizontal: -PAGE_GUTTER },
   suggestionListContent: { gap: SPACING.sm, paddingHorizontal: PAGE_GUTTER },
-  suggestion: { maxWidth: 264 },
 });

@@ -50,7 +50,7 @@ export function CounterRow({ name, count, onChange }: CounterRowProps) {
   return (
     <View style={styles.container}>
       <View style={LAYOUT.wrappingRow}>
-        <AppText variant="label" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+        <AppText variant="label" style={[LAYOUT.fill, { minWidth: MIN_NAME_WIDTH * fontScale }]}>
           {name}
         </AppText>
         <View style={styles.controls}>
@@ -86,7 +86,6 @@ export function CounterRow({ name, count, onChange }: CounterRowProps) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs, paddingVertical: SPACING.md },
-  name: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row', marginLeft: 'auto' },
   input: { width: 72, minHeight: MIN_TOUCH_SIZE, textAlign: 'center' },
 });

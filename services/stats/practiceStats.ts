@@ -49,14 +49,19 @@ function sumPracticeDays(days: PracticeDay[]): PracticeTotals {
 
 export async function getMonthSummary(context: ServiceContext, monthDate: IsoDate) {
   const range = getMonthRange(monthDate);
-  const practiceDays = await listPracticeDays(context, range);
+  // Queued together, so that the slower cards below the calendar cannot run between these queries.
+  const [practiceDays, eventDates, suburiTotals] = await Promise.all([
+    listPracticeDays(context, range),
+    listEventDates(context, range),
+    listDailySuburiTotals(context, range),
+  ]);
   return {
     range,
     practiceDays,
     /** The dates that have a match or a grading. */
-    eventDates: await listEventDates(context, range),
+    eventDates,
     ...sumPracticeDays(practiceDays),
-    suburiTotal: sumBy(await listDailySuburiTotals(context, range), (day) => day.totalCount),
+    suburiTotal: sumBy(suburiTotals, (day) => day.totalCount),
   };
 }
 
