@@ -15,6 +15,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { FallbackScreen, Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
 import { ThemeRatingCard } from '@/components/review/ThemeRatingCard';
+import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useReview, useReviewData } from '@/hooks/useReview';
 import type { ReviewData } from '@/services/practices/review';

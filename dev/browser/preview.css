@@ -7,3 +7,16 @@ input,
 textarea {
   outline: none;
 }
+
+/* A desktop window shows a phone-width column. `contain` keeps sheets and dialogs inside it. */
+@media (min-width: 600px) {
+  html {
+    background: #6b736e;
+  }
+
+  body {
+    width: 390px;
+    margin: 0 auto !important;
+    contain: paint;
+  }
+}
