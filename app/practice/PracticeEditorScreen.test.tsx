@@ -230,6 +230,13 @@ describe('leaving', () => {
     expect(screen.getByLabelText('Duration (min)')).toHaveDisplayValue('60');
   });
 
+  it('asks before discarding the removal of the only theme', async () => {
+    await openSavedPractice(REVIEWED_RECORDS);
+    await pressButton('Remove “A”');
+    await pressButton('Back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('saves nothing after Discard', async () => {
     await openNewPractice();
     await typeText('Add a theme', 'A');

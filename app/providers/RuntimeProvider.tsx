@@ -23,6 +23,7 @@ export function RuntimeProvider({ adapters, children }: PropsWithChildren<{ adap
     void startup.then((startedRuntime) => isCurrent && setRuntime(startedRuntime));
     return () => {
       isCurrent = false;
+      setRuntime(null);
       void startup.then((startedRuntime) => startedRuntime && stopRuntime(startedRuntime));
     };
   }, [adapters, retryCount]);

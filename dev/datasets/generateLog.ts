@@ -1,5 +1,5 @@
 import { countDaysBetween, shiftDate, type IsoDate } from '@/lib/dates';
-import { EXAM_PART_NAMES, TECHNIQUES, type RecordsByTable } from '@/lib/schemas/entities';
+import { EXAM_PART_NAMES, type RecordsByTable, type Technique } from '@/lib/schemas/entities';
 import type { Rank } from '@/lib/schemas/settings';
 
 import { generatePractices } from './generatePractices';
@@ -19,6 +19,17 @@ export const LARGE_LOG_SIZE: LogSize = {
 };
 
 const BOUTS_PER_MATCH = 4;
+const TECHNIQUE_DISTRIBUTION: Technique[] = [
+  'men',
+  'kote',
+  'men',
+  'kote',
+  'do',
+  'men',
+  'do',
+  'tsuki',
+  'hansoku',
+];
 const BOUT_SCORES = [
   { scoredCount: 2, concededCount: 0, result: 'win' },
   { scoredCount: 2, concededCount: 1, result: 'win' },
@@ -60,7 +71,7 @@ function generateReunion({ addRecord, random, records, vocabulary }: LogGenerato
 function generateMatches({ addRecord, matchCount, random, records, today, vocabulary }: LogGenerator): void {
   const intervalDays = Math.floor(countDaysBetween(records.practices[0]?.date ?? today, today) / matchCount);
   const pickTechniques = (length: number) =>
-    Array.from({ length }, () => random.pickItem(TECHNIQUES.slice(0, 5), 2.5));
+    Array.from({ length }, () => random.pickItem(TECHNIQUE_DISTRIBUTION, 2));
   for (let index = 0; index < matchCount; index += 1) {
     const isTournament = index % 2 === 0;
     const match = addRecord('matches', {
