@@ -63,7 +63,7 @@ export function EmptyHint({ icon, message }: { icon: IconName; message: string }
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.md, paddingVertical: SPACING.xxl, paddingHorizontal: SPACING.md },
+  container: { gap: SPACING.md, paddingVertical: SPACING.xxl },
   message: { alignSelf: 'center', maxWidth: 272 },
   expanded: { flexGrow: 1 },
   action: { marginTop: SPACING.xs, minWidth: 160 },

@@ -15,7 +15,7 @@ export function StackHeader({ title, action }: HeaderProps) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   return (
-    <View style={LAYOUT.row}>
+    <View style={styles.stackHeader}>
       <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
       <AppText isCentered isCompact role="heading" variant="heading" style={LAYOUT.fill}>
         {title}
@@ -37,6 +37,7 @@ export function TabHeader({ title, action }: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
+  stackHeader: { flexDirection: 'row', alignItems: 'center' },
   actionSlot: { width: MIN_TOUCH_SIZE },
   tabHeader: { minHeight: MIN_TOUCH_SIZE },
 });

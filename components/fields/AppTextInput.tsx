@@ -4,6 +4,14 @@ import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/components/theme/typography';
 import { usePalette } from '@/components/theme/usePalette';
 
+/** For one line of text that wraps on screen: Return ends the edit and inserts no line break. */
+export const WRAPPING_LINE_PROPS = {
+  multiline: true,
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+  blurOnSubmit: true,
+} as const;
+
 type AppTextInputProps = TextInputProps & {
   /** The accessibility label. */
   label: string;

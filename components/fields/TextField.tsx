@@ -8,7 +8,7 @@ import { SPACING } from '@/components/theme/metrics';
 import type { Editor } from '@/hooks/common/useEditor';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@/lib/limits';
 
-import { AppTextInput } from './AppTextInput';
+import { AppTextInput, WRAPPING_LINE_PROPS } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
 import { FieldMessage } from './FieldMessage';
 
@@ -38,7 +38,7 @@ export function TextField<Values extends FieldValues, Output>({
   const [isFocused, setIsFocused] = useState(false);
   const text: string = field.value;
   const variantProps = {
-    name: { defaultValue: text, returnKeyType: 'done' },
+    name: { defaultValue: text, ...WRAPPING_LINE_PROPS },
     multiline: {
       defaultValue: text,
       placeholder,

@@ -39,7 +39,7 @@ export function BoutCard({ bout, onPress }: { bout: BoutSummary; onPress(): void
     >
       <RowGroup>
         <ListRow title={title} subtitle={position} trailing={<BoutResultBadge result={bout.result} />} />
-        <Columns minColumnWidth={112} style={styles.points}>
+        <Columns minColumnWidth={128} style={styles.points}>
           {BOUT_SIDES.map((side) => (
             <View key={side} style={[LAYOUT.wrappingRow, styles.side]}>
               <AppText variant="caption" color="secondary" style={styles.sideLabel}>

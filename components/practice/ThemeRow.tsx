@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { AppTextInput } from '@/components/fields/AppTextInput';
+import { AppTextInput, WRAPPING_LINE_PROPS } from '@/components/fields/AppTextInput';
 import { FieldMessage } from '@/components/fields/FieldMessage';
 import { RatingMarks } from '@/components/review/RatingMark';
 import { LAYOUT } from '@/components/theme/layout';
@@ -36,11 +36,9 @@ export function ThemeRow({ label, text, storedTheme, onChangeText, onRemove }: T
       <View style={styles.row}>
         {rating !== 'none' && <RatingMarks ratings={[rating]} />}
         <AppTextInput
-          multiline
+          {...WRAPPING_LINE_PROPS}
           label={label}
           defaultValue={text}
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
           onChangeText={onChangeText}
           style={[styles.input, rating !== 'none' && styles.ratedInput]}
         />

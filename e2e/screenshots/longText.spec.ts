@@ -59,6 +59,7 @@ test('long text', async ({ app, page, locale, captureScreen }) => {
   await captureScreen('text-suburi', app.findText(t('suburi.hint')));
   await app.goBack();
   await app.tapControl(t('jigeiko.title'));
+  await app.findText(t('jigeiko.stances.chudan')).waitFor();
   await captureScreen('text-jigeiko');
   await app.goBack();
   await app.goBack();

@@ -170,6 +170,7 @@ test('Settings', async ({ app, captureScreen }) => {
   await app.tapControl(t('sync.title'), 'switch');
   await captureScreen('settings-sync-dialog');
   await app.closeOverlay(t('sync.enableConfirm'));
+  await app.findText(t('sync.lastSynced', { time: '' })).waitFor();
   await captureScreen('settings-synced', app.findText(t('settings.yourData')));
   await app.tapControl(t('suburi.typesTitle'));
   await captureScreen('suburi-types');

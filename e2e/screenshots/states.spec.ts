@@ -19,7 +19,7 @@ test('the first practice', async ({ app, captureScreen }) => {
   await app.tapControl(t('practice.newTitle'));
   await captureScreen('first-practice');
   await app.tapControl(t('review.start'));
-  await captureScreen('first-review');
+  await captureScreen('first-review', app.findText(t('review.heading')));
   await app.tapControl(t('review.partnersTitle'));
   await captureScreen('first-jigeiko');
   await app.tapControl(t('jigeiko.addPartners'));
@@ -48,6 +48,7 @@ test('the first match and grading', async ({ app, captureScreen }) => {
   await captureScreen('first-grading');
   await app.tapControl(t('grading.results.passed'), 'radio');
   await app.saveForm();
+  await app.findText(t('grading.danTitle', { dan: t('dan.first') })).waitFor();
   await captureScreen('first-promotion-dialog');
 });
 
