@@ -31,6 +31,8 @@ function createPlatformProject(platform, testMatch) {
 module.exports = {
   // With a cold cache, the first screen test of a file also transforms React Native's lazy imports.
   testTimeout: 180_000,
+  // Each screen test file retains its copy of React Native, and a large worker is too slow to exit cleanly.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       ...sharedConfig,
