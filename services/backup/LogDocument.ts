@@ -6,7 +6,7 @@ import { DocumentError } from './DocumentError';
 export const FORMAT_NAME = 'keikocho';
 export const FORMAT_VERSION = 1;
 
-const MAX_DOCUMENT_BYTE_COUNT = 100_000_000;
+export const MAX_DOCUMENT_BYTE_COUNT = 100_000_000;
 
 /** The content of an export or sync file. */
 export type LogDocument = {
