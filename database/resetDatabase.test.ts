@@ -7,7 +7,7 @@ import { createTemporaryDatabasePath } from '@/test/temporaryDatabasePath';
 
 import { openDatabase } from './openDatabase';
 import { resetDatabase } from './resetDatabase';
-import { seedDatabase } from './writes';
+import { seedDatabase } from '@/dev/datasets/seedDatabase';
 
 it('leaves no deleted text in the database file or its write-ahead log', async () => {
   const filePath = createTemporaryDatabasePath();

@@ -2,20 +2,10 @@
 import { sql } from 'kysely';
 import type { z } from 'zod';
 
-import { splitIntoBatches } from '@/lib/collections';
-import {
-  ENTITY_SCHEMAS,
-  TABLE_NAMES,
-  type RecordMetadata,
-  type RecordsByTable,
-  type TableName,
-  type Tables,
-} from '@/lib/schemas/entities';
+import { ENTITY_SCHEMAS, type RecordMetadata, type TableName, type Tables } from '@/lib/schemas/entities';
 
 import { toMetadataDatabase, type Database } from './Database';
 import { getRecord } from './reads';
-
-const INSERT_BATCH_SIZE = 500;
 
 export type WriteContext = {
   database: Database;
@@ -36,19 +26,6 @@ export function runInTransaction<Context extends { database: Database }, Result>
   return context.database.transaction().execute((database) => operation({ ...context, database }));
 }
 
-async function insertRows(database: Database, tableName: TableName, rows: RecordMetadata[]): Promise<void> {
-  for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE)) {
-    await toMetadataDatabase(database).insertInto(tableName).values(batch).execute();
-  }
-}
-
-/** Inserts complete records without validating them or changing their metadata. */
-export function seedDatabase(database: Database, records: Partial<RecordsByTable>): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    for (const tableName of TABLE_NAMES) await insertRows(transaction, tableName, records[tableName] ?? []);
-  });
-}
-
 export async function insertRecord<Name extends TableName>(
   context: WriteContext,
   tableName: Name,
@@ -63,7 +40,7 @@ export async function insertRecord<Name extends TableName>(
     updatedAt: now,
     deletedAt: null,
   });
-  await insertRows(context.database, tableName, [record]);
+  await toMetadataDatabase(context.database).insertInto<TableName>(tableName).values(record).execute();
 }
 
 async function writeColumns(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { openDatabase } from '@/database/openDatabase';
-import { seedDatabase } from '@/database/writes';
+import { seedDatabase } from '@/dev/datasets/seedDatabase';
 
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeSettingsStorage } from './fakes/fakeSettingsStorage';

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import type { Adapters } from '@/adapters/Adapters';
 import type { SqlDriver } from '@/adapters/SqlDriver';
 import { openDatabase } from '@/database/openDatabase';
-import { seedDatabase } from '@/database/writes';
+import { seedDatabase } from './seedDatabase';
 import type { DevOptions } from '@/dev/options';
 import { resolveLanguage } from '@/lib/resolveLanguage';
 import { getToday } from '@/services/ServiceContext';
