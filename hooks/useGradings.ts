@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { MAX_DAN } from '@/lib/limits';
 import { EXAM_PART_NAMES } from '@/lib/schemas/entities';
 import { createGradingFormSchema } from '@/lib/schemas/forms';
@@ -20,6 +22,8 @@ export function useGradingEditorData(id: string) {
 }
 
 export function useGradingEditor(id: string, { grading }: GradingEditorData) {
+  const today = useToday();
+  const schema = useMemo(() => createGradingFormSchema(today), [today]);
   const initialDate = useInitialDate();
   const { currentDan } = useRank();
   const offerPromotion = usePromotionOffer();
@@ -36,7 +40,7 @@ export function useGradingEditor(id: string, { grading }: GradingEditorData) {
   return useRecordEditor({
     id,
     isSaved: grading !== null,
-    schema: createGradingFormSchema(useToday()),
+    schema,
     storedValues,
     createRecord: createGrading,
     updateRecord: updateGrading,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Bout, Technique } from '@/lib/schemas/entities';
@@ -31,6 +31,8 @@ export function useMatchEditorData(id: string) {
 }
 
 export function useMatchEditor(id: string, { match }: MatchEditorData) {
+  const today = useToday();
+  const schema = useMemo(() => createMatchFormSchema(today), [today]);
   const initialDate = useInitialDate();
   const storedValues = {
     kind: match?.kind ?? 'tournament',
@@ -41,7 +43,7 @@ export function useMatchEditor(id: string, { match }: MatchEditorData) {
   return useRecordEditor({
     id,
     isSaved: match !== null,
-    schema: createMatchFormSchema(useToday()),
+    schema,
     storedValues,
     createRecord: createMatch,
     updateRecord: updateMatch,

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { IsoDate } from '@/lib/dates';
 import { selectPracticeDefaults } from '@/lib/practiceDefaults';
 import { themeField } from '@/lib/schemas/formFields';
@@ -40,11 +42,14 @@ function toFormValues(
 
 export function usePracticeEditor(practiceId: string, data: PracticeEditorData, newPlanDate: IsoDate) {
   const { generateId } = useAdapters();
+  const today = useToday();
+  const status = data.practice?.status ?? 'planned';
+  const schema = useMemo(() => createPracticeFormSchema(status, today), [status, today]);
   const storedValues = toFormValues(data, newPlanDate);
   const editor = useRecordEditor({
     id: practiceId,
     isSaved: data.practice !== null,
-    schema: createPracticeFormSchema(data.practice?.status ?? 'planned', useToday()),
+    schema,
     storedValues,
     createRecord: createPractice,
     updateRecord: updatePractice,

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { calculateEligibility, type Eligibility } from '@/lib/eligibility';
@@ -21,8 +22,10 @@ export function useEligibility(): Eligibility {
 
 export function useRankEditor() {
   const { currentDan, danDate } = useRank();
+  const today = useToday();
+  const schema = useMemo(() => createRankFormSchema(today), [today]);
   return useEditor({
-    schema: createRankFormSchema(useToday()),
+    schema,
     storedValues: { currentDan, danDate },
     writeRecord: (context, { changes }) => updateRank(context, changes),
   });

@@ -25,8 +25,11 @@ function getReviewDate(context: ServiceContext, plan: Practice): IsoDate {
   return plan.date > today ? today : plan.date;
 }
 
-async function getReviewEffect(context: ServiceContext, practice: Practice): Promise<ReviewEffect> {
-  const latestPractice = await findLatestReviewedPractice(context);
+async function getReviewEffect(
+  context: ServiceContext,
+  practice: Practice,
+  latestPractice: Pick<Practice, 'id' | 'date'> | undefined,
+): Promise<ReviewEffect> {
   if (!latestPractice || latestPractice.id === practice.id) return 'carryOver';
   if (practice.status === 'planned') {
     return getReviewDate(context, practice) >= latestPractice.date ? 'carryOver' : 'suggestion';
@@ -34,21 +37,29 @@ async function getReviewEffect(context: ServiceContext, practice: Practice): Pro
   return (await listSuggestionSourceIds(context)).includes(practice.id) ? 'suggestion' : 'none';
 }
 
+/** Returns true for a past plan with no sign that it took place. */
+async function isPossiblySkipped(context: ServiceContext, practice: Practice): Promise<boolean> {
+  const today = getToday(context);
+  if (practice.date >= today) return false;
+  const countedPractice = await context.database
+    .selectFrom('practices')
+    .select('id')
+    .where('id', '=', practice.id)
+    .where(isCountedPractice(today))
+    .executeTakeFirst();
+  return countedPractice === undefined;
+}
+
 /** Returns null when the practice is deleted. */
 export async function findReviewData(context: ServiceContext, practiceId: string) {
-  const hasId = sql<SqlBool>`practices.id = ${practiceId}`;
-  const [practice] = await listPracticeSummaries(context, [hasId]);
+  const [practice] = await listPracticeSummaries(context, [sql<SqlBool>`practices.id = ${practiceId}`]);
   if (!practice) return null;
-  const countedPractices = await listPracticeSummaries(context, [
-    hasId,
-    isCountedPractice(getToday(context)),
-  ]);
+
   return {
     practice,
     themes: await listThemes(context, practiceId),
-    /** A past plan with no sign that it took place. */
-    isPossiblySkipped: practice.date < getToday(context) && countedPractices.length === 0,
-    effect: await getReviewEffect(context, practice),
+    isPossiblySkipped: await isPossiblySkipped(context, practice),
+    effect: await getReviewEffect(context, practice, await findLatestReviewedPractice(context)),
   };
 }
 
@@ -72,9 +83,9 @@ export function finishReview(context: ServiceContext, practiceId: string): Promi
     const practice = await getRecord(transaction, 'practices', practiceId);
     if (practice.status === 'reviewed') return;
 
-    const effect = await getReviewEffect(transaction, practice);
-    const date = getReviewDate(transaction, practice);
     const previousPractice = await findLatestReviewedPractice(transaction);
+    const effect = await getReviewEffect(transaction, practice, previousPractice);
+    const date = getReviewDate(transaction, practice);
     // reviewedAt orders the practices of one date, so it must increase even on a slow clock.
     const reviewedAt = Math.max(transaction.getCurrentTime(), (previousPractice?.reviewedAt ?? 0) + 1);
     await updateRecord(transaction, 'practices', practiceId, { status: 'reviewed', date, reviewedAt });
