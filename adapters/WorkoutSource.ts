@@ -9,6 +9,6 @@ export interface WorkoutSource {
   provider: 'healthKit' | 'healthConnect';
   /** May show the permission prompt. HealthKit hides a read denial: it reports `granted` and lists nothing. */
   requestAccess(): Promise<WorkoutAccess>;
-  /** Returns the workouts of `types` that started in the last RECENT_WORKOUT_DAY_COUNT days, in any order. */
+  /** Returns the workouts of `types` that started since getRecentWorkoutCutoff, in any order. */
   listRecent(types: WorkoutType[]): Promise<Workout[]>;
 }

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Workout } from '@/lib/workout';
@@ -15,6 +15,7 @@ import { playSuccessHaptic } from './common/haptics';
 import { useExclusiveAction } from './common/useExclusiveAction';
 import { useServiceMutation } from './common/useServiceMutation';
 import { useServiceQuery } from './common/useServiceQuery';
+import { useOpenPracticeEditor } from './useOpenPracticeEditor';
 
 export function useImportableWorkouts(workouts: Workout[]) {
   return useServiceQuery(['importableWorkouts', workouts], (context) =>
@@ -26,6 +27,7 @@ export function useImportableWorkouts(workouts: Workout[]) {
 export function useWorkoutImport() {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const openPracticeEditor = useOpenPracticeEditor();
   const runExclusively = useExclusiveAction();
   const writeImport = useServiceMutation(importWorkout);
   const writeLink = useServiceMutation(linkWorkout);
@@ -33,8 +35,7 @@ export function useWorkoutImport() {
   function openPractice(practiceId: string, message: string) {
     playSuccessHaptic();
     showToast('success', message);
-    // popTo returns to the editor below this screen, or replaces this screen when there is none.
-    if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('PracticeEditor', { practiceId }));
+    if (navigation.isFocused()) openPracticeEditor(practiceId);
   }
 
   return {

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,7 @@ import { StackHeader } from '@/components/common/ScreenHeader';
 import { ThemeRatingCard } from '@/components/review/ThemeRatingCard';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters } from '@/hooks/common/useLocalization';
+import { useOpenPracticeEditor } from '@/hooks/useOpenPracticeEditor';
 import { useReview, useReviewData } from '@/hooks/useReview';
 import type { ReviewData } from '@/services/practices/review';
 
@@ -38,8 +39,8 @@ function ReviewContent({ data }: { data: ReviewData }) {
   const { id: practiceId, date, dojoName, deletedDojoId, partnerCount } = data.practice;
   const themeCount = themes.length;
   const ratedCount = themes.filter((theme) => theme.rating !== 'none').length;
-  // popTo returns to the editor below this screen, or replaces this screen when there is none.
-  const openEditor = () => navigation.dispatch(StackActions.popTo('PracticeEditor', { practiceId }));
+  const openPracticeEditor = useOpenPracticeEditor();
+  const openEditor = () => openPracticeEditor(practiceId);
 
   return (
     <Screen

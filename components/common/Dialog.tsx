@@ -77,7 +77,7 @@ export function Dialog({
   );
 }
 
-/** Renders the dialog of requestConfirmation. iOS cannot present sibling modals, so a sheet renders its own Dialog. */
+/** Renders the dialog of requestConfirmation. iOS cannot present it while a sheet, a sibling modal, is open. */
 export function DialogHost() {
   const { content, resolveDialog } = useDialogStore();
   return content && <Dialog {...content} isOpen={resolveDialog !== null} onClose={closeDialog} />;

@@ -22,7 +22,7 @@ type EmptyStateProps = {
 
 export function EmptyState({ icon, tone, title, message, action, isInline }: EmptyStateProps) {
   return (
-    <View style={[LAYOUT.center, styles.container, !isInline && styles.expanded]}>
+    <View style={[LAYOUT.center, styles.container, !isInline && LAYOUT.grow]}>
       <IconTile icon={icon} tone={tone} size="xl" />
       <View style={LAYOUT.tightStack}>
         <AppText isCentered role="heading" variant="title">
@@ -65,6 +65,5 @@ export function EmptyHint({ icon, message }: { icon: IconName; message: string }
 const styles = StyleSheet.create({
   container: { gap: SPACING.md, paddingVertical: SPACING.xxl },
   message: { alignSelf: 'center', maxWidth: 272 },
-  expanded: { flexGrow: 1 },
   action: { marginTop: SPACING.xs, minWidth: 160 },
 });

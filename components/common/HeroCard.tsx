@@ -7,7 +7,7 @@ import { usePalette } from '@/components/theme/usePalette';
 import { AppText } from './AppText';
 import { Logo } from './Logo';
 
-type HeroCardProps = ViewProps & {
+type HeroCardProps = Pick<ViewProps, 'style' | 'children'> & {
   /** Defaults to the logo. */
   watermark?: ReactNode;
 };

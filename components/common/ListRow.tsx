@@ -11,7 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './Tile';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> & {
+export type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked'> & {
   title: string;
   titleColor?: TextColor;
   maxTitleLines?: number;

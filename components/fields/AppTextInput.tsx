@@ -20,7 +20,7 @@ type AppTextInputProps = TextInputProps & {
 };
 
 /**
- * Free text passes `defaultValue`, which is read once at mount: on iOS, a controlled `value` or `maxLength`
+ * Free text passes `defaultValue`, which typing does not update: on iOS, a controlled `value` or `maxLength`
  * interrupts Japanese conversion. Only number fields pass `value`.
  */
 export function AppTextInput({
