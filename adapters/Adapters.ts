@@ -1,14 +1,14 @@
-import type { CloudFileStore } from './CloudFileStore';
-import type { Connectivity } from './Connectivity';
-import type { DateTimePicker } from './DateTimePicker';
-import type { FilePicker } from './FilePicker';
-import type { FileSharing } from './FileSharing';
-import type { SettingsStorage } from './SettingsStorage';
-import type { SqlDriver } from './SqlDriver';
-import type { StoreReview } from './StoreReview';
-import type { SyncFileNameStorage } from './SyncFileNameStorage';
-import type { SystemSettings } from './SystemSettings';
-import type { WorkoutSource } from './WorkoutSource';
+import type { DateTimePicker } from './dateTimePicker/DateTimePicker';
+import type { FilePicker } from './files/FilePicker';
+import type { FileSharing } from './files/FileSharing';
+import type { SettingsStorage } from './storage/SettingsStorage';
+import type { SqlDriver } from './storage/SqlDriver';
+import type { StoreReview } from './storeReview/StoreReview';
+import type { CloudFileStore } from './sync/CloudFileStore';
+import type { Connectivity } from './sync/Connectivity';
+import type { SyncFileNameStorage } from './sync/SyncFileNameStorage';
+import type { SystemSettings } from './workouts/SystemSettings';
+import type { WorkoutSource } from './workouts/WorkoutSource';
 
 /** Every interface to the phone. An entry point builds this object and passes it to `App`. */
 export type Adapters = {

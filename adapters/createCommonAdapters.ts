@@ -2,14 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { Appearance } from 'react-native';
 
 import type { Adapters } from './Adapters';
-import { createAsyncSettingsStorage } from './asyncSettingsStorage';
-import { cacheSyncFileNameStorage } from './cacheSyncFileNameStorage';
-import { expoConnectivity } from './expoConnectivity';
-import { expoFilePicker } from './expoFilePicker';
-import { expoFileSharing } from './expoFileSharing';
-import { openExpoSqlDriver } from './expoSqlDriver';
-import { expoStoreReview } from './expoStoreReview';
-import { systemDateTimePicker } from './systemDateTimePicker';
+import { systemDateTimePicker } from './dateTimePicker/systemDateTimePicker';
+import { expoFilePicker } from './files/expoFilePicker';
+import { expoFileSharing } from './files/expoFileSharing';
+import { createAsyncSettingsStorage } from './storage/asyncSettingsStorage';
+import { openExpoSqlDriver } from './storage/expoSqlDriver';
+import { expoStoreReview } from './storeReview/expoStoreReview';
+import { cacheSyncFileNameStorage } from './sync/cacheSyncFileNameStorage';
+import { expoConnectivity } from './sync/expoConnectivity';
 
 type CommonAdapters = Omit<Adapters, 'workoutSource' | 'systemSettings' | 'cloudFileStore'>;
 

@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 
-import { createGoogleAccessTokenProvider } from './googleAccessTokenProvider';
-import { createGoogleDriveFileStore } from './googleDriveFileStore';
-import { healthConnectSystemSettings } from './healthConnectSystemSettings';
-import { createHealthConnectWorkoutSource } from './healthConnectWorkoutSource';
+import { createGoogleAccessTokenProvider } from './sync/googleAccessTokenProvider';
+import { createGoogleDriveFileStore } from './sync/googleDriveFileStore';
+import { healthConnectSystemSettings } from './workouts/healthConnectSystemSettings';
+import { createHealthConnectWorkoutSource } from './workouts/healthConnectWorkoutSource';
 
 const GOOGLE_API_BASE_URL = 'https://www.googleapis.com';
 

@@ -1,6 +1,6 @@
-import { appSystemSettings } from './appSystemSettings';
-import { createHealthKitWorkoutSource } from './healthKitWorkoutSource';
-import { iCloudFileStore } from './iCloudFileStore';
+import { iCloudFileStore } from './sync/iCloudFileStore';
+import { appSystemSettings } from './workouts/appSystemSettings';
+import { createHealthKitWorkoutSource } from './workouts/healthKitWorkoutSource';
 
 export function createPlatformAdapters(getCurrentTime: () => number) {
   return {

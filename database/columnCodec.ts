@@ -1,4 +1,4 @@
-import type { SqlRow, SqlValue } from '@/adapters/SqlDriver';
+import type { SqlRow, SqlValue } from '@/adapters/storage/SqlDriver';
 
 const parseJsonColumn = (value: unknown): unknown => JSON.parse(String(value));
 

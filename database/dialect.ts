@@ -8,7 +8,7 @@ import {
   type Driver,
 } from 'kysely';
 
-import type { SqlDriver } from '@/adapters/SqlDriver';
+import type { SqlDriver } from '@/adapters/storage/SqlDriver';
 
 import { decodeRows, encodeParameter } from './columnCodec';
 

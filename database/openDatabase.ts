@@ -1,6 +1,6 @@
 import { Kysely, sql } from 'kysely';
 
-import type { SqlDriver } from '@/adapters/SqlDriver';
+import type { SqlDriver } from '@/adapters/storage/SqlDriver';
 
 import type { Database } from './Database';
 import { createDialect } from './dialect';

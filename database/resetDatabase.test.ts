@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { seedDatabase } from '@/dev/datasets/seedDatabase';
 import { buildDojo } from '@/test/builders';
 import { listLiveRecords } from '@/test/createTestContext';
 import { openNodeSqlDriver } from '@/test/nodeSqlDriver';
@@ -7,7 +8,6 @@ import { createTemporaryDatabasePath } from '@/test/temporaryDatabasePath';
 
 import { openDatabase } from './openDatabase';
 import { resetDatabase } from './resetDatabase';
-import { seedDatabase } from '@/dev/datasets/seedDatabase';
 
 it('leaves no deleted text in the database file or its write-ahead log', async () => {
   const filePath = createTemporaryDatabasePath();

@@ -1,14 +1,13 @@
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-import { Platform } from 'react-native';
-
 import type { Adapters } from '@/adapters/Adapters';
-import { appSystemSettings } from '@/adapters/appSystemSettings';
 import { createCommonAdapters } from '@/adapters/createCommonAdapters';
+import { appSystemSettings } from '@/adapters/workouts/appSystemSettings';
 import { App } from '@/app/App';
 import { getToday } from '@/services/ServiceContext';
 import { createFakeCloudFileStore } from '@/test/fakes/fakeCloudFileStore';
 import { createFakeSyncFileNameStorage } from '@/test/fakes/fakeSyncFileNameStorage';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 import { browserAdapters } from './browser/browserAdapters';
 import { openDatasetDriver } from './datasets/openDatasetDriver';

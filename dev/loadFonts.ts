@@ -1,11 +1,10 @@
+import { FONT_FAMILY } from '@/components/theme/typography';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 import { Asset } from 'expo-asset';
 import { loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
-
-import { FONT_FAMILY } from '@/components/theme/typography';
 
 /** Loads the font that a native build embeds. Expo Go on Android cannot group weights, and keeps the system font. */
 export async function loadFonts(): Promise<void> {

@@ -7,7 +7,7 @@ export type PracticeTemplate = PracticeDefaults & Pick<Practice, 'date'>;
 const INITIAL_DEFAULTS: PracticeDefaults = { startTime: null, durationMin: 90, dojoId: null };
 
 /** Returns the prefilled values of a new plan on `date`. `templates` is ordered newest first. */
-export function selectPracticeDefaults(templates: PracticeTemplate[], date: IsoDate): PracticeDefaults {
+export function getPracticeDefaults(templates: PracticeTemplate[], date: IsoDate): PracticeDefaults {
   const weekdayTemplate = templates.find(
     (template) => getWeekdayIndex(template.date) === getWeekdayIndex(date),
   );

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/lib/limits';
+import { MAX_DURATION_MINUTES, MIN_DURATION_MINUTES } from '@/lib/limits';
 import type { WorkoutType } from '@/lib/schemas/settings';
 
 export type Workout = {
@@ -44,7 +44,7 @@ export function normalizeWorkout(rawWorkout: RawWorkout): Workout {
     id,
     type,
     start: formatWithUtcOffset(startDate, utcOffsetMin ?? -startDate.getTimezoneOffset()),
-    durationMin: Math.min(Math.max(durationMin, MIN_DURATION_MIN), MAX_DURATION_MIN),
+    durationMin: Math.min(Math.max(durationMin, MIN_DURATION_MINUTES), MAX_DURATION_MINUTES),
     avgHr: normalizeMetric(avgHr),
     maxHr: normalizeMetric(maxHr),
     kcal: normalizeMetric(kcal),

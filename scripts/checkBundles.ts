@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+
 import { z } from 'zod';
 
 import { EMBEDDED_FONTS } from '@/app.config';

@@ -1,4 +1,4 @@
-import type { SettingsStorage } from '@/adapters/SettingsStorage';
+import type { SettingsStorage } from '@/adapters/storage/SettingsStorage';
 import type { WriteContext } from '@/database/writes';
 import { toIsoDate, type IsoDate } from '@/lib/dates';
 import { createRecordDateField } from '@/lib/schemas/formFields';
@@ -10,6 +10,6 @@ export function getToday(context: Pick<ServiceContext, 'getCurrentTime'>): IsoDa
 }
 
 /** Throws when `date` is more than one day after today. */
-export function assertRecordDate(context: ServiceContext, date: IsoDate): void {
+export function assertDateNotAfterTomorrow(context: ServiceContext, date: IsoDate): void {
   createRecordDateField(getToday(context)).parse(date);
 }

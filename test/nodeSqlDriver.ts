@@ -1,6 +1,6 @@
 import Libsql from 'libsql';
 
-import type { SqlDriver, SqlRow } from '@/adapters/SqlDriver';
+import type { SqlDriver, SqlRow } from '@/adapters/storage/SqlDriver';
 
 /** Opens real SQLite in Node, for tests and benchmarks. */
 export function openNodeSqlDriver(filePath = ':memory:'): SqlDriver {

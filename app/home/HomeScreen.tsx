@@ -1,7 +1,7 @@
 import { Columns } from '@/components/common/Columns';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen } from '@/components/common/Screen';
-import { CountdownCard } from '@/components/grading/RankCard';
+import { CountdownCard } from '@/components/gradings/CountdownCard';
 import { GettingStarted } from '@/components/home/GettingStarted';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeHero } from '@/components/home/HomeHero';
@@ -9,10 +9,10 @@ import { LongTermSection } from '@/components/home/LongTermSection';
 import { PendingReviewRow } from '@/components/home/PendingReviewRow';
 import { QuickActions } from '@/components/home/QuickActions';
 import { CountdownSummaryCard, SuburiSummaryCard } from '@/components/home/SummaryCards';
-import { SyncPausedLine } from '@/components/settings/SyncPausedLine';
-import { useEligibility } from '@/hooks/useRank';
-import { useHomeData } from '@/hooks/useHome';
-import { useStoreReviewRequest } from '@/hooks/useStoreReviewRequest';
+import { SyncPausedLine } from '@/components/sync/SyncPausedLine';
+import { useEligibility } from '@/hooks/gradings/useRank';
+import { useHomeData } from '@/hooks/home/useHome';
+import { useStoreReviewRequest } from '@/hooks/home/useStoreReviewRequest';
 import type { HomeData } from '@/services/home/getHomeData';
 
 export function HomeScreen() {

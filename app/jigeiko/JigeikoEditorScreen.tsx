@@ -10,12 +10,12 @@ import { EditorScreen } from '@/components/common/EditorScreen';
 import { FallbackScreen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionHeader';
 import { TextField } from '@/components/fields/TextField';
-import { CreateThemeButton } from '@/components/longTerm/CreateThemeButton';
+import { CreateThemeButton } from '@/components/longTermThemes/CreateThemeButton';
 import { PersonField } from '@/components/registry/PersonField';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useRecordId } from '@/hooks/common/useRecord';
-import { useJigeikoEditor, useJigeikoEditorData, usePartnerHistory } from '@/hooks/useJigeiko';
+import { useJigeikoEditor, useJigeikoEditorData, usePartnerHistory } from '@/hooks/jigeiko/useJigeiko';
 import { STANCES } from '@/lib/schemas/entities';
 import type { JigeikoEditorData } from '@/services/jigeiko/jigeikoQueries';
 

@@ -12,7 +12,7 @@ import { ScreenList } from '@/components/common/ScreenList';
 import { JigeikoCard } from '@/components/jigeiko/JigeikoCard';
 import { PartnerPicker } from '@/components/jigeiko/PartnerPicker';
 import { LAYOUT } from '@/components/theme/layout';
-import { useAddPartners, usePracticeJigeiko } from '@/hooks/useJigeiko';
+import { useAddPartners, usePracticeJigeiko } from '@/hooks/jigeiko/useJigeiko';
 
 export function JigeikoListScreen({ navigation, route }: ScreenProps<'JigeikoList'>) {
   const { t } = useTranslation();

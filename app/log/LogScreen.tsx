@@ -9,8 +9,8 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SearchField } from '@/components/fields/SearchField';
 import { AddRecordSheet, RECORD_TYPE_APPEARANCE } from '@/components/log/AddRecordSheet';
 import { PagedEntryList } from '@/components/log/PagedEntryList';
-import { SyncPausedLine } from '@/components/settings/SyncPausedLine';
-import { useOpenLogEditor } from '@/hooks/useLog';
+import { SyncPausedLine } from '@/components/sync/SyncPausedLine';
+import { useOpenLogEditor } from '@/hooks/log/useLog';
 import { LOG_RECORD_TYPES } from '@/services/log/logFilter';
 
 const FILTER_OPTIONS = ['all', ...LOG_RECORD_TYPES] as const;

@@ -2,16 +2,16 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hideAsync } from 'expo-splash-screen';
 
-import { GradingEditorScreen } from '@/app/grading/GradingEditorScreen';
-import { RankEditorScreen } from '@/app/grading/RankEditorScreen';
+import { GradingEditorScreen } from '@/app/gradings/GradingEditorScreen';
+import { RankEditorScreen } from '@/app/gradings/RankEditorScreen';
 import { JigeikoEditorScreen } from '@/app/jigeiko/JigeikoEditorScreen';
 import { JigeikoListScreen } from '@/app/jigeiko/JigeikoListScreen';
-import { LongTermThemeEditorScreen } from '@/app/longTerm/LongTermThemeEditorScreen';
-import { LongTermThemesScreen } from '@/app/longTerm/LongTermThemesScreen';
-import { BoutEditorScreen } from '@/app/match/BoutEditorScreen';
-import { MatchEditorScreen } from '@/app/match/MatchEditorScreen';
-import { PracticeEditorScreen } from '@/app/practice/PracticeEditorScreen';
-import { ReviewScreen } from '@/app/practice/ReviewScreen';
+import { LongTermThemeEditorScreen } from '@/app/longTermThemes/LongTermThemeEditorScreen';
+import { LongTermThemesScreen } from '@/app/longTermThemes/LongTermThemesScreen';
+import { BoutEditorScreen } from '@/app/matches/BoutEditorScreen';
+import { MatchEditorScreen } from '@/app/matches/MatchEditorScreen';
+import { PracticeEditorScreen } from '@/app/practices/PracticeEditorScreen';
+import { ReviewScreen } from '@/app/practices/ReviewScreen';
 import { DojoDetailScreen } from '@/app/registry/DojoDetailScreen';
 import { DojoEditorScreen } from '@/app/registry/DojoEditorScreen';
 import { PersonDetailScreen } from '@/app/registry/PersonDetailScreen';
@@ -20,8 +20,8 @@ import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
 import { SuburiScreen } from '@/app/suburi/SuburiScreen';
 import { SuburiTypeEditorScreen } from '@/app/suburi/SuburiTypeEditorScreen';
 import { SuburiTypesScreen } from '@/app/suburi/SuburiTypesScreen';
-import { WorkoutImportScreen } from '@/app/workout/WorkoutImportScreen';
-import { WorkoutTypesScreen } from '@/app/workout/WorkoutTypesScreen';
+import { WorkoutImportScreen } from '@/app/workouts/WorkoutImportScreen';
+import { WorkoutTypesScreen } from '@/app/workouts/WorkoutTypesScreen';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
 

@@ -15,7 +15,7 @@ import { IconTile, InitialTile } from '@/components/common/Tile';
 import { PagedEntryList } from '@/components/log/PagedEntryList';
 import { ProfileCard } from '@/components/registry/ProfileCard';
 import { useDateMetric } from '@/components/registry/useDateMetric';
-import { useDojoDetail } from '@/hooks/useDojos';
+import { useDojoDetail } from '@/hooks/registry/useDojos';
 import type { DojoDetail } from '@/services/registry/dojos';
 
 const COLLAPSED_MEMBER_COUNT = 3;

@@ -5,7 +5,7 @@ import { EditorScreen } from '@/components/common/EditorScreen';
 import { FallbackScreen } from '@/components/common/Screen';
 import { TextField } from '@/components/fields/TextField';
 import { useRecord, useRecordId } from '@/hooks/common/useRecord';
-import { useDojoEditor } from '@/hooks/useDojos';
+import { useDojoEditor } from '@/hooks/registry/useDojos';
 import type { Dojo } from '@/lib/schemas/entities';
 
 export function DojoEditorScreen({ route }: ScreenProps<'DojoEditor'>) {

@@ -13,7 +13,7 @@ import { PersonHistoryCard } from '@/components/registry/PersonHistoryCard';
 import { ProfileCard } from '@/components/registry/ProfileCard';
 import { useDateMetric } from '@/components/registry/useDateMetric';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { usePersonDetail } from '@/hooks/usePersons';
+import { usePersonDetail } from '@/hooks/registry/usePersons';
 import type { PersonDetail } from '@/services/registry/findPersonDetail';
 
 export function PersonDetailScreen({ navigation, route }: ScreenProps<'PersonDetail'>) {

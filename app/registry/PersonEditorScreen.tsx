@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/common/SectionHeader';
 import { TextField } from '@/components/fields/TextField';
 import { DojoField } from '@/components/registry/DojoField';
 import { useRecord, useRecordId } from '@/hooks/common/useRecord';
-import { usePersonEditor } from '@/hooks/usePersons';
+import { usePersonEditor } from '@/hooks/registry/usePersons';
 import type { Person } from '@/lib/schemas/entities';
 
 export function PersonEditorScreen({ route }: ScreenProps<'PersonEditor'>) {

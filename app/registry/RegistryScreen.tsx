@@ -8,7 +8,7 @@ import { TabHeader } from '@/components/common/ScreenHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SearchField } from '@/components/fields/SearchField';
 import { DojoList, PersonList } from '@/components/registry/RegistryLists';
-import { SyncPausedLine } from '@/components/settings/SyncPausedLine';
+import { SyncPausedLine } from '@/components/sync/SyncPausedLine';
 
 const SECTION_NAMES = ['persons', 'dojos'] as const;
 const SECTIONS = {

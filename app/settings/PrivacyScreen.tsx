@@ -8,7 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
 import { IconTile } from '@/components/common/Tile';
 import { LAYOUT } from '@/components/theme/layout';
-import { useSync } from '@/hooks/useSync';
+import { useSync } from '@/hooks/sync/useSync';
 
 const TOPICS = [
   { topicKey: 'device', icon: 'smartphone' },

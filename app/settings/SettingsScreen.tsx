@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { DataSection } from '@/components/backup/DataSection';
 import { RowGroup } from '@/components/common/Card';
 import { Footnote } from '@/components/common/Footnote';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/ScreenHeader';
-import { CurrentRankCard } from '@/components/grading/RankCard';
-import { DataSection } from '@/components/settings/DataSection';
+import { CurrentRankCard } from '@/components/gradings/CurrentRankCard';
 import { OptionRow } from '@/components/settings/OptionRow';
-import { useSuburiTypes } from '@/hooks/useSuburi';
-import { useSetting } from '@/hooks/useSetting';
+import { useSetting } from '@/hooks/settings/useSetting';
+import { useSuburiTypes } from '@/hooks/suburi/useSuburi';
 import { APP_VERSION } from '@/lib/appVersion';
 import { APPEARANCE_SETTINGS, LANGUAGE_SETTINGS } from '@/lib/schemas/settings';
 

@@ -12,7 +12,7 @@ import { CounterRow } from '@/components/suburi/CounterRow';
 import { DayStepper } from '@/components/suburi/DayStepper';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters, useToday } from '@/hooks/common/useLocalization';
-import { useSuburiCounts } from '@/hooks/useSuburi';
+import { useSuburiCounts } from '@/hooks/suburi/useSuburi';
 import { sumBy } from '@/lib/collections';
 import type { IsoDate } from '@/lib/dates';
 

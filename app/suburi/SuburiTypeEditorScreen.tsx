@@ -5,7 +5,7 @@ import { EditorScreen } from '@/components/common/EditorScreen';
 import { FallbackScreen } from '@/components/common/Screen';
 import { TextField } from '@/components/fields/TextField';
 import { useRecord, useRecordId } from '@/hooks/common/useRecord';
-import { useSuburiTypeEditor } from '@/hooks/useSuburi';
+import { useSuburiTypeEditor } from '@/hooks/suburi/useSuburi';
 import type { SuburiType } from '@/lib/schemas/entities';
 
 export function SuburiTypeEditorScreen({ route }: ScreenProps<'SuburiTypeEditor'>) {

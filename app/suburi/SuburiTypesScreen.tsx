@@ -8,7 +8,7 @@ import { StackHeader } from '@/components/common/ScreenHeader';
 import { SectionLabel } from '@/components/common/SectionHeader';
 import { IconTile } from '@/components/common/Tile';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useSuburiTypes } from '@/hooks/useSuburi';
+import { useSuburiTypes } from '@/hooks/suburi/useSuburi';
 
 export function SuburiTypesScreen({ navigation }: ScreenProps<'SuburiTypes'>) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import type { DialogPickerOptions, InlinePickerProps } from '@/adapters/DateTimePicker';
+import type { DialogPickerOptions, InlinePickerProps } from '@/adapters/dateTimePicker/DateTimePicker';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { LAYOUT } from '@/components/theme/layout';

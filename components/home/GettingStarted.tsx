@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { RatingMarks, SELECTABLE_RATINGS } from '@/components/review/RatingMark';
+import { RatingMarks, SELECTABLE_RATINGS } from '@/components/practices/RatingMark';
 
 export function GettingStarted() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { CarriedBadge } from '@/components/practice/CarriedBadge';
+import { CarriedBadge } from '@/components/practices/CarriedBadge';
 import { LAYOUT } from '@/components/theme/layout';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';

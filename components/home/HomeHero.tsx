@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { HeroCard, HeroHeading } from '@/components/common/HeroCard';
 import { Touchable } from '@/components/common/Touchable';
-import { formatCarryCount } from '@/components/practice/CarriedBadge';
+import { formatCarryCount } from '@/components/practices/CarriedBadge';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters, useLocalization, useToday } from '@/hooks/common/useLocalization';
 import type { HomeData } from '@/services/home/getHomeData';

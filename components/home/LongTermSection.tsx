@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { LongTermThemeRow } from '@/components/longTerm/LongTermThemeRow';
+import { LongTermThemeRow } from '@/components/longTermThemes/LongTermThemeRow';
 import type { LongTermThemeSummary } from '@/services/longTermThemes/longTermThemes';
 
 export function LongTermSection({ themes }: { themes: LongTermThemeSummary[] }) {

@@ -9,7 +9,7 @@ import { QueryFallback } from '@/components/common/QueryFallback';
 import { IconTile } from '@/components/common/Tile';
 import { SheetEntryList } from '@/components/log/SheetEntryList';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { usePendingReviews } from '@/hooks/useHome';
+import { usePendingReviews } from '@/hooks/home/useHome';
 import type { PendingReviewSummary } from '@/services/home/pendingReviews';
 
 /** Opens the review of the one past plan, or a sheet that lists several. */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DanRing } from '@/components/grading/DanRing';
-import { useCountdownDescription } from '@/components/grading/useCountdownDescription';
+import { DanRing } from '@/components/gradings/DanRing';
+import { useCountdownDescription } from '@/components/gradings/useCountdownDescription';
 import { OPACITY, RADIUS } from '@/components/theme/metrics';
 import { usePalette } from '@/components/theme/usePalette';
 import { useFormatters } from '@/hooks/common/useLocalization';

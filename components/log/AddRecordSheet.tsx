@@ -5,7 +5,7 @@ import { BottomSheet, type SheetProps } from '@/components/common/BottomSheet';
 import { RowGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { IconTile } from '@/components/common/Tile';
-import { useOpenLogEditor } from '@/hooks/useLog';
+import { useOpenLogEditor } from '@/hooks/log/useLog';
 import { LOG_RECORD_TYPES } from '@/services/log/logFilter';
 
 export const RECORD_TYPE_APPEARANCE = {

@@ -6,7 +6,7 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { RatingMarks } from '@/components/review/RatingMark';
+import { RatingMarks } from '@/components/practices/RatingMark';
 import { LAYOUT } from '@/components/theme/layout';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import { usePalette } from '@/components/theme/usePalette';

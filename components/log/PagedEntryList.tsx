@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { ScreenList } from '@/components/common/ScreenList';
-import { useLogEntries } from '@/hooks/useLog';
+import { useLogEntries } from '@/hooks/log/useLog';
 import type { LogFilter } from '@/services/log/logFilter';
 
 import { MonthGroupItem } from './MonthGroupItem';

@@ -10,7 +10,7 @@ import { LAYOUT } from '@/components/theme/layout';
 import { MOTION_DURATION_MS, OPACITY, RADIUS, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
-import { useDeleteLogEntry, useOpenLogEditor } from '@/hooks/useLog';
+import { useDeleteLogEntry, useOpenLogEditor } from '@/hooks/log/useLog';
 import type { LogEntry } from '@/services/log/logEntries';
 
 import { EntryCard } from './EntryCard';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BadgeProps } from '@/components/common/Badge';
-import { GRADING_RESULT_APPEARANCE } from '@/components/grading/gradingResultAppearance';
+import { GRADING_RESULT_APPEARANCE } from '@/components/gradings/gradingResultAppearance';
 import type { Tone } from '@/components/theme/palette';
 import { useLocalization } from '@/hooks/common/useLocalization';
 import type { IsoDate } from '@/lib/dates';

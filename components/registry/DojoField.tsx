@@ -7,7 +7,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SelectableRow } from '@/components/common/SelectableRow';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useRecord } from '@/hooks/common/useRecord';
-import { useCreateDojo, useDojos } from '@/hooks/useDojos';
+import { useCreateDojo, useDojos } from '@/hooks/registry/useDojos';
 
 import { NamePicker } from './NamePicker';
 

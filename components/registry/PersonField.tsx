@@ -8,7 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { IconTile, InitialTile } from '@/components/common/Tile';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { usePerson } from '@/hooks/usePersons';
+import { usePerson } from '@/hooks/registry/usePersons';
 
 import { PersonPicker } from './PersonPicker';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectableRow } from '@/components/common/SelectableRow';
 import { InitialTile } from '@/components/common/Tile';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useCreatePerson, usePersons } from '@/hooks/usePersons';
+import { useCreatePerson, usePersons } from '@/hooks/registry/usePersons';
 
 import { NamePicker } from './NamePicker';
 

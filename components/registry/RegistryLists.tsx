@@ -9,8 +9,8 @@ import { QueryFallback, type QueryState } from '@/components/common/QueryFallbac
 import { ScreenList } from '@/components/common/ScreenList';
 import { IconTile, InitialTile } from '@/components/common/Tile';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useDojos } from '@/hooks/useDojos';
-import { usePersons } from '@/hooks/usePersons';
+import { useDojos } from '@/hooks/registry/useDojos';
+import { usePersons } from '@/hooks/registry/usePersons';
 import { filterByName, sortByName } from '@/lib/nameSearch';
 
 type ListProps = { searchText: string; onClearSearch(): void; onAdd(): void };

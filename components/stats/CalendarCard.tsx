@@ -8,7 +8,7 @@ import { QueryFallback } from '@/components/common/QueryFallback';
 import { Stepper } from '@/components/common/Stepper';
 import { SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useMonthSummary } from '@/hooks/useStats';
+import { useMonthSummary } from '@/hooks/stats/useStats';
 import type { IsoDate } from '@/lib/dates';
 
 import { CalendarGrid } from './CalendarGrid';

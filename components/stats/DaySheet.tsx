@@ -8,7 +8,7 @@ import { EmptyHint } from '@/components/common/EmptyState';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { SheetEntryList } from '@/components/log/SheetEntryList';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useDayEntries, useOpenLogEditor } from '@/hooks/useLog';
+import { useDayEntries, useOpenLogEditor } from '@/hooks/log/useLog';
 import type { IsoDate } from '@/lib/dates';
 
 type DaySheetProps = SheetProps & { date: IsoDate };

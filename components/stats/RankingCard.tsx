@@ -12,7 +12,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useOpponentRanking } from '@/hooks/useStats';
+import { useOpponentRanking } from '@/hooks/stats/useStats';
 import type { StatsPeriod } from '@/lib/statsPeriods';
 import type { OpponentTotal } from '@/services/stats/opponentStats';
 

@@ -5,7 +5,7 @@ import { EmptyHint } from '@/components/common/EmptyState';
 import { RADIUS } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
-import { useStanceTotals } from '@/hooks/useStats';
+import { useStanceTotals } from '@/hooks/stats/useStats';
 import { sumBy } from '@/lib/collections';
 import type { StatsPeriod } from '@/lib/statsPeriods';
 

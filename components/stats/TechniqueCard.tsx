@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { EmptyHint } from '@/components/common/EmptyState';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { BOUT_SIDES } from '@/components/match/PointMark';
+import { BOUT_SIDES } from '@/components/matches/PointMark';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
-import { useTechniqueTotals } from '@/hooks/useStats';
+import { useTechniqueTotals } from '@/hooks/stats/useStats';
 import type { StatsPeriod } from '@/lib/statsPeriods';
 import type { TechniqueTotal } from '@/services/stats/opponentStats';
 

@@ -10,7 +10,7 @@ import { QueryFallback } from '@/components/common/QueryFallback';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useTrendPoints } from '@/hooks/useStats';
+import { useTrendPoints } from '@/hooks/stats/useStats';
 import { getMonthStart } from '@/lib/calendar';
 import { countDaysBetween, type IsoDate } from '@/lib/dates';
 import { TREND_INTERVALS, type TrendInterval } from '@/lib/statsPeriods';

@@ -1,4 +1,4 @@
-import type { InlinePickerProps } from '@/adapters/DateTimePicker';
+import type { InlinePickerProps } from '@/adapters/dateTimePicker/DateTimePicker';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import { PALETTES } from '@/components/theme/palette';
 import { TYPOGRAPHY } from '@/components/theme/typography';

@@ -1,7 +1,7 @@
 import './preview.css';
 
 import type { Adapters } from '@/adapters/Adapters';
-import type { PickedFile } from '@/adapters/FilePicker';
+import type { PickedFile } from '@/adapters/files/FilePicker';
 
 import { BrowserPicker } from './BrowserPicker';
 

@@ -1,15 +1,15 @@
-import { getLocales } from 'expo-localization';
-
 import type { Adapters } from '@/adapters/Adapters';
-import type { SqlDriver } from '@/adapters/SqlDriver';
+import type { SqlDriver } from '@/adapters/storage/SqlDriver';
 import { openDatabase } from '@/database/openDatabase';
-import { seedDatabase } from './seedDatabase';
-import type { DevOptions } from '@/dev/options';
 import { resolveLanguage } from '@/lib/resolveLanguage';
 import { getToday } from '@/services/ServiceContext';
 import { updateSettings } from '@/services/settings/settings';
+import { getLocales } from 'expo-localization';
+
+import type { DevOptions } from '@/dev/options';
 
 import { generateLog, LARGE_LOG_SIZE, SAMPLE_LOG_SIZE } from './generateLog';
+import { seedDatabase } from './seedDatabase';
 import { VOCABULARIES } from './vocabulary';
 
 const DATASET_SEED = 31;

@@ -1,9 +1,9 @@
-import { formatISO } from 'date-fns/formatISO';
-
-import type { WorkoutSource } from '@/adapters/WorkoutSource';
-import type { DevOptions } from '@/dev/options';
+import type { WorkoutSource } from '@/adapters/workouts/WorkoutSource';
 import { shiftDate, type IsoDate } from '@/lib/dates';
 import type { Workout } from '@/lib/workout';
+import { formatISO } from 'date-fns/formatISO';
+
+import type { DevOptions } from '@/dev/options';
 
 const FIXED_WORKOUTS = [
   { dayOffset: -1, time: '19:02', type: 'fencing', durationMin: 90, avgHr: 138, maxHr: 181, kcal: 642 },

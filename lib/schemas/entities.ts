@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import {
   MAX_DAN,
-  MAX_DURATION_MIN,
+  MAX_DURATION_MINUTES,
   MAX_NAME_LENGTH,
   MAX_SUBURI_COUNT,
   MAX_TEXT_LENGTH,
   MAX_THEME_LENGTH,
-  MIN_DURATION_MIN,
+  MIN_DURATION_MINUTES,
 } from '@/lib/limits';
 import { isWithinLength } from '@/lib/text';
 
@@ -47,7 +47,7 @@ const personReferenceShape = { personId: idSchema.nullable(), deletedPersonId: i
 const practiceSchema = metadataSchema.extend({
   date: dateSchema,
   startTime: z.iso.time({ precision: -1 }).nullable(),
-  durationMin: z.int().min(MIN_DURATION_MIN).max(MAX_DURATION_MIN),
+  durationMin: z.int().min(MIN_DURATION_MINUTES).max(MAX_DURATION_MINUTES),
   ...dojoReferenceShape,
   isVisiting: z.boolean(),
   status: z.enum(['planned', 'reviewed']),

@@ -3,15 +3,22 @@ import { z } from 'zod';
 
 import { getMaxRecordDate, type IsoDate } from '@/lib/dates';
 import {
-  MAX_DURATION_MIN,
+  MAX_DURATION_MINUTES,
   MAX_NAME_LENGTH,
   MAX_SUBURI_COUNT,
   MAX_TEXT_LENGTH,
   MAX_THEME_LENGTH,
-  MIN_DURATION_MIN,
+  MIN_DURATION_MINUTES,
 } from '@/lib/limits';
-import { parseCount } from '@/lib/parseCount';
 import { isWithinLength } from '@/lib/text';
+
+const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}(,\d{3})+)$/;
+
+/** Parses a whole number that may have full-width digits or thousands commas; returns null for other text. */
+function parseCount(text: string): number | null {
+  const normalizedText = text.normalize('NFKC').trim();
+  return WHOLE_NUMBER_PATTERN.test(normalizedText) ? Number(normalizedText.replace(/,/g, '')) : null;
+}
 
 function createTextField(maxLength: number, errorKey: string) {
   return z
@@ -33,7 +40,11 @@ export const nameField = createTextField(MAX_NAME_LENGTH, 'nameTooLong');
 export const requiredNameField = nameField.min(1, 'nameRequired');
 export const optionalNameField = nameField.transform((name) => name || null);
 
-export const durationField = createCountField(MIN_DURATION_MIN, MAX_DURATION_MIN, 'durationOutOfRange');
+export const durationField = createCountField(
+  MIN_DURATION_MINUTES,
+  MAX_DURATION_MINUTES,
+  'durationOutOfRange',
+);
 export const suburiCountField = createCountField(0, MAX_SUBURI_COUNT, 'countOutOfRange');
 
 /** The date of any record except a planned practice. */

@@ -1,4 +1,4 @@
-import type { FileSharing } from '@/adapters/FileSharing';
+import type { FileSharing } from '@/adapters/files/FileSharing';
 import { resetDatabase } from '@/database/resetDatabase';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { SyncEngine } from '@/services/sync/createSyncEngine';

@@ -1,4 +1,4 @@
-import type { FileSharing } from '@/adapters/FileSharing';
+import type { FileSharing } from '@/adapters/files/FileSharing';
 import type { ProgressListener } from '@/lib/progress';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 import { readSettings } from '@/services/settings/settings';

@@ -1,4 +1,4 @@
-import type { PickedFile } from '@/adapters/FilePicker';
+import type { PickedFile } from '@/adapters/files/FilePicker';
 import { createRestoreRule } from '@/lib/mergeRule';
 import { scaleProgress, type ProgressListener } from '@/lib/progress';
 import type { RecordMetadata, TableName } from '@/lib/schemas/entities';
@@ -34,7 +34,7 @@ export async function readBackupFile(file: PickedFile, onProgress?: ProgressList
 }
 
 /** These settings have no updatedAt, so the file replaces only a value that is still the default. */
-function selectRestorableSettings({ settings }: LogDocument, current: Settings): Partial<Settings> {
+function getRestorableSettings({ settings }: LogDocument, current: Settings): Partial<Settings> {
   if (settings === undefined) return {};
   const hasDefaultLanguage = current.language === DEFAULT_SETTINGS.language;
   const hasDefaultWorkoutTypes = current.workoutTypes.join() === DEFAULT_SETTINGS.workoutTypes.join();
@@ -52,7 +52,7 @@ export async function restoreBackup(
 ): Promise<void> {
   await mergeDocument(context, logDocument, {
     mergeRule: createRestoreRule(context.getCurrentTime()),
-    settings: selectRestorableSettings(logDocument, await readSettings(context)),
+    settings: getRestorableSettings(logDocument, await readSettings(context)),
     onProgress: scaleProgress(onProgress, 0, 0.95),
   });
   onProgress?.(1);

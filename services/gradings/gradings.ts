@@ -4,7 +4,7 @@ import { findRecord } from '@/database/reads';
 import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
 import { calculateAttempt, type GradingAttempt } from '@/lib/grading';
 import type { GradingInput } from '@/lib/schemas/forms';
-import { assertRecordDate, type ServiceContext } from '@/services/ServiceContext';
+import { assertDateNotAfterTomorrow, type ServiceContext } from '@/services/ServiceContext';
 
 export type GradingSummary = Awaited<ReturnType<typeof listGradingSummaries>>[number];
 export type GradingEditorData = Awaited<ReturnType<typeof getGradingEditorData>>;
@@ -43,7 +43,7 @@ export async function getGradingEditorData(context: ServiceContext, id: string) 
 }
 
 export async function createGrading(context: ServiceContext, id: string, input: GradingInput): Promise<void> {
-  assertRecordDate(context, input.date);
+  assertDateNotAfterTomorrow(context, input.date);
   await insertRecord(context, 'gradings', input, id);
 }
 
@@ -52,7 +52,7 @@ export async function updateGrading(
   id: string,
   changes: Partial<GradingInput>,
 ): Promise<void> {
-  if (changes.date) assertRecordDate(context, changes.date);
+  if (changes.date) assertDateNotAfterTomorrow(context, changes.date);
   await updateRecord(context, 'gradings', id, changes);
 }
 

@@ -6,7 +6,7 @@ import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
 export type PendingReviewSummary = { practiceCount: number; oldestId: string; oldestDate: IsoDate };
 
-function isPendingReview(context: ServiceContext) {
+function buildPendingReviewCondition(context: ServiceContext) {
   return sql<SqlBool>`practices.status = 'planned' and practices.date < ${getToday(context)}`;
 }
 
@@ -15,12 +15,12 @@ export async function getPendingReviewSummary(context: ServiceContext): Promise<
   // With min(), SQLite takes id from the row that has the minimum.
   const { rows } = await sql<PendingReviewSummary>`
     select count(*) as practiceCount, id as oldestId, min(date) as oldestDate
-    from practices where deletedAt is null and ${isPendingReview(context)}
+    from practices where deletedAt is null and ${buildPendingReviewCondition(context)}
   `.execute(context.database);
   return rows.find((row) => row.practiceCount > 0) ?? null;
 }
 
 /** Returns the plans dated before today, oldest first: the order in which their themes carry over. */
 export async function listPendingReviews(context: ServiceContext): Promise<PracticeSummary[]> {
-  return (await listPracticeSummaries(context, [isPendingReview(context)])).reverse();
+  return (await listPracticeSummaries(context, [buildPendingReviewCondition(context)])).reverse();
 }

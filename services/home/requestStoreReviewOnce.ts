@@ -1,4 +1,4 @@
-import type { StoreReview } from '@/adapters/StoreReview';
+import type { StoreReview } from '@/adapters/storeReview/StoreReview';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { readSettings, updateSettings } from '@/services/settings/settings';
 

@@ -4,12 +4,12 @@ import { createTestContext } from '@/test/createTestContext';
 import { addPartners } from './jigeiko';
 import { getPartnerHistory, listPracticeJigeiko } from './jigeikoQueries';
 
-/** Creates one unreviewed practice with one jigeiko per meeting, plus the empty practice `today`. */
-function createContextWithMeetings(meetings) {
-  const practices = meetings.map(({ date, deletedAt = null }, index) =>
+/** Creates one unreviewed practice for each of `jigeikoEntries`, plus the empty practice `today`. */
+function createContextWithJigeiko(jigeikoEntries) {
+  const practices = jigeikoEntries.map(({ date, deletedAt = null }, index) =>
     buildPractice({ id: `${index}`, date, deletedAt }),
   );
-  const jigeiko = meetings.map(({ stance = 'chudan', advice = '' }, index) =>
+  const jigeiko = jigeikoEntries.map(({ stance = 'chudan', advice = '' }, index) =>
     buildJigeiko({ practiceId: `${index}`, stance, advice }),
   );
   return createTestContext({
@@ -17,12 +17,12 @@ function createContextWithMeetings(meetings) {
   });
 }
 
-const loadHistory = async (meetings) =>
-  getPartnerHistory(await createContextWithMeetings(meetings), 'person', '2027-01-09');
+const loadHistory = async (jigeikoEntries) =>
+  getPartnerHistory(await createContextWithJigeiko(jigeikoEntries), 'person', '2027-01-09');
 
 describe('addPartners', () => {
   it('appends the partners in order with their last stance, else chudan', async () => {
-    const context = await createContextWithMeetings([
+    const context = await createContextWithJigeiko([
       { date: '2026-12-01', stance: 'jodan' },
       { date: '2026-11-01', stance: 'nito' },
     ]);
@@ -36,7 +36,7 @@ describe('addPartners', () => {
 
 describe('listPracticeJigeiko', () => {
   it('shows the reunion on both entries of a person who is added twice in one day', async () => {
-    const context = await createContextWithMeetings([{ date: '2024-12-01' }]);
+    const context = await createContextWithJigeiko([{ date: '2024-12-01' }]);
     await addPartners(context, 'today', ['person', 'person']);
     expect(await listPracticeJigeiko(context, 'today')).toMatchObject([
       { reunionYears: 2 },

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { getPeriodStartDate, type StatsPeriod } from '@/lib/statsPeriods';
-import { isCountedPractice } from '@/services/practices/isCountedPractice';
+import { buildCountedCondition } from '@/services/practices/practiceConditions';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
 /** A subquery of `personId`, `stance` and `date` for the live jigeiko of the counted practices in `period`. */
@@ -11,6 +11,6 @@ export function selectCountedJigeiko(context: ServiceContext, period: StatsPerio
   return sql`
     select jigeiko.personId, jigeiko.stance, practices.date from jigeiko
     cross join practices on practices.id = jigeiko.practiceId and jigeiko.deletedAt is null
-    where ${isCountedPractice(today)} and practices.date >= ${getPeriodStartDate(period, today)}
+    where ${buildCountedCondition(today)} and practices.date >= ${getPeriodStartDate(period, today)}
   `;
 }

@@ -4,7 +4,7 @@ import { findRecord } from '@/database/reads';
 import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
 import type { Bout } from '@/lib/schemas/entities';
 import type { MatchInput } from '@/lib/schemas/forms';
-import { assertRecordDate, type ServiceContext } from '@/services/ServiceContext';
+import { assertDateNotAfterTomorrow, type ServiceContext } from '@/services/ServiceContext';
 
 import { listBouts } from './bouts';
 
@@ -43,7 +43,7 @@ export async function getMatchEditorData(context: ServiceContext, id: string) {
 }
 
 export async function createMatch(context: ServiceContext, id: string, input: MatchInput): Promise<void> {
-  assertRecordDate(context, input.date);
+  assertDateNotAfterTomorrow(context, input.date);
   await insertRecord(context, 'matches', input, id);
 }
 
@@ -52,7 +52,7 @@ export async function updateMatch(
   id: string,
   changes: Partial<MatchInput>,
 ): Promise<void> {
-  if (changes.date) assertRecordDate(context, changes.date);
+  if (changes.date) assertDateNotAfterTomorrow(context, changes.date);
   await updateRecord(context, 'matches', id, changes);
 }
 

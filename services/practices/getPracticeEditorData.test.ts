@@ -1,4 +1,4 @@
-import { selectPracticeDefaults } from '@/lib/practiceDefaults';
+import { getPracticeDefaults } from '@/lib/practiceDefaults';
 import { buildLongTermTheme, buildPractice, buildReviewedPractice, buildTheme } from '@/test/builders';
 import { createTestContext } from '@/test/createTestContext';
 
@@ -16,7 +16,7 @@ describe('the defaults of a new plan', () => {
 
   it('come from the latest non-visiting practice on that weekday', async () => {
     const { templates } = await getNewPlanData({ practices });
-    expect(selectPracticeDefaults(templates, '2027-01-16')).toEqual({
+    expect(getPracticeDefaults(templates, '2027-01-16')).toEqual({
       startTime: '10:00',
       durationMin: 120,
       dojoId: 'saturday',
@@ -25,12 +25,12 @@ describe('the defaults of a new plan', () => {
 
   it('come from the latest non-visiting practice when the weekday has none', async () => {
     const { templates } = await getNewPlanData({ practices });
-    expect(selectPracticeDefaults(templates, '2027-01-13').dojoId).toBe('tuesday');
+    expect(getPracticeDefaults(templates, '2027-01-13').dojoId).toBe('tuesday');
   });
 
   it('are 90 minutes in an empty log', async () => {
     const { templates } = await getNewPlanData({});
-    expect(selectPracticeDefaults(templates, '2027-01-13')).toEqual({
+    expect(getPracticeDefaults(templates, '2027-01-13')).toEqual({
       startTime: null,
       durationMin: 90,
       dojoId: null,

@@ -4,7 +4,7 @@ import type { IsoDate } from '@/lib/dates';
 import type { Practice } from '@/lib/schemas/entities';
 import type { PracticeInput } from '@/lib/schemas/forms';
 import { resolveDojoColumns } from '@/services/registry/resolveReferences';
-import { assertRecordDate, type ServiceContext } from '@/services/ServiceContext';
+import { assertDateNotAfterTomorrow, type ServiceContext } from '@/services/ServiceContext';
 import { updateSuburiDates } from '@/services/suburi/suburiCounts';
 
 import { applyCarryOverToPlan, findLatestReviewedPractice } from './carryOver';
@@ -49,7 +49,7 @@ export function updatePractice(
   const { date, startTime, durationMin, dojoId, isVisiting, themes } = changes;
   return runInTransaction(context, async (transaction) => {
     const practice = await getRecord(transaction, 'practices', id);
-    if (date && practice.status === 'reviewed') assertRecordDate(transaction, date);
+    if (date && practice.status === 'reviewed') assertDateNotAfterTomorrow(transaction, date);
     const dojoColumns = await resolveDojoColumns(transaction, dojoId);
     await updateRecord(transaction, 'practices', id, {
       date,

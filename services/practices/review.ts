@@ -9,7 +9,7 @@ import { getToday, type ServiceContext } from '@/services/ServiceContext';
 import { updateSuburiDates } from '@/services/suburi/suburiCounts';
 
 import { applyCarryOverToPlans, findLatestReviewedPractice } from './carryOver';
-import { isCountedPractice } from './isCountedPractice';
+import { buildCountedCondition } from './practiceConditions';
 import { listPracticeSummaries } from './practiceSummaries';
 import { listSuggestionSourceIds } from './suggestions';
 import { listThemes } from './themes';
@@ -45,7 +45,7 @@ async function isPossiblySkipped(context: ServiceContext, practice: Practice): P
     .selectFrom('practices')
     .select('id')
     .where('id', '=', practice.id)
-    .where(isCountedPractice(today))
+    .where(buildCountedCondition(today))
     .executeTakeFirst();
   return countedPractice === undefined;
 }

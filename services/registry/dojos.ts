@@ -4,7 +4,7 @@ import { deleteRecord, insertRecord, runInTransaction, updateRecord } from '@/da
 import type { IsoDate } from '@/lib/dates';
 import { sortByName } from '@/lib/nameSearch';
 import type { DojoInput } from '@/lib/schemas/forms';
-import { isCountedPractice } from '@/services/practices/isCountedPractice';
+import { buildCountedCondition } from '@/services/practices/practiceConditions';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
 import { reconcileReferences } from './reconcileReferences';
@@ -15,7 +15,7 @@ function selectDojoSummaries(context: ServiceContext) {
   return context.database
     .selectFrom('dojos')
     .leftJoin('practices', (join) =>
-      join.onRef('practices.dojoId', '=', 'dojos.id').on(isCountedPractice(getToday(context))),
+      join.onRef('practices.dojoId', '=', 'dojos.id').on(buildCountedCondition(getToday(context))),
     )
     .selectAll('dojos')
     .select([

@@ -1,6 +1,6 @@
 import { compareStrings } from '@/lib/collections';
 import { selectPersonJigeiko } from '@/services/jigeiko/jigeikoQueries';
-import { isCountedPractice } from '@/services/practices/isCountedPractice';
+import { buildCountedCondition } from '@/services/practices/practiceConditions';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
 import { findPerson } from './persons';
@@ -18,7 +18,7 @@ async function listJigeikoHistory(context: ServiceContext, personId: string) {
       'dojos.name as dojoName',
       'practices.deletedDojoId',
     ])
-    .where(isCountedPractice(getToday(context)))
+    .where(buildCountedCondition(getToday(context)))
     .execute();
   return entries.map((entry) => ({ ...entry, recordType: 'jigeiko' as const }));
 }

@@ -5,13 +5,13 @@ import { createTestContext } from '@/test/createTestContext';
 import { listOpponentRanking, listStanceTotals, listTechniqueTotals } from './opponentStats';
 
 /** For each meeting, creates a practice with one jigeiko and a match with one bout that scores men. */
-function createContextWithMeetings(meetings) {
-  const parents = meetings.map(({ date = '2027-01-05', parentDeletedAt = null }, index) => ({
+function createContextWithJigeiko(jigeikoEntries) {
+  const parents = jigeikoEntries.map(({ date = '2027-01-05', parentDeletedAt = null }, index) => ({
     id: `${index}`,
     date,
     deletedAt: parentDeletedAt,
   }));
-  const children = meetings.map(({ personId = 'A', deletedAt = null }) => ({ personId, deletedAt }));
+  const children = jigeikoEntries.map(({ personId = 'A', deletedAt = null }) => ({ personId, deletedAt }));
   return createTestContext({
     records: {
       persons: ['A', 'B', 'C'].map((id) => buildPerson({ id, name: id })),
@@ -34,16 +34,13 @@ describe.each([
     ['allTime', 5],
   ])('counts up to the boundary of %s', async (period, expectedCount) => {
     const dates = ['2027-01-09', '2026-12-11', '2026-12-10', '2026-01-10', '2026-01-09'];
-    const [total] = await listTotals(
-      await createContextWithMeetings(dates.map((date) => ({ date }))),
-      period,
-    );
+    const [total] = await listTotals(await createContextWithJigeiko(dates.map((date) => ({ date }))), period);
     expect(total[countField]).toBe(expectedCount);
   });
 
   it('omits deleted records and the children of deleted records', async () => {
     const [total] = await listTotals(
-      await createContextWithMeetings([{}, { deletedAt: 1 }, { parentDeletedAt: 1 }]),
+      await createContextWithJigeiko([{}, { deletedAt: 1 }, { parentDeletedAt: 1 }]),
       'allTime',
     );
     expect(total[countField]).toBe(1);
@@ -53,14 +50,12 @@ describe.each([
 it.each([listOpponentRanking, listStanceTotals])(
   '%p omits the jigeiko of a future plan',
   async (listTotals) => {
-    expect(await listTotals(await createContextWithMeetings([{ date: '2027-01-10' }]), 'allTime')).toEqual(
-      [],
-    );
+    expect(await listTotals(await createContextWithJigeiko([{ date: '2027-01-10' }]), 'allTime')).toEqual([]);
   },
 );
 
 it('ranks by count, then by the latest date', async () => {
-  const context = await createContextWithMeetings([
+  const context = await createContextWithJigeiko([
     { personId: 'A', date: '2027-01-05' },
     { personId: 'B', date: '2027-01-07' },
     { personId: 'C', date: '2026-01-01' },
@@ -85,7 +80,7 @@ describe('a deleted person', () => {
   let context;
 
   beforeEach(async () => {
-    context = await createContextWithMeetings([{ personId: 'A' }]);
+    context = await createContextWithJigeiko([{ personId: 'A' }]);
     await deletePerson(context, 'A');
   });
 

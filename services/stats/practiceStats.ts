@@ -4,7 +4,7 @@ import { getMonthRange, isInRange, mergeRanges } from '@/lib/calendar';
 import { sumBy } from '@/lib/collections';
 import type { DateRange, IsoDate } from '@/lib/dates';
 import { listTrendRanges, type TrendOptions } from '@/lib/statsPeriods';
-import { isCountedPractice } from '@/services/practices/isCountedPractice';
+import { buildCountedCondition } from '@/services/practices/practiceConditions';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 import { listDailySuburiTotals } from '@/services/suburi/listDailySuburiTotals';
 
@@ -22,7 +22,7 @@ async function listPracticeDays(
 ): Promise<PracticeDay[]> {
   const { rows } = await sql<PracticeDay>`
     select date, sum(isCounted) as practiceCount, sum(isCounted * durationMin) as totalMinutes from (
-      select date, durationMin, ${isCountedPractice(getToday(context))} as isCounted from practices
+      select date, durationMin, ${buildCountedCondition(getToday(context))} as isCounted from practices
       where deletedAt is null and date between ${startDate} and ${endDate}
     ) group by date
   `.execute(context.database);

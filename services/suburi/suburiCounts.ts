@@ -4,7 +4,7 @@ import { groupBy, sumBy } from '@/lib/collections';
 import type { IsoDate } from '@/lib/dates';
 import type { SuburiType } from '@/lib/schemas/entities';
 import { distributeCount } from '@/lib/suburiCount';
-import { assertRecordDate, type ServiceContext } from '@/services/ServiceContext';
+import { assertDateNotAfterTomorrow, type ServiceContext } from '@/services/ServiceContext';
 
 import { selectSuburiTypes } from './suburiTypes';
 
@@ -38,7 +38,7 @@ export async function listSuburiCounts(
 
 async function resolveSessionDate(context: ServiceContext, session: SuburiSession): Promise<IsoDate> {
   if (session.practiceId !== null) return (await getRecord(context, 'practices', session.practiceId)).date;
-  assertRecordDate(context, session.date);
+  assertDateNotAfterTomorrow(context, session.date);
   return session.date;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CloudFile, CloudFileStore } from '@/adapters/CloudFileStore';
+import type { CloudFile, CloudFileStore } from '@/adapters/sync/CloudFileStore';
 import { runAbortable } from '@/lib/runAbortable';
 import { DocumentError } from '@/services/backup/DocumentError';
 import type { LogDocument } from '@/services/backup/LogDocument';

@@ -1,4 +1,4 @@
-import type { CloudErrorReason } from '@/adapters/CloudFileStore';
+import type { CloudErrorReason } from '@/adapters/sync/CloudFileStore';
 
 /** `newerVersion`: a cloud file needs an app update. `localError`: the run failed outside the cloud store. */
 export type SyncPauseReason = CloudErrorReason | 'newerVersion' | 'localError';

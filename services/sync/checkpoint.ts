@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { SyncFileNameStorage } from '@/adapters/SyncFileNameStorage';
+import type { SyncFileNameStorage } from '@/adapters/sync/SyncFileNameStorage';
 import { readSyncState, writeCheckpointJson } from '@/database/syncState';
 import { FORMAT_VERSION } from '@/services/backup/LogDocument';
 import type { ServiceContext } from '@/services/ServiceContext';

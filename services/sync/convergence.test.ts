@@ -1,7 +1,7 @@
 // PROPERTY_RUN_COUNT and PROPERTY_SEED set the number of generated histories and their seed.
 import * as fc from 'fast-check';
 
-import { CloudError } from '@/adapters/CloudFileStore';
+import { CloudError } from '@/adapters/sync/CloudFileStore';
 import { findRecord } from '@/database/reads';
 import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
 import { groupBy } from '@/lib/collections';

@@ -1,5 +1,5 @@
-import { CloudError } from '@/adapters/CloudFileStore';
-import type { Connectivity } from '@/adapters/Connectivity';
+import { CloudError } from '@/adapters/sync/CloudFileStore';
+import type { Connectivity } from '@/adapters/sync/Connectivity';
 import { runAbortable, throwIfAborted } from '@/lib/runAbortable';
 import { readSettings, updateSettings } from '@/services/settings/settings';
 

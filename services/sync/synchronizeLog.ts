@@ -1,5 +1,5 @@
-import type { CloudFile, CloudFileStore } from '@/adapters/CloudFileStore';
-import type { SyncFileNameStorage } from '@/adapters/SyncFileNameStorage';
+import type { CloudFile, CloudFileStore } from '@/adapters/sync/CloudFileStore';
+import type { SyncFileNameStorage } from '@/adapters/sync/SyncFileNameStorage';
 import { readSyncState } from '@/database/syncState';
 import { createDocument } from '@/services/backup/createDocument';
 import { mergeDocument } from '@/services/backup/mergeDocument';

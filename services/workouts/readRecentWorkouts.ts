@@ -1,4 +1,4 @@
-import type { WorkoutAccess, WorkoutSource } from '@/adapters/WorkoutSource';
+import type { WorkoutAccess, WorkoutSource } from '@/adapters/workouts/WorkoutSource';
 import type { WorkoutType } from '@/lib/schemas/settings';
 import { withTimeout } from '@/lib/withTimeout';
 import type { Workout } from '@/lib/workout';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { isInList } from '@/database/reads';
 import { runInTransaction, updateRecord } from '@/database/writes';
-import { selectPracticeDefaults } from '@/lib/practiceDefaults';
+import { getPracticeDefaults } from '@/lib/practiceDefaults';
 import type { Workout } from '@/lib/workout';
 import { filterImportableWorkouts, getWorkoutStart, sortByNearestStart } from '@/lib/workoutImport';
 import { buildCarriedThemes } from '@/services/practices/carryOver';
@@ -63,7 +63,7 @@ export function importWorkout(context: ServiceContext, workout: Workout): Promis
     if (linkedPractice) return linkedPractice.id;
     const practiceId = context.generateId();
     const { date, startTime } = getWorkoutStart(workout);
-    const { dojoId } = selectPracticeDefaults(await listPracticeTemplates(transaction), date);
+    const { dojoId } = getPracticeDefaults(await listPracticeTemplates(transaction), date);
     await createPractice(transaction, practiceId, {
       date,
       startTime,

@@ -1,4 +1,9 @@
-import { CloudError, SYNC_TIMEOUT_MS, type CloudFile, type CloudFileStore } from '@/adapters/CloudFileStore';
+import {
+  CloudError,
+  SYNC_TIMEOUT_MS,
+  type CloudFile,
+  type CloudFileStore,
+} from '@/adapters/sync/CloudFileStore';
 
 type CloudFault = 'offline' | 'signedOut' | 'refused' | 'timeout';
 

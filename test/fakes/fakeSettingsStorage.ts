@@ -1,4 +1,4 @@
-import type { SettingsStorage } from '@/adapters/SettingsStorage';
+import type { SettingsStorage } from '@/adapters/storage/SettingsStorage';
 
 export function createFakeSettingsStorage(initialItems: Record<string, string> = {}): SettingsStorage {
   const items = new Map(Object.entries(initialItems));

@@ -1,4 +1,4 @@
-import type { SyncFileNameStorage } from '@/adapters/SyncFileNameStorage';
+import type { SyncFileNameStorage } from '@/adapters/sync/SyncFileNameStorage';
 
 export function createFakeSyncFileNameStorage(): SyncFileNameStorage {
   let storedFileName: string | null = null;

@@ -1,0 +1,45 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/common/Chip';
+import { EditorScreen } from '@/components/common/EditorScreen';
+import { Footnote } from '@/components/common/Footnote';
+import { SectionLabel } from '@/components/common/SectionHeader';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { FieldMessage } from '@/components/fields/FieldMessage';
+import { DanPicker } from '@/components/gradings/DanPicker';
+import { RankCard } from '@/components/gradings/RankCard';
+import { useCountdownDescription } from '@/components/gradings/useCountdownDescription';
+import { useToday } from '@/hooks/common/useLocalization';
+import { useRankEditor } from '@/hooks/gradings/useRank';
+import { calculateEligibility } from '@/lib/eligibility';
+
+export function RankEditorScreen() {
+  const { t } = useTranslation();
+  const editor = useRankEditor();
+  const { control, formState } = editor.form;
+  const [currentDan, danDate] = useWatch({ control, name: ['currentDan', 'danDate'] });
+  const eligibility = calculateEligibility({ currentDan, danDate }, useToday());
+  const countdown = useCountdownDescription(eligibility);
+  const setCurrentDan = (dan: number) => editor.setField('currentDan', dan);
+
+  return (
+    <EditorScreen title={t('rank.title')} editor={editor}>
+      <SectionLabel text={t('rank.currentDan')} />
+      <DanPicker label={t('rank.currentDan')} value={currentDan} onChange={setCurrentDan} />
+      <Chip text={t('dan.none')} isSelected={currentDan === 0} onPress={() => setCurrentDan(0)} />
+      <FieldMessage errorKey={formState.errors.currentDan?.message} />
+      {currentDan !== 0 && (
+        <DateTimeField editor={editor} name="danDate" mode="date" label={t('rank.dateGained')} isOptional />
+      )}
+      {eligibility.status === 'rankUnset' ? (
+        <Footnote text={t('rank.editorHint')} />
+      ) : (
+        <>
+          <RankCard {...countdown} />
+          <Footnote text={t('rank.footnote')} />
+        </>
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/routes';
+import { Button } from '@/components/common/Button';
+import { RowGroup } from '@/components/common/Card';
+import { Columns } from '@/components/common/Columns';
+import { EditorScreen } from '@/components/common/EditorScreen';
+import { FallbackScreen } from '@/components/common/Screen';
+import { SectionLabel } from '@/components/common/SectionHeader';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { FieldMessage } from '@/components/fields/FieldMessage';
+import { TextField } from '@/components/fields/TextField';
+import { DayStrip } from '@/components/practices/DayStrip';
+import { PracticeSections } from '@/components/practices/PracticeSections';
+import { ThemeListEditor } from '@/components/practices/ThemeListEditor';
+import { DojoField } from '@/components/registry/DojoField';
+import { LinkedWorkoutCard } from '@/components/workouts/WorkoutCard';
+import { useInitialDate } from '@/hooks/common/useLocalization';
+import { useRecordId } from '@/hooks/common/useRecord';
+import { usePracticeEditor, usePracticeEditorData } from '@/hooks/practices/usePracticeEditor';
+import type { IsoDate } from '@/lib/dates';
+import type { PracticeEditorData } from '@/services/practices/getPracticeEditorData';
+
+export function PracticeEditorScreen({ route }: ScreenProps<'PracticeEditor'>) {
+  const { t } = useTranslation();
+  const initialDate = useInitialDate();
+  const practiceId = useRecordId(route.params.practiceId);
+  const query = usePracticeEditorData(practiceId);
+  if (!query.data) return <FallbackScreen title={t('practice.title')} query={query} />;
+  return (
+    <PracticeForm practiceId={practiceId} data={query.data} newPlanDate={route.params.date ?? initialDate} />
+  );
+}
+
+type PracticeFormProps = { practiceId: string; data: PracticeEditorData; newPlanDate: IsoDate };
+
+function PracticeForm({ practiceId, data, newPlanDate }: PracticeFormProps) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const editor = usePracticeEditor(practiceId, data, newPlanDate);
+  const { control, formState } = editor.form;
+  const [date, dojoId, isVisiting] = useWatch({ control, name: ['date', 'dojoId', 'isVisiting'] });
+  const saveAndReview = () => editor.saveForm(() => navigation.navigate('Review', { practiceId }));
+
+  return (
+    <EditorScreen
+      title={data.practice ? t('practice.title') : t('practice.newTitle')}
+      editor={editor}
+      secondaryAction={<Button variant="secondary" label={t('review.start')} onPress={saveAndReview} />}
+    >
+      <DayStrip value={date} onChange={editor.changeDate} />
+      <FieldMessage errorKey={formState.errors.date?.message} />
+      <Columns minColumnWidth={128}>
+        <DateTimeField
+          editor={editor}
+          name="startTime"
+          mode="time"
+          label={t('practice.startTime')}
+          isOptional
+        />
+        <TextField editor={editor} name="durationMin" variant="number" label={t('practice.duration')} />
+      </Columns>
+      {data.practice?.workoutId ? <LinkedWorkoutCard practice={data.practice} /> : null}
+      <RowGroup>
+        <DojoField label={t('dojo.title')} dojoId={dojoId} onChange={(id) => editor.setField('dojoId', id)} />
+        <SwitchRow
+          icon="luggage"
+          title={t('practice.visitingToggle')}
+          isOn={isVisiting}
+          onChange={(isOn) => editor.setField('isVisiting', isOn)}
+        />
+      </RowGroup>
+      <SectionLabel text={t('practice.themes')} />
+      <ThemeListEditor editor={editor} data={data} />
+      <PracticeSections practiceId={practiceId} editor={editor} data={data} />
+    </EditorScreen>
+  );
+}

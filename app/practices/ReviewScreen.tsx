@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ScreenProps } from '@/app/navigation/routes';
+import { AppText } from '@/components/common/AppText';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { RowGroup } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
+import { FooterSummary } from '@/components/common/FooterSummary';
+import { Footnote } from '@/components/common/Footnote';
+import { IconButton } from '@/components/common/IconButton';
+import { ListRow } from '@/components/common/ListRow';
+import { FallbackScreen, Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/ScreenHeader';
+import { ThemeRatingCard } from '@/components/practices/ThemeRatingCard';
+import { LAYOUT } from '@/components/theme/layout';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import { useOpenPracticeEditor } from '@/hooks/practices/useOpenPracticeEditor';
+import { useReview, useReviewData } from '@/hooks/practices/useReview';
+import type { ReviewData } from '@/services/practices/review';
+
+export function ReviewScreen({ route }: ScreenProps<'Review'>) {
+  const { t } = useTranslation();
+  const query = useReviewData(route.params.practiceId);
+  return query.data ? (
+    <ReviewContent data={query.data} />
+  ) : (
+    <FallbackScreen title={t('review.title')} query={query} />
+  );
+}
+
+function ReviewContent({ data }: { data: ReviewData }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { formatDay, formatReference, joinDetails } = useFormatters();
+  const { themes, carriedThemeCount, isFuturePlan, setRating, finishAndClose } = useReview(data);
+  const { id: practiceId, date, dojoName, deletedDojoId, partnerCount } = data.practice;
+  const themeCount = themes.length;
+  const ratedCount = themes.filter((theme) => theme.rating !== 'none').length;
+  const openPracticeEditor = useOpenPracticeEditor();
+  const openEditor = () => openPracticeEditor(practiceId);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t('review.title')}
+          action={<IconButton icon="edit" label={t('review.editPractice')} onPress={openEditor} />}
+        />
+      }
+      footer={
+        <>
+          <FooterSummary
+            label={t('review.carriesForward')}
+            value={t('units.themes', { count: carriedThemeCount })}
+          />
+          <Button icon="check" label={t('review.finish')} onPress={finishAndClose} style={LAYOUT.grow} />
+        </>
+      }
+    >
+      <View>
+        <AppText role="heading" variant="display">
+          {t('review.heading')}
+        </AppText>
+        <AppText color="secondary">
+          {joinDetails([
+            formatDay(date),
+            formatReference(dojoName, deletedDojoId),
+            themeCount > 0 && t('review.progress', { ratedCount, themeCount }),
+          ])}
+        </AppText>
+      </View>
+      {isFuturePlan && <Banner icon="event" message={t('review.futureNotice', { date: formatDay(date) })} />}
+      {data.effect !== 'carryOver' && (
+        <Banner icon="info-outline" message={t(`review.effect.${data.effect}`)} />
+      )}
+      {themes.map((theme) => (
+        <ThemeRatingCard key={theme.id} theme={theme} onRate={(rating) => setRating(theme.id, rating)} />
+      ))}
+      {themeCount === 0 && (
+        <EmptyState
+          isInline
+          icon="flag"
+          title={t('review.noThemesTitle')}
+          message={t('review.noThemesMessage')}
+          action={{ label: t('review.addThemes'), variant: 'secondary', onPress: openEditor }}
+        />
+      )}
+      <RowGroup>
+        <ListRow
+          icon="people-alt"
+          title={t('review.partnersTitle')}
+          subtitle={
+            partnerCount > 0 ? t('units.partners', { count: partnerCount }) : t('review.partnersDetail')
+          }
+          onPress={() => navigation.navigate('JigeikoList', { practiceId })}
+        />
+        {data.isPossiblySkipped && (
+          <ListRow
+            icon="event-busy"
+            title={t('review.skippedTitle')}
+            subtitle={t('review.skippedDetail')}
+            onPress={openEditor}
+          />
+        )}
+      </RowGroup>
+      {ratedCount < themeCount && <Footnote text={t('review.unratedNotice')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Dialog } from '@/components/common/Dialog';
+import { SelectableRow } from '@/components/common/SelectableRow';
+import { useDeleteAllData } from '@/hooks/backup/useDeleteAllData';
+import { useSync } from '@/hooks/sync/useSync';
+
+export function DeleteAllButton({ disabled }: { disabled: boolean }) {
+  const { t } = useTranslation();
+  const { status, provider } = useSync();
+  const { isDeleting, deleteData } = useDeleteAllData();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [includesCloudCopy, setIncludesCloudCopy] = useState(false);
+
+  function openDialog() {
+    setIncludesCloudCopy(false);
+    setIsDialogOpen(true);
+  }
+
+  function closeDialog(isConfirmed: boolean) {
+    setIsDialogOpen(false);
+    if (isConfirmed && isDialogOpen) void deleteData(includesCloudCopy);
+  }
+
+  return (
+    <>
+      <Button
+        variant="danger"
+        icon="delete-outline"
+        label={isDeleting ? t('backup.deleting') : t('backup.deleteAll')}
+        disabled={disabled || isDeleting}
+        onPress={openDialog}
+      />
+      <Dialog
+        icon="delete-forever"
+        tone="danger"
+        title={t('backup.deleteTitle')}
+        message={t('backup.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        isOpen={isDialogOpen}
+        onClose={closeDialog}
+      >
+        {status.state !== 'off' && (
+          <>
+            <AppText isCentered color="secondary">
+              {t('backup.cloudCopyRemains', { provider })}
+            </AppText>
+            <Card variant="rows" style={styles.option}>
+              <SelectableRow
+                role="checkbox"
+                title={t('backup.deleteCloudCopy')}
+                subtitle={t('backup.deleteCloudCopyDetail')}
+                isSelected={includesCloudCopy}
+                onPress={() => setIncludesCloudCopy(!includesCloudCopy)}
+              />
+            </Card>
+          </>
+        )}
+      </Dialog>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '@/components/common/IconButton';
+import { AppTextInput, WRAPPING_LINE_PROPS } from '@/components/fields/AppTextInput';
+import { FieldMessage } from '@/components/fields/FieldMessage';
+import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
+import { MAX_THEME_LENGTH } from '@/lib/limits';
+import { themeField } from '@/lib/schemas/formFields';
+import type { PracticeTheme } from '@/services/practices/themes';
+
+import { CarriedBadge } from './CarriedBadge';
+import { RatingMarks } from './RatingMark';
+
+// Above this length, or below this window width in dp at 100% text size, the badge moves under the text.
+const MAX_INLINE_TEXT_LENGTH = 28;
+const MIN_INLINE_WINDOW_WIDTH = 350;
+
+type ThemeRowProps = {
+  label: string;
+  text: string;
+  /** Absent for a theme that was typed in this editor and is not saved yet. */
+  storedTheme?: PracticeTheme;
+  onChangeText(text: string): void;
+  onRemove(): void;
+};
+
+export function ThemeRow({ label, text, storedTheme, onChangeText, onRemove }: ThemeRowProps) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { rating = 'none', carryCount = 0 } = storedTheme ?? {};
+  const isBadgeInline = text.length <= MAX_INLINE_TEXT_LENGTH && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        {rating !== 'none' && <RatingMarks ratings={[rating]} />}
+        <AppTextInput
+          {...WRAPPING_LINE_PROPS}
+          label={label}
+          defaultValue={text}
+          onChangeText={onChangeText}
+          style={[styles.input, rating !== 'none' && styles.ratedInput]}
+        />
+        {isBadgeInline && <CarriedBadge carryCount={carryCount} />}
+        <IconButton
+          variant="plain"
+          icon="close"
+          label={t('practice.removeTheme', { text })}
+          onPress={onRemove}
+        />
+      </View>
+      {!isBadgeInline && carryCount > 0 && (
+        <View style={[LAYOUT.row, styles.badgeLine]}>
+          <CarriedBadge carryCount={carryCount} />
+        </View>
+      )}
+      <ThemeLengthMessage text={text} />
+    </View>
+  );
+}
+
+export function ThemeLengthMessage({ text }: { text: string }) {
+  const errorKey = themeField.safeParse(text).error?.issues[0]?.message;
+  return <FieldMessage errorKey={errorKey} text={text} maxLength={MAX_THEME_LENGTH} />;
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
+  input: { flex: 1, paddingTop: SPACING.md, paddingBottom: SPACING.md },
+  ratedInput: { marginLeft: SPACING.sm },
+  badgeLine: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
+});

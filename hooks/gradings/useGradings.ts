@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+
+import { useInitialDate, useToday } from '@/hooks/common/useLocalization';
+import { useRecordEditor } from '@/hooks/common/useRecordEditor';
+import { useServiceQuery } from '@/hooks/common/useServiceQuery';
+import { useDeletePrompts } from '@/hooks/log/useDeletePrompts';
+import { MAX_DAN } from '@/lib/limits';
+import { EXAM_PART_NAMES } from '@/lib/schemas/entities';
+import { createGradingFormSchema } from '@/lib/schemas/forms';
+import {
+  createGrading,
+  deleteGrading,
+  getGradingEditorData,
+  updateGrading,
+  type GradingEditorData,
+} from '@/services/gradings/gradings';
+
+import { usePromotionOffer, useRank } from './useRank';
+
+export function useGradingEditorData(id: string) {
+  return useServiceQuery(['gradingEditor', id], (context) => getGradingEditorData(context, id));
+}
+
+export function useGradingEditor(id: string, { grading }: GradingEditorData) {
+  const today = useToday();
+  const schema = useMemo(() => createGradingFormSchema(today), [today]);
+  const initialDate = useInitialDate();
+  const { currentDan } = useRank();
+  const offerPromotion = usePromotionOffer();
+  const storedValues = {
+    dan: grading?.dan ?? Math.min((currentDan ?? 0) + 1, MAX_DAN),
+    date: grading?.date ?? initialDate,
+    venue: grading?.venue ?? '',
+    parts: EXAM_PART_NAMES.map(
+      (name) => grading?.parts.find((part) => part.name === name) ?? { name, passed: null },
+    ),
+    result: grading?.result ?? 'pending',
+    reflection: grading?.reflection ?? '',
+  };
+  return useRecordEditor({
+    id,
+    isSaved: grading !== null,
+    schema,
+    storedValues,
+    createRecord: createGrading,
+    updateRecord: updateGrading,
+    deleteRecord: deleteGrading,
+    deletePrompt: useDeletePrompts().getGradingPrompt(storedValues),
+    async onSaved({ values, changes }) {
+      if (changes.result || changes.dan) await offerPromotion(values);
+    },
+  });
+}

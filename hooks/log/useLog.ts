@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { useConfirmedDelete } from '@/hooks/common/useConfirmedDelete';
+import { useRuntime } from '@/hooks/common/useRuntime';
+import { useDatabaseQueryOptions, useServiceQuery } from '@/hooks/common/useServiceQuery';
+import type { IsoDate } from '@/lib/dates';
+import { deleteGrading } from '@/services/gradings/gradings';
+import {
+  getLogPage,
+  listDayEntries,
+  type LogCursor,
+  type LogEntry,
+  type LogPage,
+} from '@/services/log/logEntries';
+import type { LogFilter, LogRecordType } from '@/services/log/logFilter';
+import { deleteMatch } from '@/services/matches/matches';
+import { deletePractice } from '@/services/practices/practices';
+
+import { useDeletePrompts } from './useDeletePrompts';
+
+const DELETE_SERVICES = { practice: deletePractice, match: deleteMatch, grading: deleteGrading };
+
+function flattenPages({ pages }: { pages: LogPage[] }): LogEntry[] {
+  return pages.flatMap((page) => page.entries);
+}
+
+export function useLogEntries(filter: LogFilter) {
+  const { serviceContext } = useRuntime();
+  const query = useInfiniteQuery({
+    ...useDatabaseQueryOptions(['log', filter]),
+    queryFn: ({ pageParam }) => getLogPage(serviceContext, filter, pageParam),
+    initialPageParam: null as LogCursor | null,
+    getNextPageParam: (page: LogPage) => page.nextCursor,
+    select: flattenPages,
+  });
+  return { query, loadNextPage: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }) };
+}
+
+export function useDayEntries(date: IsoDate) {
+  return useServiceQuery(['dayEntries', date], (context) => listDayEntries(context, date));
+}
+
+/** Returns a function that opens the editor of a record, or of a new one when `id` is absent. */
+export function useOpenLogEditor() {
+  const navigation = useNavigation();
+  return ({ recordType, id }: { recordType: LogRecordType; id?: string }) => {
+    if (recordType === 'practice') navigation.navigate('PracticeEditor', { practiceId: id });
+    else if (recordType === 'match') navigation.navigate('MatchEditor', { matchId: id });
+    else navigation.navigate('GradingEditor', { gradingId: id });
+  };
+}
+
+export function useDeleteLogEntry() {
+  const { getPracticePrompt, getMatchPrompt, getGradingPrompt } = useDeletePrompts();
+  const confirmAndDelete = useConfirmedDelete((context, entry: LogEntry) =>
+    DELETE_SERVICES[entry.recordType](context, entry.id),
+  );
+
+  function getPrompt(entry: LogEntry) {
+    if (entry.recordType === 'practice') return getPracticePrompt(entry);
+    return entry.recordType === 'match' ? getMatchPrompt(entry) : getGradingPrompt(entry);
+  }
+
+  return (entry: LogEntry) => confirmAndDelete(entry, getPrompt(entry));
+}

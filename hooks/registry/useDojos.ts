@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRecordEditor } from '@/hooks/common/useRecordEditor';
+import { useServiceMutation } from '@/hooks/common/useServiceMutation';
+import { useServiceQuery } from '@/hooks/common/useServiceQuery';
+import type { Dojo } from '@/lib/schemas/entities';
+import { dojoFormSchema } from '@/lib/schemas/forms';
+import { createDojo, deleteDojo, findDojoDetail, listDojos, updateDojo } from '@/services/registry/dojos';
+
+export function useDojos() {
+  return useServiceQuery(['dojoList'], listDojos);
+}
+
+export function useDojoDetail(id: string) {
+  return useServiceQuery(['dojoDetail', id], (context) => findDojoDetail(context, id));
+}
+
+export function useCreateDojo() {
+  return useServiceMutation(createDojo);
+}
+
+export function useDojoEditor(id: string, dojo: Dojo | null) {
+  const { t } = useTranslation();
+  const name = dojo?.name ?? '';
+  return useRecordEditor({
+    id,
+    isSaved: dojo !== null,
+    schema: dojoFormSchema,
+    storedValues: { name, area: dojo?.area ?? '', memo: dojo?.memo ?? '' },
+    createRecord: createDojo,
+    updateRecord: updateDojo,
+    deleteRecord: deleteDojo,
+    deletePrompt: { title: t('dojo.deleteTitle'), message: t('dojo.deleteMessage', { name }) },
+    hasDetailScreen: true,
+  });
+}

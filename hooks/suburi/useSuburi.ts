@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOptimisticValues } from '@/hooks/common/useOptimisticValues';
+import { useRecordEditor } from '@/hooks/common/useRecordEditor';
+import { useServiceMutation } from '@/hooks/common/useServiceMutation';
+import { useServiceQuery } from '@/hooks/common/useServiceQuery';
+import type { SuburiType } from '@/lib/schemas/entities';
+import { suburiTypeFormSchema } from '@/lib/schemas/forms';
+import { listSuburiCounts, setSuburiCount, type SuburiSession } from '@/services/suburi/suburiCounts';
+import {
+  createSuburiType,
+  deleteSuburiType,
+  listSuburiTypes,
+  updateSuburiType,
+} from '@/services/suburi/suburiTypes';
+
+export function useSuburiCounts(requestedSession: SuburiSession) {
+  const query = useServiceQuery(['suburiCounts', requestedSession], async (context) => ({
+    session: requestedSession,
+    rows: await listSuburiCounts(context, requestedSession),
+  }));
+  const counts = useOptimisticValues<number>();
+  const writeCount = useServiceMutation(setSuburiCount);
+  // While another day loads, the previous day stays on screen; a tap must write to the day that it shows.
+  const { session, rows } = query.data ?? { session: requestedSession, rows: [] };
+  const toRowKey = (typeId: string) => JSON.stringify([session, typeId]);
+
+  return {
+    query,
+    session,
+    rows: rows.map(({ type, count }) => ({
+      key: toRowKey(type.id),
+      type,
+      count: counts.getValue(toRowKey(type.id), count),
+    })),
+    setCount: (typeId: string, count: number) =>
+      counts.setValue(toRowKey(typeId), count, writeCount(session, typeId, count)),
+  };
+}
+
+export function useSuburiTypes() {
+  return useServiceQuery(['suburiTypeList'], listSuburiTypes);
+}
+
+export function useSuburiTypeEditor(id: string, type: SuburiType | null) {
+  const { t } = useTranslation();
+  const storedValues = { name: type?.name ?? '' };
+  return useRecordEditor({
+    id,
+    isSaved: type !== null,
+    schema: suburiTypeFormSchema,
+    storedValues,
+    createRecord: createSuburiType,
+    updateRecord: updateSuburiType,
+    deleteRecord: deleteSuburiType,
+    deletePrompt: { title: t('suburi.deleteTitle'), message: t('suburi.deleteMessage', storedValues) },
+  });
+}

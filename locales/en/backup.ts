@@ -1,0 +1,32 @@
+export const backup = {
+  export: 'Export as JSON',
+  exportedToast: 'Export file created',
+  exportFailed: 'Could not export. Check that this phone has free storage.',
+  restore: 'Restore from a file',
+  progress: 'Working… {{percent}}%',
+  restoreTitle: 'Restore this file?',
+  restoreMessage:
+    'Practices: {{practices}} · Matches: {{matches}} · Gradings: {{gradings}}\nPersons: {{persons}} · Dojos: {{dojos}}\n\nThey will be merged into your log. Newer edits and deletions in the file apply, and records that you deleted here come back.',
+  restoreConfirm: 'Restore',
+  restoredToast: 'Your log is restored',
+  restoreFailedTitle: 'Nothing was restored',
+  errors: {
+    tooLarge: 'This file is larger than 100 MB, the most that Keikocho can open.',
+    invalidJson: 'This file is incomplete or is not a JSON file. Choose a file made with Export as JSON.',
+    foreignFile: 'This file was not made by Keikocho. Choose a file made with Export as JSON.',
+    newerVersion: 'This file was made by a newer version of Keikocho. Update the app to open it.',
+    invalidRecord: 'A record in this file is damaged. Export the file again, or choose another one.',
+    unknown:
+      'The file could not be read or saved. Check that it is downloaded and that this phone has free storage.',
+  },
+  deleteAll: 'Delete all data',
+  deleting: 'Deleting…',
+  deleteTitle: 'Delete all data?',
+  deleteMessage: 'Every record and setting on this phone will be erased. This cannot be undone.',
+  cloudCopyRemains: 'Sync will be turned off. The copy in {{provider}} remains unless you delete it too.',
+  deleteCloudCopy: 'Delete the cloud copy too',
+  deleteCloudCopyDetail: 'Turn sync off on your other phones first, or they will upload it again.',
+  deletedToast: 'All data deleted',
+  cloudDeleteFailed: 'Nothing was deleted. {{reason}}.',
+  deleteFailed: 'Could not delete everything. Please try again.',
+};

@@ -1,0 +1,19 @@
+export const log = {
+  search: 'Search by person or dojo',
+  filter: 'Record type',
+  filters: { all: 'All', practice: 'Practice', match: 'Match', grading: 'Grading' },
+  addTitle: 'Add to your log',
+  addDetail: {
+    practice: 'Themes, suburi and jigeiko',
+    match: 'A tournament or match practice',
+    grading: 'A dan exam and your reflection',
+  },
+  emptyTitle: {
+    all: 'Your log is empty',
+    practice: 'No practices yet',
+    match: 'No matches yet',
+    grading: 'No gradings yet',
+  },
+  emptyMessage: 'Everything that you record appears here, newest first.',
+  addRecord: 'Add a record',
+};
