@@ -19,6 +19,18 @@ const NATIVE_IMPORT_PATTERN = {
   message: 'This layer also runs in Node, so it imports neither React nor a native module.',
 };
 
+const TRANSACTION_RESTRICTIONS = [
+  {
+    selector: ':function CallExpression[callee.name="defineTransaction"]',
+    message: 'Call defineTransaction at module level, where no other context is in scope.',
+  },
+  {
+    selector:
+      'CallExpression[callee.property.name="transaction"]:not(FunctionDeclaration[id.name="defineTransaction"] *)',
+    message: 'Use defineTransaction.',
+  },
+];
+
 function createLayerConfig(layer, layerIndex) {
   const upwardPatterns = LAYERS.slice(0, layerIndex).map((upperLayer) => ({
     regex: `^@/${upperLayer}/`,
@@ -31,6 +43,7 @@ function createLayerConfig(layer, layerIndex) {
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns, paths: ['@expo/vector-icons', 'date-fns'] }],
+      'no-restricted-syntax': ['error', ...TRANSACTION_RESTRICTIONS],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'navigator', 'localStorage'],
     },
   };

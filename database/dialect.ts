@@ -14,9 +14,9 @@ import { decodeRows, encodeParameter } from './columnCodec';
 
 function createKyselyDriver(sqlDriver: SqlDriver): Driver {
   const connection: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
+    async executeQuery<Row>({ query, sql, parameters }: CompiledQuery) {
       const rows = await sqlDriver.executeStatement(sql, parameters.map(encodeParameter));
-      return { rows: decodeRows(rows) as Row[] };
+      return { rows: decodeRows(query, rows) as Row[] };
     },
     streamQuery() {
       throw new Error('SqlDriver does not support streamQuery');

@@ -2,31 +2,31 @@ import { Kysely, sql } from 'kysely';
 
 import type { SqlDriver } from '@/adapters/storage/SqlDriver';
 
-import type { Database } from './Database';
+import type { Database, DatabaseContext } from './Database';
+import { defineTransaction } from './defineTransaction';
 import { createDialect } from './dialect';
+import { createLiveViews } from './liveViews';
 import { MIGRATIONS } from './migrations';
 
-async function applyMigrations(database: Database): Promise<void> {
+const applyMigrations = defineTransaction(async ({ database }: DatabaseContext) => {
   const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(database);
   const schemaVersion = rows[0]?.user_version ?? 0;
   if (schemaVersion === MIGRATIONS.length) return;
   if (schemaVersion > MIGRATIONS.length) {
     throw new Error(`Unsupported user_version ${schemaVersion}; expected at most ${MIGRATIONS.length}`);
   }
-  await database.transaction().execute(async (transaction) => {
-    for (const statement of MIGRATIONS.slice(schemaVersion).flat()) {
-      await sql.raw(statement).execute(transaction);
-    }
-    await sql`pragma user_version = ${sql.lit(MIGRATIONS.length)}`.execute(transaction);
-  });
-}
+  for (const statement of MIGRATIONS.slice(schemaVersion).flat()) await sql.raw(statement).execute(database);
+  await sql`pragma user_version = ${sql.lit(MIGRATIONS.length)}`.execute(database);
+});
 
 /** Migrates the database to the current schema. A failure closes the connection and changes no record. */
 export async function openDatabase(sqlDriver: SqlDriver): Promise<Database> {
   const database: Database = new Kysely({ dialect: createDialect(sqlDriver) });
   try {
     await sql`pragma journal_mode = wal`.execute(database);
-    await applyMigrations(database);
+    await sql`pragma temp_store = memory`.execute(database);
+    await applyMigrations({ database });
+    await createLiveViews(database);
     return database;
   } catch (error) {
     await database.destroy();

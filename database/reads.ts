@@ -2,26 +2,26 @@ import { sql, type SqlBool } from 'kysely';
 
 import type { TableName, Tables } from '@/lib/schemas/entities';
 
-import type { Database } from './Database';
+import type { DatabaseContext } from './Database';
 
 /** SQLite reads a negative `limit` as unlimited. */
 export const NO_LIMIT = -1;
 
 /** Also returns a tombstone, so that an open editor keeps its record when a sync deletes it. */
 export async function findRecord<Name extends TableName>(
-  { database }: { database: Database },
+  { database }: DatabaseContext,
   tableName: Name,
   id: string,
 ): Promise<Tables[Name] | null> {
-  const { rows } = await sql<Tables[Name]>`select * from ${sql.table(tableName)} where id = ${id}`.execute(
-    database,
-  );
+  const { rows } = await sql<
+    Tables[Name]
+  >`select * from ${sql.id('main', tableName)} where id = ${id}`.execute(database);
   return rows[0] ?? null;
 }
 
 /** Like findRecord, but throws when the record does not exist. */
 export async function getRecord<Name extends TableName>(
-  context: { database: Database },
+  context: DatabaseContext,
   tableName: Name,
   id: string,
 ): Promise<Tables[Name]> {

@@ -16,7 +16,7 @@ it('leaves no deleted text in the database file or its write-ahead log', async (
   const database = await openDatabase(openNodeSqlDriver(filePath));
   // This much text causes an automatic checkpoint, so both files hold it.
   const dojos = Array.from({ length: 1000 }, () => buildDojo({ memo: 'Private memo'.repeat(500) }));
-  await seedDatabase(database, { dojos });
+  await seedDatabase({ database }, { dojos });
   expect(findMemoInFiles()).toEqual([true, true]);
   await resetDatabase(database);
   expect(findMemoInFiles()).toEqual([false, false]);

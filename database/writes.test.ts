@@ -1,7 +1,8 @@
-import { buildBout, buildDojo, buildPractice } from '@/test/builders';
+import { buildBout, buildDojo, buildJigeiko, buildMatch, buildPractice } from '@/test/builders';
 import { createTestContext, listLiveRecords } from '@/test/createTestContext';
 
-import { deleteRecord, insertRecord, runInTransaction, updateRecord } from './writes';
+import { defineTransaction } from './defineTransaction';
+import { deleteRecord, deleteUnusedRecord, insertRecord, MissingRecordError, updateRecord } from './writes';
 
 const NOW = '1970-01-01T00:00:05Z';
 const DOJO_FIELDS = { name: 'Meirinkan', area: null, memo: '' };
@@ -11,7 +12,7 @@ function createContextWithDojo(overrides = {}) {
 }
 
 function getDojo({ database }) {
-  return database.selectFrom('dojos').selectAll().executeTakeFirst();
+  return database.selectFrom('main.dojos').selectAll().executeTakeFirst();
 }
 
 describe('insertRecord', () => {
@@ -92,13 +93,44 @@ describe('deleteRecord', () => {
   });
 });
 
-describe('runInTransaction', () => {
-  function runFailingTransaction(context) {
-    return runInTransaction(context, async (transactionContext) => {
-      await insertRecord(transactionContext, 'dojos', DOJO_FIELDS);
-      throw new Error('Injected failure');
-    });
-  }
+describe('a child of a deleted parent', () => {
+  const records = {
+    practices: [buildPractice({ id: 'practice', deletedAt: 1 })],
+    jigeiko: [buildJigeiko({ id: 'jigeiko' })],
+  };
+
+  it('is not inserted', async () => {
+    const context = await createTestContext({ records });
+    await expect(insertRecord(context, 'jigeiko', buildJigeiko())).rejects.toThrow(MissingRecordError);
+  });
+
+  it('is not updated', async () => {
+    const context = await createTestContext({ records });
+    await expect(updateRecord(context, 'jigeiko', 'jigeiko', { notes: 'A' })).rejects.toThrow(
+      MissingRecordError,
+    );
+  });
+});
+
+describe('deleteUnusedRecord', () => {
+  it.each([
+    ['deletes an unchanged record without children', 1, [], 0],
+    ['keeps an updated record', 2, [], 1],
+    ['keeps a record with a child', 1, [buildBout()], 1],
+  ])('%s', async (_title, updatedAt, bouts, expectedCount) => {
+    const matches = [buildMatch({ id: 'match', createdAt: 1, updatedAt })];
+    const context = await createTestContext({ records: { matches, bouts } });
+    await deleteUnusedRecord(context, 'matches', 'match');
+    expect(await listLiveRecords(context, 'matches')).toHaveLength(expectedCount);
+  });
+});
+
+describe('defineTransaction', () => {
+  const insertDojo = defineTransaction((context) => insertRecord(context, 'dojos', DOJO_FIELDS));
+  const runFailingTransaction = defineTransaction(async (context) => {
+    await insertDojo(context);
+    throw new Error('Injected failure');
+  });
 
   it('rolls back every write when the operation throws', async () => {
     const context = await createTestContext();

@@ -1,29 +1,55 @@
-// Every user edit goes through these functions, which validate the fields and set the sync metadata.
+// Every user edit goes through these functions. The entity's schema decides which fields they write.
 import { sql } from 'kysely';
-import type { z } from 'zod';
 
 import { ENTITY_SCHEMAS, type RecordMetadata, type TableName, type Tables } from '@/lib/schemas/entities';
+import { PARENT_RELATIONS, REFERENCES } from '@/lib/schemas/relations';
 
-import { toMetadataDatabase, type Database } from './Database';
-import { getRecord } from './reads';
+import { toMetadataDatabase, type DatabaseContext } from './Database';
+import { findRecord, getRecord } from './reads';
 
-export type WriteContext = {
-  database: Database;
+export type WriteContext = DatabaseContext & {
   generateId(): string;
   /** Milliseconds since the Unix epoch. */
   getCurrentTime(): number;
 };
 
-export type RecordFields<Name extends TableName> = Omit<Tables[Name], keyof RecordMetadata>;
+type DerivedColumn = keyof RecordMetadata | (typeof REFERENCES)[number]['deletedColumn'];
+type Columns = Record<string, unknown>;
 
-/** Runs `operation` in a transaction, or in the one that `context` already has. */
-export function runInTransaction<Context extends { database: Database }, Result>(
-  context: Context,
-  operation: (transactionContext: Context) => Promise<Result>,
-): Promise<Result> {
-  if (context.database.isTransaction) return operation(context);
-  // Inside operation, a query on the outer context.database deadlocks.
-  return context.database.transaction().execute((database) => operation({ ...context, database }));
+export type RecordFields<Name extends TableName> = Omit<Tables[Name], DerivedColumn>;
+
+/** A write was refused because its result would be hidden, for example by a parent that a sync has deleted. */
+export class MissingRecordError extends Error {
+  constructor(tableName: TableName, id: string) {
+    super(`Table ${tableName} has no live record with id ${id}`);
+    this.name = 'MissingRecordError';
+  }
+}
+
+async function isDeleted(context: DatabaseContext, tableName: TableName, id: unknown): Promise<boolean> {
+  if (typeof id !== 'string') return false;
+  const record = await findRecord(context, tableName, id);
+  return record !== null && record.deletedAt !== null;
+}
+
+async function assertParentIsLive(context: DatabaseContext, tableName: TableName, record: Columns) {
+  const relation = PARENT_RELATIONS.find(({ childTable }) => childTable === tableName);
+  if (relation && (await isDeleted(context, relation.parentTable, record[relation.parentColumn]))) {
+    throw new MissingRecordError(relation.parentTable, String(record[relation.parentColumn]));
+  }
+}
+
+/** A sync can delete the chosen dojo or person while an editor is open; its id then goes to the deleted column. */
+async function resolveReferences(context: DatabaseContext, fields: Columns): Promise<Columns> {
+  const columns = { ...fields };
+  for (const { targetTable, liveColumn, deletedColumn } of REFERENCES) {
+    const targetId = fields[liveColumn];
+    if (targetId === undefined) continue;
+    const isTargetDeleted = await isDeleted(context, targetTable, targetId);
+    columns[liveColumn] = isTargetDeleted ? null : targetId;
+    columns[deletedColumn] = isTargetDeleted ? targetId : null;
+  }
+  return columns;
 }
 
 export async function insertRecord<Name extends TableName>(
@@ -34,13 +60,17 @@ export async function insertRecord<Name extends TableName>(
 ): Promise<void> {
   const now = context.getCurrentTime();
   const record = ENTITY_SCHEMAS[tableName].parse({
-    ...fields,
+    ...(await resolveReferences(context, fields)),
     id,
     createdAt: now,
     updatedAt: now,
     deletedAt: null,
   });
-  await toMetadataDatabase(context.database).insertInto<TableName>(tableName).values(record).execute();
+  await assertParentIsLive(context, tableName, record);
+  await toMetadataDatabase(context.database)
+    .insertInto<`main.${TableName}`>(`main.${tableName}`)
+    .values(record)
+    .execute();
 }
 
 async function writeColumns(
@@ -52,15 +82,15 @@ async function writeColumns(
   // updatedAt always increases, so an edit wins over the version that it replaces even on a slow clock.
   const updatedAt = sql<number>`max(${context.getCurrentTime()}, updatedAt + 1)`;
   await toMetadataDatabase(context.database)
-    .updateTable(tableName)
+    .updateTable(`main.${tableName}`)
     .set({ ...columns, updatedAt })
     .where('id', '=', id)
     .execute();
 }
 
 /**
- * Writes the defined fields of `changes`. A save is the latest write, so even without changes it replaces a
- * tombstone that a sync merged while the editor was open.
+ * Writes each field of the entity that `changes` defines. A save is the latest write, so even without changes
+ * it replaces a tombstone that a sync merged while the editor was open.
  */
 export async function updateRecord<Name extends TableName>(
   context: WriteContext,
@@ -68,14 +98,35 @@ export async function updateRecord<Name extends TableName>(
   id: string,
   changes: Partial<RecordFields<Name>>,
 ): Promise<void> {
-  const fieldSchemas: Record<string, z.ZodType> = ENTITY_SCHEMAS[tableName].shape;
-  const changedEntries = Object.entries(changes).filter(([, value]) => value !== undefined);
-  if (changedEntries.length === 0 && (await getRecord(context, tableName, id)).deletedAt === null) return;
-  for (const [fieldName, value] of changedEntries) fieldSchemas[fieldName]?.parse(value);
+  const record = await getRecord(context, tableName, id);
+  await assertParentIsLive(context, tableName, record);
+  const columns = await resolveReferences(context, changes);
+  const changedEntries = Object.entries(ENTITY_SCHEMAS[tableName].shape)
+    .filter(([fieldName]) => columns[fieldName] !== undefined)
+    .map(([fieldName, fieldSchema]): [string, unknown] => [fieldName, fieldSchema.parse(columns[fieldName])]);
+  if (changedEntries.length === 0 && record.deletedAt === null) return;
   await writeColumns(context, tableName, id, { ...Object.fromEntries(changedEntries), deletedAt: null });
 }
 
 /** Turns the record into a tombstone. Its children stay unchanged; queries hide them by joining the parent. */
 export function deleteRecord(context: WriteContext, tableName: TableName, id: string): Promise<void> {
   return writeColumns(context, tableName, id, { deletedAt: context.getCurrentTime() });
+}
+
+/** Deletes the record unless it was updated after its creation or has a child, live or deleted. */
+export async function deleteUnusedRecord(
+  context: WriteContext,
+  tableName: TableName,
+  id: string,
+): Promise<void> {
+  const { createdAt, updatedAt } = await getRecord(context, tableName, id);
+  if (updatedAt !== createdAt) return;
+  const relations = PARENT_RELATIONS.filter(({ parentTable }) => parentTable === tableName);
+  for (const { childTable, parentColumn } of relations) {
+    const { rows } = await sql`
+      select 1 from ${sql.id('main', childTable)} where ${sql.ref(parentColumn)} = ${id} limit 1
+    `.execute(context.database);
+    if (rows.length > 0) return;
+  }
+  await deleteRecord(context, tableName, id);
 }

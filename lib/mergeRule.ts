@@ -1,13 +1,9 @@
 import { compareStrings } from '@/lib/collections';
 import type { RecordMetadata } from '@/lib/schemas/entities';
+import { REFERENCES } from '@/lib/schemas/relations';
 
 /** One version of a record or of the rank. */
 type Version = { updatedAt: number; deletedAt?: number | null; [fieldName: string]: unknown };
-
-const REFERENCE_FIELDS = [
-  { liveField: 'personId', deletedField: 'deletedPersonId' },
-  { liveField: 'dojoId', deletedField: 'deletedDojoId' },
-];
 
 function isTombstone(version: Version): boolean {
   return typeof version.deletedAt === 'number';
@@ -24,9 +20,9 @@ function sortObjectKeys(_key: string, value: unknown): unknown {
  */
 function toCanonicalJson(version: Version): string {
   const fields = { ...version };
-  for (const { liveField, deletedField } of REFERENCE_FIELDS) {
-    fields[liveField] ??= fields[deletedField];
-    delete fields[deletedField];
+  for (const { liveColumn, deletedColumn } of REFERENCES) {
+    fields[liveColumn] ??= fields[deletedColumn];
+    delete fields[deletedColumn];
   }
   return JSON.stringify(fields, sortObjectKeys);
 }

@@ -12,7 +12,7 @@ export async function createTestContext({ records = {}, now = undefined } = {}) 
   const clock = createFakeClock(now);
   const sqlDriver = openNodeSqlDriver();
   const database = await openDatabase(sqlDriver);
-  await seedDatabase(database, records);
+  await seedDatabase({ database }, records);
   return {
     database,
     settingsStorage: createFakeSettingsStorage(),
@@ -25,5 +25,10 @@ export async function createTestContext({ records = {}, now = undefined } = {}) 
 
 /** Returns the rows of `tableName` that are not tombstones, in insertion order. */
 export function listLiveRecords({ database }, tableName) {
-  return database.selectFrom(tableName).selectAll().where('deletedAt', 'is', null).orderBy('rowid').execute();
+  return database
+    .selectFrom(`main.${tableName}`)
+    .selectAll()
+    .where('deletedAt', 'is', null)
+    .orderBy('rowid')
+    .execute();
 }

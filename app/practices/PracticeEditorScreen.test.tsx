@@ -184,7 +184,7 @@ describe('saving', () => {
   it('shows an error and keeps the values when the write fails', async () => {
     const { context, failStatements } = await openNewPractice();
     await typeText('Add a theme', 'A');
-    const endFailure = failStatements(/^insert into "themes"/);
+    const endFailure = failStatements(/^insert into "main"."themes"/);
     await pressButton('Save');
     expect(screen.getByText('Could not save. Please try again.')).toBeOnTheScreen();
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { BadgeProps } from '@/components/common/Badge';
 import { GRADING_RESULT_APPEARANCE } from '@/components/gradings/gradingResultAppearance';
 import type { Tone } from '@/components/theme/palette';
-import { useLocalization } from '@/hooks/common/useLocalization';
+import { useFormatters } from '@/hooks/common/useFormatters';
 import type { IsoDate } from '@/lib/dates';
 import type { Formatters } from '@/lib/formatters';
 import type { Rating } from '@/lib/schemas/entities';
@@ -21,19 +21,14 @@ const PRACTICE_STATUS_APPEARANCE = {
 } as const;
 
 type EntryContent = { title: string; details: string; tone: Tone; ratings: Rating[]; badges: BadgeProps[] };
-type TextContext = Formatters & { t: TFunction; today: IsoDate };
+type TextContext = Formatters & { t: TFunction };
 
 export type EntryDescription = EntryContent & { date: IsoDate; accessibilityLabel: string };
-
-function getPracticeStatus({ status, date, workoutId }: PracticeSummary, today: IsoDate) {
-  if (status === 'reviewed') return 'reviewed';
-  return date < today || workoutId !== null ? 'pendingReview' : 'planned';
-}
 
 function describePractice(practice: PracticeSummary, context: TextContext): EntryContent {
   const { t, formatQuantity, formatReference, formatTime, joinDetails } = context;
   const { startTime, ratings, avgHr, kcal, partnerCount } = practice;
-  const status = getPracticeStatus(practice, context.today);
+  const status = practice.isPendingReview ? 'pendingReview' : practice.status;
   const showsRatings = status === 'reviewed' && ratings.length > 0;
   const badges: BadgeProps[] = [];
   if (!showsRatings)
@@ -90,9 +85,9 @@ function describeEntry(entry: LogEntry, context: TextContext): EntryContent {
 
 export function useEntryDescription(entry: LogEntry): EntryDescription {
   const { t } = useTranslation();
-  const { today, formatters } = useLocalization();
+  const formatters = useFormatters();
   return useMemo(() => {
-    const content = describeEntry(entry, { ...formatters, t, today });
+    const content = describeEntry(entry, { ...formatters, t });
     const accessibilityLabel = formatters.joinList([
       formatters.formatDay(entry.date),
       content.title,
@@ -101,5 +96,5 @@ export function useEntryDescription(entry: LogEntry): EntryDescription {
       ...content.badges.map((badge) => badge.label),
     ]);
     return { ...content, date: entry.date, accessibilityLabel };
-  }, [entry, formatters, t, today]);
+  }, [entry, formatters, t]);
 }

@@ -1,6 +1,5 @@
-import type { RecordFields } from '@/database/writes';
 import { parseIsoDate, type IsoDate } from '@/lib/dates';
-import type { RecordsByTable, TableName, Tables } from '@/lib/schemas/entities';
+import type { RecordMetadata, RecordsByTable, TableName, Tables } from '@/lib/schemas/entities';
 
 import { createRandom } from './random';
 import type { Vocabulary } from './vocabulary';
@@ -35,7 +34,10 @@ export function createLogGenerator(options: LogOptions) {
   // Starts a day before today, so that every generated timestamp is in the past.
   let timestamp = parseIsoDate(options.today).getTime() - 86_400_000;
 
-  function addRecord<Name extends TableName>(tableName: Name, fields: RecordFields<Name>): Tables[Name] {
+  function addRecord<Name extends TableName>(
+    tableName: Name,
+    fields: Omit<Tables[Name], keyof RecordMetadata>,
+  ): Tables[Name] {
     timestamp += 1;
     const metadata = { id: random.generateId(), createdAt: timestamp, updatedAt: timestamp, deletedAt: null };
     const record = { ...metadata, ...fields } as Tables[Name];

@@ -31,7 +31,7 @@ export async function openDatasetDriver(
     today: getToday(adapters),
     vocabulary,
   });
-  await seedDatabase(await openDatabase(sqlDriver), records);
+  await seedDatabase({ database: await openDatabase(sqlDriver) }, records);
   await updateSettings(adapters, { rank });
   return sqlDriver;
 }

@@ -20,7 +20,7 @@ async function readAllRecords(database: Database, onProgress: ProgressListener) 
     let page: RecordMetadata[] = [];
     do {
       page = await toMetadataDatabase(database)
-        .selectFrom(tableName)
+        .selectFrom(`main.${tableName}`)
         .selectAll()
         .where('id', '>', page.at(-1)?.id ?? '')
         .orderBy('id')

@@ -1,10 +1,10 @@
 import { toMetadataDatabase, type Database } from '@/database/Database';
+import { defineTransaction } from '@/database/defineTransaction';
 import { readSyncState } from '@/database/syncState';
-import { runInTransaction } from '@/database/writes';
 import { isNewerVersion, mergeRecord, type MergeRule } from '@/lib/mergeRule';
 import { scaleProgress, type ProgressListener } from '@/lib/progress';
 import type { RecordMetadata, TableName } from '@/lib/schemas/entities';
-import type { Settings } from '@/lib/schemas/settings';
+import type { Rank, Settings } from '@/lib/schemas/settings';
 import { reconcileReferences } from '@/services/registry/reconcileReferences';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { readSettings, updateSettings } from '@/services/settings/settings';
@@ -25,7 +25,7 @@ type MergeOptions = {
 async function readCurrentVersions(database: Database, tableName: TableName, batch: RecordMetadata[]) {
   const ids = batch.map(({ id }) => id);
   const rows = await toMetadataDatabase(database)
-    .selectFrom(tableName)
+    .selectFrom(`main.${tableName}`)
     .selectAll()
     .where('id', 'in', ids)
     .execute();
@@ -58,7 +58,8 @@ async function writeCandidates(
   await forEachRecordBatch(candidates, onProgress, async (tableName, batch) => {
     const currentById = await readCurrentVersions(transaction, tableName, batch);
     const rows = batch.flatMap((record) => mergeRule(record, currentById.get(record.id)) ?? []);
-    if (rows.length > 0) await toMetadataDatabase(transaction).replaceInto(tableName).values(rows).execute();
+    if (rows.length > 0)
+      await toMetadataDatabase(transaction).replaceInto(`main.${tableName}`).values(rows).execute();
   });
   await reconcileReferences(transaction);
   await unlinkDuplicateWorkouts(transaction);
@@ -69,6 +70,24 @@ async function writeCandidates(
 function pickSettings(settings: Settings, keys: string[]): Partial<Settings> {
   return Object.fromEntries(Object.entries(settings).filter(([key]) => keys.includes(key)));
 }
+
+type PendingMerge = Required<MergeOptions> & {
+  candidates: IncomingRecords;
+  rank: Rank;
+  /** Receives the previous value of each setting before it is overwritten. */
+  previousSettings: Partial<Settings>;
+};
+
+const commitMerge = defineTransaction(async (context: ServiceContext, merge: PendingMerge) => {
+  const { candidates, rank, mergeRule, settings, previousSettings, onProgress } = merge;
+  const hasChangedRows = await writeCandidates(context.database, candidates, mergeRule, onProgress);
+  const currentSettings = await readSettings(context);
+  const changes = isNewerVersion(rank, currentSettings.rank) ? { ...settings, rank } : settings;
+  const changedKeys = Object.keys(changes);
+  Object.assign(previousSettings, pickSettings(currentSettings, changedKeys));
+  await updateSettings(context, changes);
+  return hasChangedRows || changedKeys.length > 0;
+});
 
 /** Merges the records and the rank, all or nothing. Returns whether anything changed. */
 export async function mergeDocument(
@@ -82,19 +101,18 @@ export async function mergeDocument(
   const candidates = await findCandidates(context.database, records, mergeRule, onFindProgress);
 
   // Settings storage has no transactions. It is written just before the commit and reverted on a failure.
-  let rollbackSettings: Partial<Settings> = {};
+  const previousSettings: Partial<Settings> = {};
   try {
-    return await runInTransaction(context, async ({ database: transaction }) => {
-      const hasChangedRows = await writeCandidates(transaction, candidates, mergeRule, onWriteProgress);
-      const currentSettings = await readSettings(context);
-      const changes = isNewerVersion(rank, currentSettings.rank) ? { ...settings, rank } : settings;
-      const changedKeys = Object.keys(changes);
-      rollbackSettings = pickSettings(currentSettings, changedKeys);
-      await updateSettings(context, changes);
-      return hasChangedRows || changedKeys.length > 0;
+    return await commitMerge(context, {
+      candidates,
+      rank,
+      mergeRule,
+      settings,
+      previousSettings,
+      onProgress: onWriteProgress,
     });
   } catch (error) {
-    await updateSettings(context, rollbackSettings);
+    await updateSettings(context, previousSettings);
     throw error;
   }
 }

@@ -118,7 +118,7 @@ describe('leaves the records, the rank and the settings unchanged', () => {
   it('when the write to the last table fails', async () => {
     const context = await createTestContext();
     await sql`
-      create trigger failInsert before insert on dojos begin select raise(abort, 'Injected failure'); end
+      create trigger failInsert before insert on main.dojos begin select raise(abort, 'Injected failure'); end
     `.execute(context.database);
     await expectRollback(context);
   });

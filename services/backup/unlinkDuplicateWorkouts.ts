@@ -9,10 +9,10 @@ import type { Database } from '@/database/Database';
  */
 export async function unlinkDuplicateWorkouts(database: Database): Promise<void> {
   await sql`
-    update practices set workoutId = null, avgHr = null, maxHr = null, kcal = null
+    update main.practices set workoutId = null, avgHr = null, maxHr = null, kcal = null
     where workoutId is not null and deletedAt is null and exists (
       select 1 from practices as earlier
-      where earlier.workoutId = practices.workoutId and earlier.deletedAt is null
+      where earlier.workoutId = practices.workoutId
         and (earlier.createdAt, earlier.id) < (practices.createdAt, practices.id)
     )
   `.execute(database);

@@ -10,10 +10,7 @@ export type GradingSummary = Awaited<ReturnType<typeof listGradingSummaries>>[nu
 export type GradingEditorData = Awaited<ReturnType<typeof getGradingEditorData>>;
 
 function selectAttempts({ database }: ServiceContext) {
-  return database
-    .selectFrom('gradings')
-    .select(['id', 'dan', 'date', 'createdAt'])
-    .where('deletedAt', 'is', null);
+  return database.selectFrom('gradings').select(['id', 'dan', 'date', 'createdAt']);
 }
 
 /** Returns the live gradings that satisfy every condition, newest first, with what a list row shows. */

@@ -21,7 +21,6 @@ async function findNextPractice(context: ServiceContext, today: IsoDate) {
   const practice = await selectPracticesWithDojo(context)
     .where('status', '=', 'planned')
     .where('date', '>=', today)
-    .where('practices.deletedAt', 'is', null)
     .orderBy('date')
     .orderBy(sql`startTime nulls last`)
     .orderBy('practices.createdAt')

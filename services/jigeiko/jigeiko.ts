@@ -1,7 +1,7 @@
-import { deleteRecord, insertRecord, runInTransaction, updateRecord } from '@/database/writes';
+import { defineTransaction } from '@/database/defineTransaction';
+import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
 import { getNextOrder } from '@/lib/collections';
 import type { JigeikoInput } from '@/lib/schemas/forms';
-import { resolvePersonColumns } from '@/services/registry/resolveReferences';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { getDefaultStance, selectPracticeJigeiko } from './jigeikoQueries';
@@ -12,16 +12,15 @@ export async function createJigeiko(
   input: JigeikoInput & { practiceId: string },
 ): Promise<void> {
   const order = getNextOrder(await selectPracticeJigeiko(context, input.practiceId).execute());
-  const personColumns = await resolvePersonColumns(context, input.personId);
-  await insertRecord(context, 'jigeiko', { ...input, ...personColumns, order }, id);
+  await insertRecord(context, 'jigeiko', { ...input, order }, id);
 }
 
 /** Appends one entry per person, each with that person's default stance. */
-export function addPartners(context: ServiceContext, practiceId: string, personIds: string[]): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
+export const addPartners = defineTransaction(
+  async (context: ServiceContext, practiceId: string, personIds: string[]) => {
     for (const personId of personIds) {
-      const stance = await getDefaultStance(transaction, personId);
-      await createJigeiko(transaction, context.generateId(), {
+      const stance = await getDefaultStance(context, personId);
+      await createJigeiko(context, context.generateId(), {
         practiceId,
         personId,
         stance,
@@ -29,16 +28,15 @@ export function addPartners(context: ServiceContext, practiceId: string, personI
         advice: '',
       });
     }
-  });
-}
+  },
+);
 
 export async function updateJigeiko(
   context: ServiceContext,
   id: string,
   changes: Partial<JigeikoInput>,
 ): Promise<void> {
-  const personColumns = await resolvePersonColumns(context, changes.personId);
-  await updateRecord(context, 'jigeiko', id, { ...changes, ...personColumns });
+  await updateRecord(context, 'jigeiko', id, changes);
 }
 
 export function deleteJigeiko(context: ServiceContext, id: string): Promise<void> {

@@ -12,7 +12,6 @@ export function selectPracticeJigeiko({ database }: ServiceContext, practiceId: 
     .selectFrom('jigeiko')
     .selectAll('jigeiko')
     .where('jigeiko.practiceId', '=', practiceId)
-    .where('jigeiko.deletedAt', 'is', null)
     .orderBy('jigeiko.order')
     .orderBy('jigeiko.createdAt');
 }
@@ -24,8 +23,6 @@ export function selectPersonJigeiko({ database }: ServiceContext, personId: stri
     .innerJoin('practices', 'practices.id', 'jigeiko.practiceId')
     .select(['practices.date', 'jigeiko.stance', 'jigeiko.advice'])
     .where('jigeiko.personId', '=', personId)
-    .where('jigeiko.deletedAt', 'is', null)
-    .where('practices.deletedAt', 'is', null)
     .orderBy('practices.date', 'desc')
     .orderBy('practices.startTime', 'desc')
     .orderBy('jigeiko.order', 'desc');

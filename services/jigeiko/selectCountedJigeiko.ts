@@ -10,7 +10,7 @@ export function selectCountedJigeiko(context: ServiceContext, period: StatsPerio
   // `cross join` makes jigeiko the outer loop, so grouping by person follows an index and needs no sort.
   return sql`
     select jigeiko.personId, jigeiko.stance, practices.date from jigeiko
-    cross join practices on practices.id = jigeiko.practiceId and jigeiko.deletedAt is null
+    cross join practices on practices.id = jigeiko.practiceId
     where ${buildCountedCondition(today)} and practices.date >= ${getPeriodStartDate(period, today)}
   `;
 }

@@ -19,19 +19,11 @@ async function buildSearchCondition(
   { database }: ServiceContext,
   searchText: string,
 ): Promise<ConditionByRecordType> {
-  const persons = await database
-    .selectFrom('persons')
-    .select(['id', 'name', 'phoneticName'])
-    .where('deletedAt', 'is', null)
-    .execute();
-  const dojos = await database
-    .selectFrom('dojos')
-    .select(['id', 'name'])
-    .where('deletedAt', 'is', null)
-    .execute();
+  const persons = await database.selectFrom('persons').select(['id', 'name', 'phoneticName']).execute();
+  const dojos = await database.selectFrom('dojos').select(['id', 'name']).execute();
   const personIds = filterByName(persons, searchText).map((person) => person.id);
   const dojoIds = filterByName(dojos, searchText).map((dojo) => dojo.id);
-  const hasPerson = sql`${isInList('personId', personIds)} and deletedAt is null`;
+  const hasPerson = sql`${isInList('personId', personIds)}`;
   return {
     practice: sql`(${isInList('practices.dojoId', dojoIds)} or practices.id in (select practiceId from jigeiko where ${hasPerson}))`,
     match: sql`matches.id in (select matchId from bouts where ${hasPerson})`,

@@ -1,5 +1,6 @@
+import { defineTransaction } from '@/database/defineTransaction';
 import { getRecord, NO_LIMIT } from '@/database/reads';
-import { deleteRecord, insertRecord, runInTransaction, updateRecord } from '@/database/writes';
+import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
 import type { LongTermTheme } from '@/lib/schemas/entities';
 import type { LongTermThemeInput } from '@/lib/schemas/forms';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -9,19 +10,14 @@ export type LongTermThemeSource = { source: 'jigeiko' | 'grading'; sourceId: str
 /** `sourceDate` is null for a manual theme and for a theme whose source is deleted. */
 export type LongTermThemeSummary = Awaited<ReturnType<typeof listLongTermThemes>>[number];
 
+/** Includes tombstones, so that an open editor keeps its record when a sync deletes it. */
 function selectThemesWithSource({ database }: ServiceContext) {
   return database
-    .selectFrom('longTermThemes')
-    .leftJoin('jigeiko', (join) =>
-      join.onRef('jigeiko.id', '=', 'sourceId').on('jigeiko.deletedAt', 'is', null),
-    )
-    .leftJoin('practices', (join) =>
-      join.onRef('practices.id', '=', 'jigeiko.practiceId').on('practices.deletedAt', 'is', null),
-    )
+    .selectFrom('main.longTermThemes as longTermThemes')
+    .leftJoin('jigeiko', 'jigeiko.id', 'sourceId')
+    .leftJoin('practices', 'practices.id', 'jigeiko.practiceId')
     .leftJoin('persons', 'persons.id', 'jigeiko.personId')
-    .leftJoin('gradings', (join) =>
-      join.onRef('gradings.id', '=', 'sourceId').on('gradings.deletedAt', 'is', null),
-    )
+    .leftJoin('gradings', 'gradings.id', 'sourceId')
     .selectAll('longTermThemes')
     .select([
       'practices.id as practiceId',
@@ -60,7 +56,6 @@ export async function hasLongTermTheme({ database }: ServiceContext, sourceId: s
     .selectFrom('longTermThemes')
     .select('id')
     .where('sourceId', '=', sourceId)
-    .where('deletedAt', 'is', null)
     .executeTakeFirst();
   return theme !== undefined;
 }
@@ -79,19 +74,16 @@ export async function createLongTermTheme(
 }
 
 /** Copies the saved advice or reflection of the source. Does nothing when the source already has a theme. */
-export function createLongTermThemeFromSource(
-  context: ServiceContext,
-  { source, sourceId }: LongTermThemeSource,
-): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    if (await hasLongTermTheme(transaction, sourceId)) return;
+export const createLongTermThemeFromSource = defineTransaction(
+  async (context: ServiceContext, { source, sourceId }: LongTermThemeSource) => {
+    if (await hasLongTermTheme(context, sourceId)) return;
     const text =
       source === 'jigeiko'
-        ? (await getRecord(transaction, 'jigeiko', sourceId)).advice
-        : (await getRecord(transaction, 'gradings', sourceId)).reflection;
-    await insertRecord(transaction, 'longTermThemes', { text, source, sourceId, status: 'active' });
-  });
-}
+        ? (await getRecord(context, 'jigeiko', sourceId)).advice
+        : (await getRecord(context, 'gradings', sourceId)).reflection;
+    await insertRecord(context, 'longTermThemes', { text, source, sourceId, status: 'active' });
+  },
+);
 
 export function updateLongTermTheme(
   context: ServiceContext,

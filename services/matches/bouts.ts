@@ -2,7 +2,6 @@ import { findRecord } from '@/database/reads';
 import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
 import { getNextOrder } from '@/lib/collections';
 import type { BoutInput } from '@/lib/schemas/forms';
-import { resolvePersonColumns } from '@/services/registry/resolveReferences';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 export type BoutSummary = Awaited<ReturnType<typeof listBouts>>[number];
@@ -15,7 +14,6 @@ export function listBouts({ database }: ServiceContext, matchId: string) {
     .selectAll('bouts')
     .select('persons.name as personName')
     .where('matchId', '=', matchId)
-    .where('bouts.deletedAt', 'is', null)
     .orderBy('bouts.order')
     .orderBy('bouts.createdAt')
     .execute();
@@ -34,8 +32,7 @@ export async function createBout(
   input: BoutInput & { matchId: string },
 ): Promise<void> {
   const order = getNextOrder(await listBouts(context, input.matchId));
-  const personColumns = await resolvePersonColumns(context, input.personId);
-  await insertRecord(context, 'bouts', { ...input, ...personColumns, order }, id);
+  await insertRecord(context, 'bouts', { ...input, order }, id);
 }
 
 export async function updateBout(
@@ -43,8 +40,7 @@ export async function updateBout(
   id: string,
   changes: Partial<BoutInput>,
 ): Promise<void> {
-  const personColumns = await resolvePersonColumns(context, changes.personId);
-  await updateRecord(context, 'bouts', id, { ...changes, ...personColumns });
+  await updateRecord(context, 'bouts', id, changes);
 }
 
 export function deleteBout(context: ServiceContext, id: string): Promise<void> {

@@ -12,7 +12,7 @@ export type MatchSummary = Awaited<ReturnType<typeof listMatchSummaries>>[number
 export type MatchEditorData = Awaited<ReturnType<typeof getMatchEditorData>>;
 
 function countBouts(result: Bout['result']) {
-  return sql<number>`(select count(*) from bouts where matchId = matches.id and deletedAt is null and result = ${result})`;
+  return sql<number>`(select count(*) from bouts where matchId = matches.id and result = ${result})`;
 }
 
 /** Returns the live matches that satisfy every condition, newest first, with what a list row shows. */
@@ -29,7 +29,6 @@ export async function listMatchSummaries(
       countBouts('loss').as('lossCount'),
       countBouts('draw').as('drawCount'),
     ])
-    .where('deletedAt', 'is', null)
     .where(({ and }) => and(conditions))
     .orderBy(sql`date desc, createdAt desc, id desc`)
     .limit(limit)

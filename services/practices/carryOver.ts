@@ -11,7 +11,6 @@ export function selectReviewedPractices({ database }: ServiceContext) {
     .selectFrom('practices')
     .select(['id', 'date', 'reviewedAt'])
     .where('status', '=', 'reviewed')
-    .where('deletedAt', 'is', null)
     .orderBy('date', 'desc')
     .orderBy('reviewedAt', 'desc');
 }
@@ -69,7 +68,6 @@ export async function applyCarryOverToPlans(
     .select('id')
     .where('status', '=', 'planned')
     .where('date', '>=', sourceDate)
-    .where('deletedAt', 'is', null)
     .execute();
   for (const plan of plans) await applyCarryOverToPlan(context, sourceThemes, plan.id);
 }

@@ -8,7 +8,7 @@ export async function listPracticeTemplates({ database }: ServiceContext): Promi
   // With max(), SQLite takes the other columns from the row that has the maximum.
   const { rows } = await sql<PracticeTemplate>`
     select date, startTime, durationMin, dojoId, max(date || coalesce(startTime, '')) as latestStart
-    from practices where deletedAt is null and not isVisiting
+    from practices where not isVisiting
     group by strftime('%w', date) order by latestStart desc
   `.execute(database);
   return rows;

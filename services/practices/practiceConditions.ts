@@ -1,18 +1,21 @@
+// Each function returns an SQL condition on a row of `practices`.
 import { sql, type SqlBool } from 'kysely';
 
 import type { IsoDate } from '@/lib/dates';
 
-/**
- * The SQL condition for a row of `practices` that counts in statistics and visit counts: it is live, and either
- * reviewed, or dated up to `today` with a workout, jigeiko or suburi.
- */
+/** The practice counts in statistics and visit counts: it is reviewed, or there is a sign that it took place. */
 export function buildCountedCondition(today: IsoDate) {
-  return sql<SqlBool>`(practices.deletedAt is null and (
+  return sql<SqlBool>`(
     practices.status = 'reviewed'
     or (practices.date <= ${today} and (
       practices.workoutId is not null
-      or exists (select 1 from jigeiko where practiceId = practices.id and deletedAt is null)
-      or exists (select 1 from suburiEntries where practiceId = practices.id and deletedAt is null and count > 0)
+      or exists (select 1 from jigeiko where practiceId = practices.id)
+      or exists (select 1 from suburiEntries where practiceId = practices.id and count > 0)
     ))
-  ))`;
+  )`;
+}
+
+/** The practice is listed as "To review". */
+export function buildPendingReviewCondition(today: IsoDate) {
+  return sql<SqlBool>`(practices.status = 'planned' and practices.date < ${today})`;
 }

@@ -2,11 +2,13 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { isInList, NO_LIMIT } from '@/database/reads';
 import { groupBy } from '@/lib/collections';
-import type { ServiceContext } from '@/services/ServiceContext';
+import { getToday, type ServiceContext } from '@/services/ServiceContext';
+
+import { buildPendingReviewCondition } from './practiceConditions';
 
 export type PracticeSummary = Awaited<ReturnType<typeof listPracticeSummaries>>[number];
 
-/** Selects practices, tombstones included, with the name of their dojo. */
+/** Selects practices with the name of their dojo. */
 export function selectPracticesWithDojo({ database }: ServiceContext) {
   return database
     .selectFrom('practices')
@@ -22,12 +24,8 @@ export async function listPracticeSummaries(
   limit = NO_LIMIT,
 ) {
   const practices = await selectPracticesWithDojo(context)
-    .select(
-      sql<number>`(select count(*) from jigeiko where practiceId = practices.id and deletedAt is null)`.as(
-        'partnerCount',
-      ),
-    )
-    .where('practices.deletedAt', 'is', null)
+    .select(sql<number>`(select count(*) from jigeiko where practiceId = practices.id)`.as('partnerCount'))
+    .select(buildPendingReviewCondition(getToday(context)).as('isPendingReview'))
     .where(({ and }) => and(conditions))
     .orderBy('practices.date', 'desc')
     .orderBy('practices.startTime', 'desc')
@@ -40,7 +38,6 @@ export async function listPracticeSummaries(
     .selectFrom('themes')
     .select(['practiceId', 'rating'])
     .where(isInList('practiceId', practiceIds))
-    .where('deletedAt', 'is', null)
     .orderBy('order')
     .execute();
   const themesByPracticeId = groupBy(themes, (theme) => theme.practiceId);

@@ -1,9 +1,9 @@
+import { defineTransaction } from '@/database/defineTransaction';
 import { getRecord } from '@/database/reads';
-import { deleteRecord, insertRecord, runInTransaction, updateRecord } from '@/database/writes';
+import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
 import type { IsoDate } from '@/lib/dates';
 import type { Practice } from '@/lib/schemas/entities';
 import type { PracticeInput } from '@/lib/schemas/forms';
-import { resolveDojoColumns } from '@/services/registry/resolveReferences';
 import { assertDateNotAfterTomorrow, type ServiceContext } from '@/services/ServiceContext';
 import { updateSuburiDates } from '@/services/suburi/suburiCounts';
 
@@ -13,19 +13,18 @@ import { appendThemes, listThemes, saveThemeEdits } from './themes';
 export const UNLINKED_WORKOUT_FIELDS = { workoutId: null, avgHr: null, maxHr: null, kcal: null };
 
 /** Creates a planned practice. The caller includes the result of buildCarriedThemes in `input.themes`. */
-export function createPractice(context: ServiceContext, id: string, input: PracticeInput): Promise<void> {
-  const { themes, ...fields } = input;
-  return runInTransaction(context, async (transaction) => {
-    const dojoColumns = await resolveDojoColumns(transaction, fields.dojoId);
+export const createPractice = defineTransaction(
+  async (context: ServiceContext, id: string, input: PracticeInput) => {
+    const { themes, ...fields } = input;
     await insertRecord(
-      transaction,
+      context,
       'practices',
-      { ...fields, ...UNLINKED_WORKOUT_FIELDS, ...dojoColumns, status: 'planned', reviewedAt: null },
+      { ...fields, ...UNLINKED_WORKOUT_FIELDS, status: 'planned', reviewedAt: null },
       id,
     );
-    await appendThemes(transaction, id, themes);
-  });
-}
+    await appendThemes(context, id, themes);
+  },
+);
 
 /** A plan that moves from before the latest reviewed practice to on or after it starts to follow that practice. */
 async function applyCarryOverToMovedPlan(
@@ -40,32 +39,25 @@ async function applyCarryOverToMovedPlan(
 }
 
 /** `previousValues.themes` is the list that `changes.themes` was edited from; it defaults to the stored list. */
-export function updatePractice(
-  context: ServiceContext,
-  id: string,
-  changes: Partial<PracticeInput>,
-  previousValues?: Pick<PracticeInput, 'themes'>,
-): Promise<void> {
-  const { date, startTime, durationMin, dojoId, isVisiting, themes } = changes;
-  return runInTransaction(context, async (transaction) => {
-    const practice = await getRecord(transaction, 'practices', id);
-    if (date && practice.status === 'reviewed') assertDateNotAfterTomorrow(transaction, date);
-    const dojoColumns = await resolveDojoColumns(transaction, dojoId);
-    await updateRecord(transaction, 'practices', id, {
-      date,
-      startTime,
-      durationMin,
-      isVisiting,
-      ...dojoColumns,
-    });
+export const updatePractice = defineTransaction(
+  async (
+    context: ServiceContext,
+    id: string,
+    changes: Partial<PracticeInput>,
+    previousValues?: Pick<PracticeInput, 'themes'>,
+  ) => {
+    const { date, themes } = changes;
+    const practice = await getRecord(context, 'practices', id);
+    if (date && practice.status === 'reviewed') assertDateNotAfterTomorrow(context, date);
+    await updateRecord(context, 'practices', id, changes);
     if (themes) {
-      const previousThemes = previousValues?.themes ?? (await listThemes(transaction, id));
-      await saveThemeEdits(transaction, id, previousThemes, themes);
+      const previousThemes = previousValues?.themes ?? (await listThemes(context, id));
+      await saveThemeEdits(context, id, previousThemes, themes);
     }
-    if (date) await updateSuburiDates(transaction, id, date);
-    if (date && practice.status === 'planned') await applyCarryOverToMovedPlan(transaction, practice, date);
-  });
-}
+    if (date) await updateSuburiDates(context, id, date);
+    if (date && practice.status === 'planned') await applyCarryOverToMovedPlan(context, practice, date);
+  },
+);
 
 export function deletePractice(context: ServiceContext, id: string): Promise<void> {
   return deleteRecord(context, 'practices', id);

@@ -1,7 +1,8 @@
 import { sql, type SqlBool } from 'kysely';
 
+import { defineTransaction } from '@/database/defineTransaction';
 import { getRecord } from '@/database/reads';
-import { runInTransaction, updateRecord } from '@/database/writes';
+import { updateRecord } from '@/database/writes';
 import { hasSameText } from '@/lib/carryOver';
 import type { IsoDate } from '@/lib/dates';
 import type { Practice, Rating } from '@/lib/schemas/entities';
@@ -63,35 +64,33 @@ export async function findReviewData(context: ServiceContext, practiceId: string
   };
 }
 
-export function rateTheme(context: ServiceContext, themeId: string, rating: Rating): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    const theme = await getRecord(transaction, 'themes', themeId);
+export const rateTheme = defineTransaction(
+  async (context: ServiceContext, themeId: string, rating: Rating) => {
+    const theme = await getRecord(context, 'themes', themeId);
     if (theme.rating === rating) return;
-    await updateRecord(transaction, 'themes', themeId, { rating });
+    await updateRecord(context, 'themes', themeId, { rating });
 
-    const source = await findLatestReviewedPractice(transaction);
+    const source = await findLatestReviewedPractice(context);
     if (source?.id !== theme.practiceId) return;
-    const sourceThemes = await listThemes(transaction, source.id);
+    const sourceThemes = await listThemes(context, source.id);
     const changedThemes = sourceThemes.filter((sourceTheme) => hasSameText(sourceTheme, theme));
-    await applyCarryOverToPlans(transaction, changedThemes, source.date);
-  });
-}
+    await applyCarryOverToPlans(context, changedThemes, source.date);
+  },
+);
 
 /** Marks a plan as reviewed. Finishing a review again changes nothing. */
-export function finishReview(context: ServiceContext, practiceId: string): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    const practice = await getRecord(transaction, 'practices', practiceId);
-    if (practice.status === 'reviewed') return;
+export const finishReview = defineTransaction(async (context: ServiceContext, practiceId: string) => {
+  const practice = await getRecord(context, 'practices', practiceId);
+  if (practice.status === 'reviewed') return;
 
-    const previousPractice = await findLatestReviewedPractice(transaction);
-    const effect = await getReviewEffect(transaction, practice, previousPractice);
-    const date = getReviewDate(transaction, practice);
-    // reviewedAt orders the practices of one date, so it must increase even on a slow clock.
-    const reviewedAt = Math.max(transaction.getCurrentTime(), (previousPractice?.reviewedAt ?? 0) + 1);
-    await updateRecord(transaction, 'practices', practiceId, { status: 'reviewed', date, reviewedAt });
-    await updateSuburiDates(transaction, practiceId, date);
+  const previousPractice = await findLatestReviewedPractice(context);
+  const effect = await getReviewEffect(context, practice, previousPractice);
+  const date = getReviewDate(context, practice);
+  // reviewedAt orders the practices of one date, so it must increase even on a slow clock.
+  const reviewedAt = Math.max(context.getCurrentTime(), (previousPractice?.reviewedAt ?? 0) + 1);
+  await updateRecord(context, 'practices', practiceId, { status: 'reviewed', date, reviewedAt });
+  await updateSuburiDates(context, practiceId, date);
 
-    if (effect === 'carryOver')
-      await applyCarryOverToPlans(transaction, await listThemes(transaction, practiceId), date);
-  });
-}
+  if (effect === 'carryOver')
+    await applyCarryOverToPlans(context, await listThemes(context, practiceId), date);
+});

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 
-import { deleteRecord, insertRecord, runInTransaction, updateRecord } from '@/database/writes';
+import { insertRecord, updateRecord } from '@/database/writes';
 import type { IsoDate } from '@/lib/dates';
 import { sortByName } from '@/lib/nameSearch';
 import type { DojoInput } from '@/lib/schemas/forms';
 import { buildCountedCondition } from '@/services/practices/practiceConditions';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
-import { reconcileReferences } from './reconcileReferences';
+import { deleteReferencedRecord } from './reconcileReferences';
 
 export type DojoDetail = NonNullable<Awaited<ReturnType<typeof findDojoDetail>>>;
 
@@ -23,7 +23,6 @@ function selectDojoSummaries(context: ServiceContext) {
       sql<number>`count(*) filter (where practices.isVisiting)`.as('visitingPracticeCount'),
       sql<IsoDate | null>`max(practices.date)`.as('lastVisitDate'),
     ])
-    .where('dojos.deletedAt', 'is', null)
     .groupBy('dojos.id');
 }
 
@@ -40,7 +39,6 @@ export async function findDojoDetail(context: ServiceContext, id: string) {
     .selectFrom('persons')
     .select(['id', 'name', 'phoneticName', 'rank'])
     .where('dojoId', '=', id)
-    .where('deletedAt', 'is', null)
     .execute();
   return { dojo, members: sortByName(members) };
 }
@@ -58,8 +56,5 @@ export function updateDojo(context: ServiceContext, id: string, changes: Partial
 }
 
 export function deleteDojo(context: ServiceContext, id: string): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    await deleteRecord(transaction, 'dojos', id);
-    await reconcileReferences(transaction.database);
-  });
+  return deleteReferencedRecord(context, 'dojos', id);
 }

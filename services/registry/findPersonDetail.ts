@@ -29,8 +29,6 @@ async function listBoutHistory({ database }: ServiceContext, personId: string) {
     .innerJoin('matches', 'matches.id', 'bouts.matchId')
     .select(['bouts.id', 'matchId', 'result', 'scored', 'conceded', 'date', 'eventName', 'kind'])
     .where('bouts.personId', '=', personId)
-    .where('bouts.deletedAt', 'is', null)
-    .where('matches.deletedAt', 'is', null)
     .orderBy('bouts.order', 'desc')
     .execute();
   return bouts.map((bout) => ({ ...bout, recordType: 'bout' as const }));

@@ -1,14 +1,13 @@
 import { sql } from 'kysely';
 
-import { deleteRecord, insertRecord, runInTransaction, updateRecord } from '@/database/writes';
+import { insertRecord, updateRecord } from '@/database/writes';
 import type { IsoDate } from '@/lib/dates';
 import type { Person } from '@/lib/schemas/entities';
 import type { PersonInput } from '@/lib/schemas/forms';
 import { selectCountedJigeiko } from '@/services/jigeiko/selectCountedJigeiko';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-import { reconcileReferences } from './reconcileReferences';
-import { resolveDojoColumns } from './resolveReferences';
+import { deleteReferencedRecord } from './reconcileReferences';
 
 export type PersonWithDojo = Person & { dojoName: string | null };
 export type PersonSummary = Pick<
@@ -25,7 +24,7 @@ export async function listPersons(context: ServiceContext): Promise<PersonSummar
       select personId, max(date) as date from (${selectCountedJigeiko(context, 'allTime')}) group by personId
     ), lastBouts as (
       select personId, max(date) as date from bouts join matches on matches.id = bouts.matchId
-      where bouts.deletedAt is null and matches.deletedAt is null group by personId
+      group by personId
     )
     select persons.id, persons.name, phoneticName, rank, dojos.name as dojoName, deletedDojoId,
       coalesce(max(lastJigeiko.date, lastBouts.date), lastJigeiko.date, lastBouts.date) as lastMetDate
@@ -33,7 +32,6 @@ export async function listPersons(context: ServiceContext): Promise<PersonSummar
     left join dojos on dojos.id = persons.dojoId
     left join lastJigeiko on lastJigeiko.personId = persons.id
     left join lastBouts on lastBouts.personId = persons.id
-    where persons.deletedAt is null
     order by lastMetDate desc, persons.name
   `.execute(context.database);
   return rows;
@@ -50,7 +48,6 @@ export async function findPerson(
     .selectAll('persons')
     .select('dojos.name as dojoName')
     .where('persons.id', '=', id)
-    .where('persons.deletedAt', 'is', null)
     .executeTakeFirst();
   return person ?? null;
 }
@@ -60,9 +57,8 @@ export async function createPerson(
   id: string,
   input: Pick<PersonInput, 'name'> & Partial<PersonInput>,
 ): Promise<void> {
-  const defaults = { phoneticName: null, rank: null, memo: '' };
-  const dojoColumns = await resolveDojoColumns(context, input.dojoId ?? null);
-  await insertRecord(context, 'persons', { ...defaults, ...input, ...dojoColumns }, id);
+  const defaults = { phoneticName: null, rank: null, dojoId: null, memo: '' };
+  await insertRecord(context, 'persons', { ...defaults, ...input }, id);
 }
 
 export async function updatePerson(
@@ -70,13 +66,9 @@ export async function updatePerson(
   id: string,
   changes: Partial<PersonInput>,
 ): Promise<void> {
-  const dojoColumns = await resolveDojoColumns(context, changes.dojoId);
-  await updateRecord(context, 'persons', id, { ...changes, ...dojoColumns });
+  await updateRecord(context, 'persons', id, changes);
 }
 
 export function deletePerson(context: ServiceContext, id: string): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    await deleteRecord(transaction, 'persons', id);
-    await reconcileReferences(transaction.database);
-  });
+  return deleteReferencedRecord(context, 'persons', id);
 }

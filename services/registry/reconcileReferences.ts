@@ -1,16 +1,11 @@
 import { sql } from 'kysely';
 
 import type { Database } from '@/database/Database';
-
-const PERSON_REFERENCE = { parentTable: 'persons', liveColumn: 'personId', deletedColumn: 'deletedPersonId' };
-const DOJO_REFERENCE = { parentTable: 'dojos', liveColumn: 'dojoId', deletedColumn: 'deletedDojoId' };
-
-const REFERENCES = [
-  { childTable: 'jigeiko', ...PERSON_REFERENCE },
-  { childTable: 'bouts', ...PERSON_REFERENCE },
-  { childTable: 'practices', ...DOJO_REFERENCE },
-  { childTable: 'persons', ...DOJO_REFERENCE },
-];
+import { defineTransaction } from '@/database/defineTransaction';
+import { deleteRecord } from '@/database/writes';
+import { ENTITY_SCHEMAS, TABLE_NAMES } from '@/lib/schemas/entities';
+import { REFERENCES } from '@/lib/schemas/relations';
+import type { ServiceContext } from '@/services/ServiceContext';
 
 /**
  * Moves each reference to a deleted person or dojo into `deletedPersonId` or `deletedDojoId`, and moves it
@@ -18,17 +13,27 @@ const REFERENCES = [
  */
 export async function reconcileReferences(database: Database): Promise<void> {
   for (const reference of REFERENCES) {
-    const childTable = sql.table(reference.childTable);
-    const parentTable = sql.table(reference.parentTable);
+    const targetTable = sql.id('main', reference.targetTable);
     const liveColumn = sql.ref(reference.liveColumn);
     const deletedColumn = sql.ref(reference.deletedColumn);
-    await sql`
-      update ${childTable} set ${deletedColumn} = ${liveColumn}, ${liveColumn} = null
-      where ${liveColumn} in (select id from ${parentTable} where deletedAt is not null)
-    `.execute(database);
-    await sql`
-      update ${childTable} set ${liveColumn} = coalesce(${liveColumn}, ${deletedColumn}), ${deletedColumn} = null
-      where ${deletedColumn} in (select id from ${parentTable} where deletedAt is null)
-    `.execute(database);
+    const tableNames = TABLE_NAMES.filter((name) => reference.liveColumn in ENTITY_SCHEMAS[name].shape);
+    for (const tableName of tableNames) {
+      const table = sql.id('main', tableName);
+      await sql`
+        update ${table} set ${deletedColumn} = ${liveColumn}, ${liveColumn} = null
+        where ${liveColumn} in (select id from ${targetTable} where deletedAt is not null)
+      `.execute(database);
+      await sql`
+        update ${table} set ${liveColumn} = coalesce(${liveColumn}, ${deletedColumn}), ${deletedColumn} = null
+        where ${deletedColumn} in (select id from ${targetTable} where deletedAt is null)
+      `.execute(database);
+    }
   }
 }
+
+export const deleteReferencedRecord = defineTransaction(
+  async (context: ServiceContext, tableName: 'persons' | 'dojos', id: string) => {
+    await deleteRecord(context, tableName, id);
+    await reconcileReferences(context.database);
+  },
+);

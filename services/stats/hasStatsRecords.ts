@@ -5,10 +5,10 @@ import type { ServiceContext } from '@/services/ServiceContext';
 /** True when the log has a practice, a match, a grading or Quick suburi. */
 export async function hasStatsRecords({ database }: ServiceContext): Promise<boolean> {
   const { rows } = await sql`
-    select 1 from practices where deletedAt is null
-    union all select 1 from matches where deletedAt is null
-    union all select 1 from gradings where deletedAt is null
-    union all select 1 from suburiEntries where deletedAt is null and practiceId is null and count > 0
+    select 1 from practices
+    union all select 1 from matches
+    union all select 1 from gradings
+    union all select 1 from suburiEntries where practiceId is null and count > 0
     limit 1
   `.execute(database);
   return rows.length > 0;

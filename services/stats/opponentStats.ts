@@ -18,7 +18,7 @@ export async function listOpponentRanking(
     select personId, persons.name, jigeikoCount from (
       select personId, count(*) as jigeikoCount, max(date) as latestDate
       from (${selectCountedJigeiko(context, period)}) group by personId
-    ) join persons on persons.id = personId and persons.deletedAt is null
+    ) join persons on persons.id = personId
     order by jigeikoCount desc, latestDate desc, persons.name
   `.execute(context.database);
   return rows;
@@ -41,8 +41,7 @@ export async function listTechniqueTotals(
   const { rows } = await sql<TechniqueTotal>`
     with periodBouts as (
       select scored, conceded from bouts join matches on matches.id = bouts.matchId
-      where bouts.deletedAt is null and matches.deletedAt is null
-        and matches.date >= ${getPeriodStartDate(period, getToday(context))}
+      where matches.date >= ${getPeriodStartDate(period, getToday(context))}
     )
     select technique, sum(isScored) as scoredCount, sum(not isScored) as concededCount from (
       select value as technique, true as isScored from periodBouts, json_each(scored)

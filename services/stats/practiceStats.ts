@@ -23,7 +23,7 @@ async function listPracticeDays(
   const { rows } = await sql<PracticeDay>`
     select date, sum(isCounted) as practiceCount, sum(isCounted * durationMin) as totalMinutes from (
       select date, durationMin, ${buildCountedCondition(getToday(context))} as isCounted from practices
-      where deletedAt is null and date between ${startDate} and ${endDate}
+      where date between ${startDate} and ${endDate}
     ) group by date
   `.execute(context.database);
   return rows;
@@ -33,9 +33,9 @@ async function listEventDates(
   { database }: ServiceContext,
   { startDate, endDate }: DateRange,
 ): Promise<IsoDate[]> {
-  const isLiveInRange = sql`deletedAt is null and date between ${startDate} and ${endDate}`;
+  const rangeCondition = sql`date between ${startDate} and ${endDate}`;
   const { rows } = await sql<{ date: IsoDate }>`
-    select date from matches where ${isLiveInRange} union select date from gradings where ${isLiveInRange}
+    select date from matches where ${rangeCondition} union select date from gradings where ${rangeCondition}
   `.execute(database);
   return rows.map((row) => row.date);
 }

@@ -14,11 +14,11 @@ export async function listDailySuburiTotals(
   const { rows } = await sql<DailySuburiTotal>`
     select date, sum(count) as totalCount from (
       select date, count from suburiEntries
-      where practiceId is null and deletedAt is null and date between ${startDate} and ${endDate}
+      where practiceId is null and date between ${startDate} and ${endDate}
       union all
       select practices.date, suburiEntries.count from practices
-      join suburiEntries on suburiEntries.practiceId = practices.id and suburiEntries.deletedAt is null
-      where practices.deletedAt is null and practices.date between ${startDate} and ${endDate}
+      join suburiEntries on suburiEntries.practiceId = practices.id
+      where practices.date between ${startDate} and ${endDate}
     ) group by date order by date
   `.execute(database);
   return rows;

@@ -1,5 +1,6 @@
+import { defineTransaction } from '@/database/defineTransaction';
 import { getRecord } from '@/database/reads';
-import { insertRecord, runInTransaction, updateRecord } from '@/database/writes';
+import { insertRecord, updateRecord } from '@/database/writes';
 import { groupBy, sumBy } from '@/lib/collections';
 import type { IsoDate } from '@/lib/dates';
 import type { SuburiType } from '@/lib/schemas/entities';
@@ -14,11 +15,7 @@ export type SuburiSession = { practiceId: string } | { practiceId: null; date: I
 export type SuburiCount = { type: SuburiType; count: number };
 
 function selectEntries({ database }: ServiceContext, session: SuburiSession) {
-  const query = database
-    .selectFrom('suburiEntries')
-    .select(['id', 'typeId', 'count'])
-    .where('deletedAt', 'is', null)
-    .orderBy('createdAt');
+  const query = database.selectFrom('suburiEntries').select(['id', 'typeId', 'count']).orderBy('createdAt');
   return session.practiceId === null
     ? query.where('practiceId', 'is', null).where('date', '=', session.date)
     : query.where('practiceId', '=', session.practiceId);
@@ -42,17 +39,12 @@ async function resolveSessionDate(context: ServiceContext, session: SuburiSessio
   return session.date;
 }
 
-export function setSuburiCount(
-  context: ServiceContext,
-  session: SuburiSession,
-  typeId: string,
-  count: number,
-): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    const entries = await selectEntries(transaction, session).where('typeId', '=', typeId).execute();
+export const setSuburiCount = defineTransaction(
+  async (context: ServiceContext, session: SuburiSession, typeId: string, count: number) => {
+    const entries = await selectEntries(context, session).where('typeId', '=', typeId).execute();
     if (entries.length === 0 && count > 0) {
-      const date = await resolveSessionDate(transaction, session);
-      await insertRecord(transaction, 'suburiEntries', {
+      const date = await resolveSessionDate(context, session);
+      await insertRecord(context, 'suburiEntries', {
         practiceId: session.practiceId,
         date,
         typeId,
@@ -60,10 +52,10 @@ export function setSuburiCount(
       });
     }
     for (const entry of distributeCount(entries, count)) {
-      await updateRecord(transaction, 'suburiEntries', entry.id, { count: entry.count });
+      await updateRecord(context, 'suburiEntries', entry.id, { count: entry.count });
     }
-  });
-}
+  },
+);
 
 export async function updateSuburiDates(
   context: ServiceContext,

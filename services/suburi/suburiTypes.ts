@@ -5,7 +5,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 
 /** Selects the types, tombstones included, in display order. */
 export function selectSuburiTypes({ database }: ServiceContext) {
-  return database.selectFrom('suburiTypes').selectAll().orderBy('sort').orderBy('createdAt');
+  return database.selectFrom('main.suburiTypes').selectAll().orderBy('sort').orderBy('createdAt');
 }
 
 export function listSuburiTypes(context: ServiceContext): Promise<SuburiType[]> {

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
+import { defineTransaction } from '@/database/defineTransaction';
 import { isInList } from '@/database/reads';
-import { runInTransaction, updateRecord } from '@/database/writes';
+import { updateRecord } from '@/database/writes';
 import { getPracticeDefaults } from '@/lib/practiceDefaults';
 import type { Workout } from '@/lib/workout';
 import { filterImportableWorkouts, getWorkoutStart, sortByNearestStart } from '@/lib/workoutImport';
@@ -23,7 +24,6 @@ function listLinkedPractices({ database }: ServiceContext, workouts: Workout[]) 
     .selectFrom('practices')
     .select(['id', 'workoutId'])
     .where(isInList('workoutId', workoutIds))
-    .where('deletedAt', 'is', null)
     .$narrowType<{ workoutId: string }>()
     .execute();
 }
@@ -45,37 +45,35 @@ export async function listImportableWorkouts(
 }
 
 /** Copies the duration, heart rate and calories of `workout`, and keeps the practice's other fields. */
-export function linkWorkout(context: ServiceContext, practiceId: string, workout: Workout): Promise<void> {
-  const { id: workoutId, durationMin, avgHr, maxHr, kcal } = workout;
-  return runInTransaction(context, async (transaction) => {
-    const [linkedPractice] = await listLinkedPractices(transaction, [workout]);
+export const linkWorkout = defineTransaction(
+  async (context: ServiceContext, practiceId: string, workout: Workout) => {
+    const { id: workoutId, durationMin, avgHr, maxHr, kcal } = workout;
+    const [linkedPractice] = await listLinkedPractices(context, [workout]);
     if (linkedPractice && linkedPractice.id !== practiceId) {
       throw new Error(`workoutId ${workoutId} is already linked to practice ${linkedPractice.id}`);
     }
-    await updateRecord(transaction, 'practices', practiceId, { workoutId, durationMin, avgHr, maxHr, kcal });
-  });
-}
+    await updateRecord(context, 'practices', practiceId, { workoutId, durationMin, avgHr, maxHr, kcal });
+  },
+);
 
 /** Creates a planned practice from `workout` and returns its id. A repeated call returns the same id. */
-export function importWorkout(context: ServiceContext, workout: Workout): Promise<string> {
-  return runInTransaction(context, async (transaction) => {
-    const [linkedPractice] = await listLinkedPractices(transaction, [workout]);
-    if (linkedPractice) return linkedPractice.id;
-    const practiceId = context.generateId();
-    const { date, startTime } = getWorkoutStart(workout);
-    const { dojoId } = getPracticeDefaults(await listPracticeTemplates(transaction), date);
-    await createPractice(transaction, practiceId, {
-      date,
-      startTime,
-      durationMin: workout.durationMin,
-      dojoId,
-      isVisiting: false,
-      themes: await buildCarriedThemes(transaction, practiceId),
-    });
-    await linkWorkout(transaction, practiceId, workout);
-    return practiceId;
+export const importWorkout = defineTransaction(async (context: ServiceContext, workout: Workout) => {
+  const [linkedPractice] = await listLinkedPractices(context, [workout]);
+  if (linkedPractice) return linkedPractice.id;
+  const practiceId = context.generateId();
+  const { date, startTime } = getWorkoutStart(workout);
+  const { dojoId } = getPracticeDefaults(await listPracticeTemplates(context), date);
+  await createPractice(context, practiceId, {
+    date,
+    startTime,
+    durationMin: workout.durationMin,
+    dojoId,
+    isVisiting: false,
+    themes: await buildCarriedThemes(context, practiceId),
   });
-}
+  await linkWorkout(context, practiceId, workout);
+  return practiceId;
+});
 
 /** Keeps the practice's duration. */
 export function unlinkWorkout(context: ServiceContext, practiceId: string): Promise<void> {
