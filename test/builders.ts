@@ -37,9 +37,15 @@ export const buildTheme = createBuilder('theme', {
   practiceId: 'practice',
   text: 'Relax the right hand',
   rating: 'none',
+  isDeferred: false,
   carriedFromId: null,
   order: 0,
 });
+
+export function buildPracticeNote({ practiceId = 'practice', ...overrides } = {}) {
+  const buildNote = createBuilder('note', { practiceId, text: 'Decide before you step in.' });
+  return buildNote({ id: `${practiceId}:note`, ...overrides });
+}
 
 export const buildSuburiType = createBuilder('suburiType', { name: 'Katate men', builtin: false, sort: 7 });
 

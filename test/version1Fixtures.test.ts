@@ -13,7 +13,12 @@ import { createTemporaryDatabasePath } from './temporaryDatabasePath';
 import { createSyncedInstallation, exportDocument, restoreJson } from './transfer';
 
 const EXPORT_JSON = readFixture('version1/export.json').toString();
-const EXPECTED_RECORDS = JSON.parse(EXPORT_JSON).records;
+const VERSION_1_RECORDS = JSON.parse(EXPORT_JSON).records;
+const EXPECTED_RECORDS = {
+  ...VERSION_1_RECORDS,
+  themes: VERSION_1_RECORDS.themes.map((theme) => ({ ...theme, isDeferred: false })),
+  practiceNotes: [],
+};
 const EXPECTED_RANK = { currentDan: 3, danDate: '2023-06-01', updatedAt: 1_799_400_000_000 };
 
 it('opens a version 1 database', async () => {

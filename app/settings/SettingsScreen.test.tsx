@@ -51,7 +51,7 @@ describe('export and restore', () => {
   it.each([
     ['{"format":"keikocho","formatVer', /^This file is incomplete/],
     ['{"workouts":[]}', /^This file was not made by Keikocho/],
-    ['{"format":"keikocho","formatVersion":2}', /^This file was made by a newer version/],
+    ['{"format":"keikocho","formatVersion":99}', /^This file was made by a newer version/],
   ])('names the cause for the file %s', async (text, expectedMessage) => {
     const { adapters } = await openSettings();
     await chooseRestoreFile(adapters, text);

@@ -21,6 +21,7 @@ export function createLogGenerator(options: LogOptions) {
   const records: RecordsByTable = {
     practices: [],
     themes: [],
+    practiceNotes: [],
     suburiTypes: [],
     suburiEntries: [],
     jigeiko: [],

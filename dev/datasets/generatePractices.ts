@@ -59,6 +59,7 @@ function addThemes(generator: LogGenerator, practice: Practice, unmetThemes: The
       practiceId: practice.id,
       text,
       rating: practice.status === 'reviewed' ? random.pickItem(RATING_DISTRIBUTION) : 'none',
+      isDeferred: false,
       carriedFromId: unmetThemes[order]?.id ?? null,
       order,
     }),

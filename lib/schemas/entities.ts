@@ -62,9 +62,14 @@ const themeSchema = metadataSchema.extend({
   practiceId: idSchema,
   text: createTextSchema(MAX_THEME_LENGTH).min(1),
   rating: z.enum(['none', 'achieved', 'soso', 'not']),
+  // Set by "Keep for next time": the theme carries over although it is unrated.
+  isDeferred: z.boolean(),
   carriedFromId: idSchema.nullable(),
   order: z.int(),
 });
+
+// A record of its own, so that an edit of the practice on another phone cannot overwrite it.
+const practiceNoteSchema = metadataSchema.extend({ practiceId: idSchema, text: textSchema });
 
 const suburiTypeSchema = metadataSchema.extend({
   name: nameSchema,
@@ -140,6 +145,7 @@ const dojoSchema = metadataSchema.extend({
 export const ENTITY_SCHEMAS = {
   practices: practiceSchema,
   themes: themeSchema,
+  practiceNotes: practiceNoteSchema,
   suburiTypes: suburiTypeSchema,
   suburiEntries: suburiEntrySchema,
   jigeiko: jigeikoSchema,

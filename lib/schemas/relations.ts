@@ -5,6 +5,7 @@ type ParentRelation = { childTable: TableName; parentTable: TableName; parentCol
 /** A child belongs to its parent. Deleting the parent leaves the child unchanged, but hides it. */
 export const PARENT_RELATIONS: ParentRelation[] = [
   { childTable: 'themes', parentTable: 'practices', parentColumn: 'practiceId' },
+  { childTable: 'practiceNotes', parentTable: 'practices', parentColumn: 'practiceId' },
   { childTable: 'suburiEntries', parentTable: 'practices', parentColumn: 'practiceId' },
   { childTable: 'jigeiko', parentTable: 'practices', parentColumn: 'practiceId' },
   { childTable: 'bouts', parentTable: 'matches', parentColumn: 'matchId' },

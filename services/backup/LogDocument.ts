@@ -4,7 +4,7 @@ import type { Rank, Settings } from '@/lib/schemas/settings';
 import { DocumentError } from './DocumentError';
 
 export const FORMAT_NAME = 'keikocho';
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const MAX_DOCUMENT_BYTE_COUNT = 100_000_000;
 

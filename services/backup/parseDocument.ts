@@ -12,6 +12,7 @@ import { rankSchema, settingsSchema } from '@/lib/schemas/settings';
 import { DocumentError } from './DocumentError';
 import { FORMAT_NAME, FORMAT_VERSION, type LogDocument } from './LogDocument';
 import { forEachRecordBatch, mapTables } from './recordBatches';
+import { upgradeDocument, versionedDocumentSchema } from './upgradeDocument';
 
 const BYTE_ORDER_MARK = /^\uFEFF/;
 
@@ -27,6 +28,12 @@ const envelopeSchema = headerSchema.extend({
 
 function createInvalidRecordError(path: string, error: z.ZodError): DocumentError {
   return new DocumentError('invalidRecord', `Invalid ${path}: ${z.prettifyError(error)}`, { cause: error });
+}
+
+function parseEnvelope<Envelope>(schema: z.ZodType<Envelope>, value: unknown): Envelope {
+  const { data: envelope, error } = schema.safeParse(value);
+  if (error) throw createInvalidRecordError('document', error);
+  return envelope;
 }
 
 function assertSupportedFormat(value: unknown): void {
@@ -63,11 +70,13 @@ async function validateRecords(
   return records as RecordsByTable;
 }
 
-/** Rejects with a DocumentError. Unknown fields are dropped. */
+/** Upgrades an older format and drops unknown fields. Rejects with a DocumentError. */
 export async function validateDocument(value: unknown, onProgress?: ProgressListener): Promise<LogDocument> {
   assertSupportedFormat(value);
-  const { data: envelope, error } = envelopeSchema.safeParse(value);
-  if (error) throw createInvalidRecordError('document', error);
+  const envelope = parseEnvelope(
+    envelopeSchema,
+    upgradeDocument(parseEnvelope(versionedDocumentSchema, value)),
+  );
   return { ...envelope, records: await validateRecords(envelope.records, onProgress) };
 }
 

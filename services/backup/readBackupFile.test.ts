@@ -49,7 +49,7 @@ it.each([
   ['CSV', 'invalidJson', 'date,theme\n2027-01-09,Seme'],
   ["another app's JSON", 'foreignFile', '{"formatVersion":7,"records":[]}'],
   ['JSON null', 'foreignFile', 'null'],
-  ['a newer formatVersion', 'newerVersion', '{"format":"keikocho","formatVersion":2}'],
+  ['a newer formatVersion', 'newerVersion', '{"format":"keikocho","formatVersion":99}'],
   ['a missing table', 'invalidRecord', replaceTables({ themes: undefined })],
   ['an impossible date', 'invalidRecord', replaceTables({ matches: [buildMatch({ date: '2026-02-30' })] })],
   [

@@ -9,6 +9,8 @@ export function buildCountedCondition(today: IsoDate) {
     practices.status = 'reviewed'
     or (practices.date <= ${today} and (
       practices.workoutId is not null
+      or exists (select 1 from themes where practiceId = practices.id and rating != 'none')
+      or exists (select 1 from practiceNotes where practiceId = practices.id and text != '')
       or exists (select 1 from jigeiko where practiceId = practices.id)
       or exists (select 1 from suburiEntries where practiceId = practices.id and count > 0)
     ))

@@ -20,14 +20,14 @@ export async function listThemes({ database }: ServiceContext, practiceId: strin
     with recursive ancestors (themeId, ancestorId) as (
       select id, carriedFromId from themes where practiceId = ${practiceId} and deletedAt is null
       union
-      select themeId, themes.carriedFromId from ancestors join themes on themes.id = ancestorId
+      select themeId, themes.carriedFromId from ancestors join main.themes on themes.id = ancestorId
     )
     select themes.id, themes.text, themes.rating, themes.carriedFromId, themes."order",
       count(ancestorId) as carryCount, min(practices.date) as carriedSinceDate
     from ancestors
     cross join themes on themes.id = themeId
-    left join themes as ancestor on ancestor.id = ancestorId
-    left join practices on practices.id = ancestor.practiceId
+    left join main.themes as ancestor on ancestor.id = ancestorId
+    left join main.practices on practices.id = ancestor.practiceId
     group by themeId
     order by themes."order", themes.createdAt, themes.id
   `.execute(database);
@@ -43,7 +43,12 @@ export async function appendThemes(
   const firstOrder = getNextOrder(await listThemes(context, practiceId));
   for (const [index, { id, text, carriedFromId }] of themes.entries()) {
     const order = firstOrder + index;
-    await insertRecord(context, 'themes', { practiceId, text, rating: 'none', carriedFromId, order }, id);
+    await insertRecord(
+      context,
+      'themes',
+      { practiceId, text, rating: 'none', isDeferred: false, carriedFromId, order },
+      id,
+    );
   }
 }
 

@@ -228,7 +228,7 @@ describe('with a file of a newer formatVersion', () => {
   beforeEach(async () => {
     file = await cloud.writeFile(
       'other.json.gz',
-      toSyncContent({ format: 'keikocho', formatVersion: 2 }),
+      toSyncContent({ format: 'keikocho', formatVersion: 99 }),
       null,
     );
     await syncInOrder(phoneA);

@@ -1,11 +1,11 @@
-const METADATA_COLUMNS = `
+export const METADATA_COLUMNS = `
   id text primary key not null,
   createdAt integer not null,
   updatedAt integer not null,
   deletedAt integer`;
 
 /** Every table in TABLE_NAMES needs these triggers, or sync does not detect its changes. */
-function createChangeTriggers(tableName: string): string[] {
+export function createChangeTriggers(tableName: string): string[] {
   return ['Insert', 'Update'].map(
     (event) => `create trigger ${tableName}After${event} after ${event.toLowerCase()} on ${tableName}
     begin update syncState set changeCount = changeCount + 1; end`,
@@ -13,7 +13,7 @@ function createChangeTriggers(tableName: string): string[] {
 }
 
 // The schema has no foreign keys and no unique constraint besides id, so that no record can abort a merge.
-const VERSION_1 = [
+export const VERSION_1 = [
   `create table practices (${METADATA_COLUMNS},
     date text not null,
     startTime text,
@@ -130,6 +130,3 @@ const VERSION_1 = [
     'dojos',
   ].flatMap(createChangeTriggers),
 ];
-
-/** The statements at index N migrate `user_version` N to N + 1. Append only: never edit a released entry. */
-export const MIGRATIONS: string[][] = [VERSION_1];
