@@ -26,6 +26,14 @@ export class MissingRecordError extends Error {
   }
 }
 
+/**
+ * Returns a context for writes that the app derives and the user did not make. Its clock is 0, so such a write
+ * gets the lowest possible updatedAt and never replaces an edit from another phone.
+ */
+export function toDerivedWriteContext(context: WriteContext): WriteContext {
+  return { ...context, getCurrentTime: () => 0 };
+}
+
 async function isDeleted(context: DatabaseContext, tableName: TableName, id: unknown): Promise<boolean> {
   if (typeof id !== 'string') return false;
   const record = await findRecord(context, tableName, id);

@@ -1,71 +1,152 @@
-import { deduplicateBy, groupBy } from '@/lib/collections';
+// A plan's carried themes are computed from the log on every read, so they cannot go stale.
+import { compareStrings, deduplicateBy } from '@/lib/collections';
+import { shiftDate, type IsoDate } from '@/lib/dates';
 import type { Theme } from '@/lib/schemas/entities';
 
-type SourceTheme = Pick<Theme, 'id' | 'text' | 'rating'>;
-type PlanTheme = SourceTheme & Pick<Theme, 'carriedFromId'>;
+/** A plan's sources reach back this many days from the latest of them. */
+export const CARRY_OVER_DAY_COUNT = 30;
 
-type CarryOverChange =
-  | { type: 'insert'; text: string; carriedFromId: string }
-  | { type: 'relink'; themeId: string; carriedFromId: string }
-  | { type: 'delete'; themeId: string };
+/** A theme with the facts about its `carriedFromId` chain. A theme with a `carriedFromId` is a copy. */
+export type PracticeTheme = Pick<
+  Theme,
+  'id' | 'text' | 'rating' | 'isDeferred' | 'carriedFromId' | 'order'
+> & {
+  themeKey: string;
+  /** The id of the first theme in the chain. */
+  rootId: string;
+  /** The number of `not` ratings earlier in the chain. */
+  unmetCount: number;
+  /** The theme that `carriedFromId` names, with its practice's date. Null when the log has no such row. */
+  parent: { text: string; order: number; date: IsoDate } | null;
+};
 
-/** Texts that differ only in character width, case or spacing are the same theme. */
-function toThemeKey({ text }: { text: string }): string {
-  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+export type ThemedPractice = {
+  id: string;
+  date: IsoDate;
+  /** The live stored themes. */
+  themes: PracticeTheme[];
+  /** The copies that the user removed. An export replaces their text, so they count by `rootId` alone. */
+  removedCopies: PracticeTheme[];
+};
+
+/** The newest row of a theme in the sources. The theme carries over while its outcome is open. */
+type Outcome = { theme: PracticeTheme; date: IsoDate; isOpen: boolean };
+
+type OutcomeIndex = { outcomes: Outcome[]; byRootId: Map<string, Outcome>; byThemeKey: Map<string, Outcome> };
+
+/** Why a theme that is rated `not` will be missing from the next plan. */
+export type CarryOverExclusion = 'outOfRange' | 'closedLater' | 'removedFromPlan';
+
+const isRated = (theme: PracticeTheme) => theme.rating !== 'none';
+
+export const isUnratedCopy = (theme: PracticeTheme) => theme.carriedFromId !== null && !isRated(theme);
+
+export const isOpen = (theme: PracticeTheme) =>
+  theme.rating === 'not' || (!isRated(theme) && theme.isDeferred);
+
+function filterSources(reviewedPractices: ThemedPractice[], planDate: IsoDate): ThemedPractice[] {
+  const latestSource = reviewedPractices.find(({ date }) => date <= planDate);
+  if (!latestSource) return [];
+  const startDate = shiftDate(latestSource.date, -CARRY_OVER_DAY_COUNT);
+  return reviewedPractices.filter(({ date }) => startDate <= date && date <= planDate);
 }
 
-/** Returns the themes that carry over: those rated `not`, once per text. */
-export function filterUnmetThemes<Item extends SourceTheme>(themes: Item[]): Item[] {
-  return deduplicateBy(
-    themes.filter((theme) => theme.rating === 'not'),
-    toThemeKey,
-  );
-}
-
-/** Both parameters hold the themes of one text. */
-function calculateChangesForText(sourceThemes: SourceTheme[], planThemes: PlanTheme[]): CarryOverChange[] {
-  const [unmetTheme] = filterUnmetThemes(sourceThemes);
-  const carriedThemes = planThemes.filter((theme) => theme.carriedFromId !== null);
-  if (!unmetTheme) {
-    return carriedThemes
-      .filter((theme) => theme.rating === 'none')
-      .map(({ id }) => ({ type: 'delete', themeId: id }));
+/** Two rows are the same theme when they share `rootId` or `themeKey`. */
+function indexOutcomes(sources: ThemedPractice[]): OutcomeIndex {
+  const index: OutcomeIndex = { outcomes: [], byRootId: new Map(), byThemeKey: new Map() };
+  for (const { date, themes, removedCopies } of sources) {
+    const closedThemes = themes.filter((theme) => !isOpen(theme) && (isRated(theme) || isUnratedCopy(theme)));
+    for (const theme of [...themes.filter(isOpen), ...closedThemes]) {
+      const newerOutcome = index.byRootId.get(theme.rootId) ?? index.byThemeKey.get(theme.themeKey);
+      const outcome = newerOutcome ?? { theme, date, isOpen: isOpen(theme) };
+      if (!newerOutcome) index.outcomes.push(outcome);
+      index.byRootId.set(theme.rootId, outcome);
+      if (!index.byThemeKey.has(theme.themeKey)) index.byThemeKey.set(theme.themeKey, outcome);
+    }
+    for (const theme of removedCopies) {
+      if (!index.byRootId.has(theme.rootId)) index.byRootId.set(theme.rootId, { theme, date, isOpen: false });
+    }
   }
-  if (planThemes.length === 0)
-    return [{ type: 'insert', text: unmetTheme.text, carriedFromId: unmetTheme.id }];
-  return carriedThemes
-    .filter((theme) => theme.carriedFromId !== unmetTheme.id)
-    .map(({ id }) => ({ type: 'relink', themeId: id, carriedFromId: unmetTheme.id }));
+  return index;
 }
 
-/** Returns the changes that make an existing plan follow `sourceThemes` of the latest reviewed practice. */
-export function calculateCarryOverChanges(
-  sourceThemes: SourceTheme[],
-  planThemes: PlanTheme[],
-): CarryOverChange[] {
-  const planThemesByKey = groupBy(planThemes, toThemeKey);
-  return [...groupBy(sourceThemes, toThemeKey)].flatMap(([themeKey, themes]) =>
-    calculateChangesForText(themes, planThemesByKey.get(themeKey) ?? []),
+/** A stored copy that is neither rated nor reworded takes its outcome's text, or is hidden when that is closed. */
+function refreshStoredCopy(theme: PracticeTheme, index: OutcomeIndex): PracticeTheme[] {
+  const { parent } = theme;
+  const outcome = index.byRootId.get(theme.rootId) ?? index.byThemeKey.get(theme.themeKey);
+  if (!outcome || !isUnratedCopy(theme)) return [theme];
+  // The parent is newer than the outcome when the parent's practice was deleted, which keeps the copies.
+  if (parent && (parent.text !== theme.text || parent.date > outcome.date)) return [theme];
+  return outcome.isOpen ? [{ ...theme, text: outcome.theme.text, themeKey: outcome.theme.themeKey }] : [];
+}
+
+/** Returns the plan's copy of `outcome`: its own row of that theme, else a new copy, unless it was removed. */
+function resolveCopy(plan: ThemedPractice, outcome: Outcome, index: OutcomeIndex): PracticeTheme[] {
+  const { id, text, themeKey, rootId, rating, order, unmetCount } = outcome.theme;
+  const hasSameRoot = (theme: PracticeTheme) => index.byRootId.get(theme.rootId) === outcome;
+  const ownRows = plan.themes.filter((theme) => hasSameRoot(theme) || theme.themeKey === themeKey);
+  if (ownRows.length === 0 && plan.removedCopies.some(hasSameRoot)) return [];
+
+  // Two phones derive the same id, so they store one row.
+  const newCopy: PracticeTheme = {
+    ...outcome.theme,
+    id: `${plan.id}:${rootId}`,
+    rating: 'none',
+    isDeferred: false,
+  };
+  return [
+    {
+      ...(ownRows.find(isRated) ?? ownRows[0] ?? newCopy),
+      carriedFromId: id,
+      rootId,
+      unmetCount: rating === 'not' ? unmetCount + 1 : unmetCount,
+      parent: { text, order, date: outcome.date },
+    },
+  ];
+}
+
+/** Copies come first, in the order of their parents, so that storing a copy does not move it. */
+function compareThemes(left: PracticeTheme, right: PracticeTheme): number {
+  return (
+    compareStrings(right.parent?.date ?? '', left.parent?.date ?? '') ||
+    (left.parent ?? left).order - (right.parent ?? right).order ||
+    compareStrings(left.rootId, right.rootId)
   );
 }
 
-export function hasSameText(left: { text: string }, right: { text: string }): boolean {
-  return toThemeKey(left) === toThemeKey(right);
+/** Returns the themes that `plan` shows. `reviewedPractices` is ordered newest first. */
+export function calculatePlanThemes(
+  plan: ThemedPractice,
+  reviewedPractices: ThemedPractice[],
+): PracticeTheme[] {
+  const index = indexOutcomes(filterSources(reviewedPractices, plan.date));
+  const storedThemes = plan.themes.flatMap((theme) => refreshStoredCopy(theme, index));
+  const copies = index.outcomes
+    .filter((outcome) => outcome.isOpen)
+    .flatMap((outcome) => resolveCopy({ ...plan, themes: storedThemes }, outcome, index));
+  const themes = deduplicateBy([...copies, ...storedThemes], (theme) => theme.id);
+
+  // Two phones can each add the same text. A rated row is never hidden.
+  const isDuplicate = (theme: PracticeTheme, themeIndex: number) =>
+    themes.some(
+      (other, otherIndex) => other.themeKey === theme.themeKey && (isRated(other) || otherIndex < themeIndex),
+    );
+  return themes
+    .filter((theme, themeIndex) => isRated(theme) || !isDuplicate(theme, themeIndex))
+    .sort(compareThemes);
 }
 
-/** Returns the themes whose latest rating is `soso` or `not`. `themes` is ordered newest first. */
-export function filterUnresolvedThemes<Item extends Pick<Theme, 'text' | 'rating'>>(themes: Item[]): Item[] {
-  const ratedThemes = themes.filter((theme) => theme.rating !== 'none');
-  return deduplicateBy(ratedThemes, toThemeKey).filter((theme) => theme.rating !== 'achieved');
-}
-
-/** Returns the distinct `suggestions` whose text is not in `planThemes`. */
-export function filterMissingSuggestions<Item extends { text: string }>(
-  suggestions: Item[],
-  planThemes: { text: string }[],
-): Item[] {
-  const planThemeKeys = new Set(planThemes.map(toThemeKey));
-  return deduplicateBy(suggestions, toThemeKey).filter(
-    (suggestion) => !planThemeKeys.has(toThemeKey(suggestion)),
-  );
+/** Returns why `plan` lacks `theme`, an open theme of `source`, or null when the plan has it. */
+export function findCarryOverExclusion(
+  theme: PracticeTheme,
+  source: ThemedPractice,
+  plan: ThemedPractice,
+  reviewedPractices: ThemedPractice[],
+): CarryOverExclusion | null {
+  const sources = filterSources(reviewedPractices, plan.date);
+  if (!sources.includes(source)) return 'outOfRange';
+  const index = indexOutcomes(sources);
+  const outcome = index.byRootId.get(theme.rootId);
+  if (!outcome?.isOpen) return 'closedLater';
+  return resolveCopy(plan, outcome, index).length > 0 ? null : 'removedFromPlan';
 }

@@ -40,3 +40,12 @@ export function getNextOrder(siblings: { order: number }[]): number {
 export function toggleItem<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((otherItem) => otherItem !== item) : [...items, item];
 }
+
+export function pickFields<Fields extends object>(
+  fields: Fields,
+  isPicked: (fieldName: string) => boolean,
+): Partial<Fields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([fieldName]) => isPicked(fieldName)),
+  ) as Partial<Fields>;
+}

@@ -11,22 +11,33 @@ export type DialogContent = {
   cancelLabel?: string | null;
 };
 
-type DialogState = {
-  /** Kept after the dialog closes, for its exit animation. */
-  content: DialogContent | null;
-  /** Set while the dialog is open. */
-  resolveDialog: ((isConfirmed: boolean) => void) | null;
+/** `dismiss` is Android Back or a tap on the backdrop. */
+export type DialogChoice = 'confirm' | 'cancel' | 'dismiss';
+
+export type DialogRequest = {
+  id: number;
+  content: DialogContent;
+  resolveRequest(choice: DialogChoice): void;
 };
 
-export const useDialogStore = create<DialogState>(() => ({ content: null, resolveDialog: null }));
+export const useDialogStore = create<{ request: DialogRequest | null }>(() => ({ request: null }));
 
-export function closeDialog(isConfirmed: boolean): void {
-  useDialogStore.getState().resolveDialog?.(isConfirmed);
-  useDialogStore.setState({ resolveDialog: null });
+let requestCount = 0;
+
+/**
+ * Shows a dialog and resolves once it is gone, so that the caller can safely navigate or open another modal.
+ * While a dialog is showing, as after a double tap, a further request resolves to `dismiss` at once.
+ */
+export async function requestChoice(content: DialogContent): Promise<DialogChoice> {
+  if (useDialogStore.getState().request) return 'dismiss';
+  requestCount += 1;
+  const choice = await new Promise<DialogChoice>((resolveRequest) =>
+    useDialogStore.setState({ request: { id: requestCount, content, resolveRequest } }),
+  );
+  useDialogStore.setState({ request: null });
+  return choice;
 }
 
-/** Shows a dialog and resolves to true when the user confirms. An open dialog is canceled first. */
-export function requestConfirmation(content: DialogContent): Promise<boolean> {
-  closeDialog(false);
-  return new Promise((resolveDialog) => useDialogStore.setState({ content, resolveDialog }));
+export async function requestConfirmation(content: DialogContent): Promise<boolean> {
+  return (await requestChoice(content)) === 'confirm';
 }

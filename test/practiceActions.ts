@@ -1,43 +1,54 @@
 // Performs a user's planning and reviewing steps through the services.
-import { buildCarriedThemes } from '@/services/practices/carryOver';
+import { getRecord } from '@/database/reads';
+import { listThemes } from '@/services/practices/carryOver';
 import { createPractice, updatePractice } from '@/services/practices/practices';
 import { finishReview, rateTheme } from '@/services/practices/review';
-import { listThemes } from '@/services/practices/themes';
 
-/** Saves a new plan with its carried themes and `texts`, and returns its id. */
+/** Saves a new plan with the typed themes `texts`, and returns its id. */
 export async function planPractice(context, date, texts = [], overrides = {}) {
   const id = context.generateId();
-  const newThemes = texts.map((text) => ({ id: context.generateId(), text, carriedFromId: null }));
-  const themes = [...(await buildCarriedThemes(context, id)), ...newThemes];
-  await createPractice(context, id, {
-    date,
-    startTime: null,
-    durationMin: 90,
-    dojoId: null,
-    isVisiting: false,
-    themes,
-    ...overrides,
-  });
+  const themeEdits = texts.map((text) => ({ id: context.generateId(), text }));
+  const fields = { date, startTime: null, durationMin: 90, dojoId: null, isVisiting: false };
+  await createPractice(context, id, { ...fields, themeEdits, ...overrides });
   return id;
 }
 
+export async function listPracticeThemes(context, practiceId) {
+  return listThemes(context, await getRecord(context, 'practices', practiceId));
+}
+
+async function getThemeId(context, practiceId, text) {
+  const theme = (await listPracticeThemes(context, practiceId)).find((candidate) => candidate.text === text);
+  if (!theme) throw new Error(`Practice ${practiceId} has no theme with text "${text}"`);
+  return theme.id;
+}
+
 export async function rateThemes(context, practiceId, ratingsByText) {
-  for (const { id, text } of await listThemes(context, practiceId)) {
-    if (text in ratingsByText) await rateTheme(context, id, ratingsByText[text]);
+  for (const [text, rating] of Object.entries(ratingsByText)) {
+    await rateTheme(context, practiceId, await getThemeId(context, practiceId, text), rating);
   }
 }
 
-export async function reviewPractice(context, practiceId, ratingsByText = {}) {
+export async function reviewPractice(context, practiceId, ratingsByText = {}, { isDeferred = false } = {}) {
   await rateThemes(context, practiceId, ratingsByText);
-  await finishReview(context, practiceId);
+  await finishReview(context, practiceId, { isDeferred });
 }
 
-export async function editThemes(context, practiceId, transformThemes) {
-  const themes = await listThemes(context, practiceId);
-  await updatePractice(context, practiceId, { themes: transformThemes(themes) }, { themes });
+/** Plans a practice with the keys of `ratingsByText` as its themes, reviews it, and returns its id. */
+export async function logPractice(context, date, ratingsByText, overrides = {}) {
+  const id = await planPractice(context, date, Object.keys(ratingsByText), overrides);
+  await reviewPractice(context, id, ratingsByText);
+  return id;
 }
 
-/** Returns a `[text, carryCount]` pair for each theme of the practice. */
+export async function rewordTheme(context, practiceId, text, newText) {
+  const themeEdits = [{ id: await getThemeId(context, practiceId, text), text: newText }];
+  await updatePractice(context, practiceId, { themeEdits });
+}
+
+export const removeTheme = (context, practiceId, text) => rewordTheme(context, practiceId, text, null);
+
+/** Returns a `[text, unmetCount]` pair for each theme of the practice. */
 export async function listCarryCounts(context, practiceId) {
-  return (await listThemes(context, practiceId)).map(({ text, carryCount }) => [text, carryCount]);
+  return (await listPracticeThemes(context, practiceId)).map(({ text, unmetCount }) => [text, unmetCount]);
 }

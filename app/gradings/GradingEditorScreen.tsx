@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -29,11 +28,7 @@ export function GradingEditorScreen({ route }: ScreenProps<'GradingEditor'>) {
 function GradingForm({ gradingId, data }: { gradingId: string; data: GradingEditorData }) {
   const { t } = useTranslation();
   const editor = useGradingEditor(gradingId, data);
-  const { control } = editor.form;
-  const [dan, date, parts, result, reflection] = useWatch({
-    control,
-    name: ['dan', 'date', 'parts', 'result', 'reflection'],
-  });
+  const { dan, date, parts, result, reflection } = editor.values;
   const createdAt = data.grading?.createdAt ?? Infinity;
 
   return (

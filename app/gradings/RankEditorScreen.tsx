@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/common/Chip';
@@ -17,8 +16,7 @@ import { calculateEligibility } from '@/lib/eligibility';
 export function RankEditorScreen() {
   const { t } = useTranslation();
   const editor = useRankEditor();
-  const { control, formState } = editor.form;
-  const [currentDan, danDate] = useWatch({ control, name: ['currentDan', 'danDate'] });
+  const { currentDan, danDate } = editor.values;
   const eligibility = calculateEligibility({ currentDan, danDate }, useToday());
   const countdown = useCountdownDescription(eligibility);
   const setCurrentDan = (dan: number) => editor.setField('currentDan', dan);
@@ -28,7 +26,7 @@ export function RankEditorScreen() {
       <SectionLabel text={t('rank.currentDan')} />
       <DanPicker label={t('rank.currentDan')} value={currentDan} onChange={setCurrentDan} />
       <Chip text={t('dan.none')} isSelected={currentDan === 0} onPress={() => setCurrentDan(0)} />
-      <FieldMessage errorKey={formState.errors.currentDan?.message} />
+      <FieldMessage errorKey={editor.getErrorKey('currentDan')} />
       {currentDan !== 0 && (
         <DateTimeField editor={editor} name="danDate" mode="date" label={t('rank.dateGained')} isOptional />
       )}

@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -31,8 +30,7 @@ function JigeikoForm({ jigeikoId, data }: { jigeikoId: string; data: JigeikoEdit
   const { t } = useTranslation();
   const { formatDate, joinDetails } = useFormatters();
   const editor = useJigeikoEditor(jigeikoId, data);
-  const { control } = editor.form;
-  const [personId, stance, advice] = useWatch({ control, name: ['personId', 'stance', 'advice'] });
+  const { personId, stance, advice } = editor.values;
   const { reunionYears = null, previousAdvice = null } =
     usePartnerHistory(personId, data.practice.date).data ?? {};
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -12,6 +11,7 @@ import { ScreenList } from '@/components/common/ScreenList';
 import { JigeikoCard } from '@/components/jigeiko/JigeikoCard';
 import { PartnerPicker } from '@/components/jigeiko/PartnerPicker';
 import { LAYOUT } from '@/components/theme/layout';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { useAddPartners, usePracticeJigeiko } from '@/hooks/jigeiko/useJigeiko';
 
 export function JigeikoListScreen({ navigation, route }: ScreenProps<'JigeikoList'>) {
@@ -19,7 +19,7 @@ export function JigeikoListScreen({ navigation, route }: ScreenProps<'JigeikoLis
   const { practiceId } = route.params;
   const query = usePracticeJigeiko(practiceId);
   const addPartners = useAddPartners();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const sheet = useOverlay();
   const entries = query.data ?? [];
   const emptyState = (
     <EmptyState icon="people-alt" title={t('jigeiko.emptyTitle')} message={t('jigeiko.emptyMessage')} />
@@ -27,10 +27,13 @@ export function JigeikoListScreen({ navigation, route }: ScreenProps<'JigeikoLis
 
   /** One person opens a new entry; several are added at once. */
   async function submitPartners(personIds: string[]): Promise<boolean> {
-    if (personIds.length === 1) navigation.navigate('JigeikoEditor', { practiceId, personId: personIds[0] });
-    else if (!(await addPartners(practiceId, personIds)).isSuccess) return false;
-    setIsPickerOpen(false);
-    return true;
+    if (personIds.length === 1) {
+      sheet.closeOverlay(() => navigation.navigate('JigeikoEditor', { practiceId, personId: personIds[0] }));
+      return true;
+    }
+    const { isSuccess } = await addPartners(practiceId, personIds);
+    if (isSuccess) sheet.closeOverlay();
+    return isSuccess;
   }
 
   return (
@@ -41,7 +44,7 @@ export function JigeikoListScreen({ navigation, route }: ScreenProps<'JigeikoLis
         <Button
           icon="person-add-alt-1"
           label={t('jigeiko.addPartners')}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={sheet.openOverlay}
           style={LAYOUT.fill}
         />
       }
@@ -51,12 +54,7 @@ export function JigeikoListScreen({ navigation, route }: ScreenProps<'JigeikoLis
         renderItem={({ item }) => <JigeikoCard entry={item} />}
         ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
       />
-      <BottomSheet
-        isFullHeight
-        title={t('jigeiko.addPartners')}
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
-      >
+      <BottomSheet isFullHeight title={t('jigeiko.addPartners')} control={sheet}>
         <PartnerPicker addedIds={entries.map((entry) => entry.personId)} onSubmit={submitPartners} />
       </BottomSheet>
     </Screen>

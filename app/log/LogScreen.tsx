@@ -10,6 +10,7 @@ import { SearchField } from '@/components/fields/SearchField';
 import { AddRecordSheet, RECORD_TYPE_APPEARANCE } from '@/components/log/AddRecordSheet';
 import { PagedEntryList } from '@/components/log/PagedEntryList';
 import { SyncPausedLine } from '@/components/sync/SyncPausedLine';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { useOpenLogEditor } from '@/hooks/log/useLog';
 import { LOG_RECORD_TYPES } from '@/services/log/logFilter';
 
@@ -20,7 +21,7 @@ export function LogScreen() {
   const openEditor = useOpenLogEditor();
   const [filterOption, setFilterOption] = useState<(typeof FILTER_OPTIONS)[number]>('all');
   const [searchText, setSearchText] = useState('');
-  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+  const addSheet = useOverlay();
   const recordType = filterOption === 'all' ? undefined : filterOption;
 
   const emptyState = (
@@ -31,7 +32,7 @@ export function LogScreen() {
       action={
         recordType
           ? { label: t(`${recordType}.newTitle`), onPress: () => openEditor({ recordType }) }
-          : { label: t('log.addRecord'), onPress: () => setIsAddSheetOpen(true) }
+          : { label: t('log.addRecord'), onPress: addSheet.openOverlay }
       }
     />
   );
@@ -43,9 +44,7 @@ export function LogScreen() {
         <>
           <TabHeader
             title={t('tabs.Log')}
-            action={
-              <Button size="sm" icon="add" label={t('common.add')} onPress={() => setIsAddSheetOpen(true)} />
-            }
+            action={<Button size="sm" icon="add" label={t('common.add')} onPress={addSheet.openOverlay} />}
           />
           <SyncPausedLine />
           <SearchField label={t('log.search')} searchText={searchText} onChangeText={setSearchText} />
@@ -65,7 +64,7 @@ export function LogScreen() {
           searchText.trim() ? <NoResultsState onClearSearch={() => setSearchText('')} /> : emptyState
         }
       />
-      <AddRecordSheet isOpen={isAddSheetOpen} onClose={() => setIsAddSheetOpen(false)} />
+      <AddRecordSheet control={addSheet} />
     </Screen>
   );
 }

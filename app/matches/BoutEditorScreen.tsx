@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -29,10 +28,7 @@ export function BoutEditorScreen({ route }: ScreenProps<'BoutEditor'>) {
 function BoutForm({ boutId, matchId, data }: { boutId: string; matchId: string; data: BoutEditorData }) {
   const { t } = useTranslation();
   const editor = useBoutEditor(boutId, matchId, data);
-  const [personId, scored, conceded, result, teamPosition] = useWatch({
-    control: editor.form.control,
-    name: ['personId', 'scored', 'conceded', 'result', 'teamPosition'],
-  });
+  const { personId, scored, conceded, result, teamPosition } = editor.values;
 
   return (
     <EditorScreen title={t('bout.title')} editor={editor}>

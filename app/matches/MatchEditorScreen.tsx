@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -31,8 +30,7 @@ function MatchForm({ matchId, data }: { matchId: string; data: MatchEditorData }
   const navigation = useNavigation();
   const { t } = useTranslation();
   const editor = useMatchEditor(matchId, data);
-  const { control } = editor.form;
-  const kind = useWatch({ control, name: 'kind' });
+  const { kind } = editor.values;
   const saveAndOpenBout = (boutId?: string) =>
     editor.saveForm(() => navigation.navigate('BoutEditor', { matchId, boutId }));
 

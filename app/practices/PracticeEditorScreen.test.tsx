@@ -181,13 +181,18 @@ describe('saving', () => {
     ]);
   });
 
-  it('shows an error and keeps the values when the write fails', async () => {
+  it('shows an error when the write fails', async () => {
+    const { failStatements } = await openNewPractice();
+    failStatements(/^insert/);
+    await pressButton('Save');
+    expect(screen.getByText('Could not save. Please try again.')).toBeOnTheScreen();
+  });
+
+  it('keeps the values when the write fails', async () => {
     const { context, failStatements } = await openNewPractice();
     await typeText('Add a theme', 'A');
     const endFailure = failStatements(/^insert into "main"."themes"/);
     await pressButton('Save');
-    expect(screen.getByText('Could not save. Please try again.')).toBeOnTheScreen();
-
     endFailure();
     await pressButton('Save');
     expect(await listThemeTexts(context)).toEqual(['A']);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -28,11 +27,10 @@ export function PracticeEditorScreen({ route }: ScreenProps<'PracticeEditor'>) {
   const { t } = useTranslation();
   const initialDate = useInitialDate();
   const practiceId = useRecordId(route.params.practiceId);
-  const query = usePracticeEditorData(practiceId);
+  const newPlanDate = route.params.date ?? initialDate;
+  const query = usePracticeEditorData(practiceId, newPlanDate);
   if (!query.data) return <FallbackScreen title={t('practice.title')} query={query} />;
-  return (
-    <PracticeForm practiceId={practiceId} data={query.data} newPlanDate={route.params.date ?? initialDate} />
-  );
+  return <PracticeForm practiceId={practiceId} data={query.data} newPlanDate={newPlanDate} />;
 }
 
 type PracticeFormProps = { practiceId: string; data: PracticeEditorData; newPlanDate: IsoDate };
@@ -41,8 +39,7 @@ function PracticeForm({ practiceId, data, newPlanDate }: PracticeFormProps) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const editor = usePracticeEditor(practiceId, data, newPlanDate);
-  const { control, formState } = editor.form;
-  const [date, dojoId, isVisiting] = useWatch({ control, name: ['date', 'dojoId', 'isVisiting'] });
+  const { date, dojoId, isVisiting } = editor.values;
   const saveAndReview = () => editor.saveForm(() => navigation.navigate('Review', { practiceId }));
 
   return (
@@ -51,8 +48,8 @@ function PracticeForm({ practiceId, data, newPlanDate }: PracticeFormProps) {
       editor={editor}
       secondaryAction={<Button variant="secondary" label={t('review.start')} onPress={saveAndReview} />}
     >
-      <DayStrip value={date} onChange={editor.changeDate} />
-      <FieldMessage errorKey={formState.errors.date?.message} />
+      <DayStrip value={date} onChange={(nextDate) => editor.setField('date', nextDate)} />
+      <FieldMessage errorKey={editor.getErrorKey('date')} />
       <Columns minColumnWidth={128}>
         <DateTimeField
           editor={editor}

@@ -19,7 +19,7 @@ import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useOpenPracticeEditor } from '@/hooks/practices/useOpenPracticeEditor';
 import { useReview, useReviewData } from '@/hooks/practices/useReview';
-import type { ReviewData } from '@/services/practices/review';
+import type { ReviewData } from '@/services/practices/findReviewData';
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>) {
   const { t } = useTranslation();
@@ -73,9 +73,6 @@ function ReviewContent({ data }: { data: ReviewData }) {
         </AppText>
       </View>
       {isFuturePlan && <Banner icon="event" message={t('review.futureNotice', { date: formatDay(date) })} />}
-      {data.effect !== 'carryOver' && (
-        <Banner icon="info-outline" message={t(`review.effect.${data.effect}`)} />
-      )}
       {themes.map((theme) => (
         <ThemeRatingCard key={theme.id} theme={theme} onRate={(rating) => setRating(theme.id, rating)} />
       ))}

@@ -1,7 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
 import { DATABASE_QUERY_KEY } from '@/hooks/common/useServiceQuery';
-import { createFakeSettingsStorage } from '@/test/fakes/fakeSettingsStorage';
 
 import { createDataReloader } from './createDataReloader';
 
@@ -13,7 +12,7 @@ it('resolves a superseded reload only when the data is fresh', async () => {
   new QueryObserver(queryClient, { queryKey, queryFn, initialData: 'stale', staleTime: Infinity }).subscribe(
     () => {},
   );
-  const reloadData = createDataReloader(queryClient, { settingsStorage: createFakeSettingsStorage() });
+  const reloadData = createDataReloader(queryClient);
 
   const dataAfterFirstReload = reloadData().then(() => queryClient.getQueryData(queryKey));
   await jest.advanceTimersByTimeAsync(50);

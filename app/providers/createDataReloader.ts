@@ -1,18 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { Adapters } from '@/adapters/Adapters';
 import type { Runtime } from '@/hooks/common/useRuntime';
 import { DATABASE_QUERY_KEY } from '@/hooks/common/useServiceQuery';
-import { reloadSettings } from '@/store/settingsStore';
 
-export function createDataReloader(queryClient: QueryClient, adapters: Adapters): Runtime['reloadData'] {
+export function createDataReloader(queryClient: QueryClient): Runtime['reloadData'] {
   let latestReload: Promise<void>;
 
   async function restartQueries() {
     const filters = { queryKey: [DATABASE_QUERY_KEY] };
     // A read that started before the write would otherwise be stored as fresh.
     await queryClient.cancelQueries(filters);
-    await Promise.all([reloadSettings(adapters), queryClient.invalidateQueries(filters)]);
+    await queryClient.invalidateQueries(filters);
   }
 
   /** A later reload cancels the queries of an earlier one, which then resolves while the data is still old. */

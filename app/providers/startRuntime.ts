@@ -1,24 +1,25 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import type { Adapters } from '@/adapters/Adapters';
 import { openDatabase } from '@/database/openDatabase';
 import type { Runtime } from '@/hooks/common/useRuntime';
 import { createSyncEngine } from '@/services/sync/createSyncEngine';
-import { reloadSettings } from '@/store/settingsStore';
+import { observeSettingsStorage, reloadSettings } from '@/store/settingsStore';
 import { setSyncStatus } from '@/store/syncStatusStore';
 
 import { createDataReloader } from './createDataReloader';
 
 function createQueryClient(): QueryClient {
+  // With the default timer, a write would resolve before its screen has the new data, and old values would flash.
+  notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
   // Local data is stale only after a write. With gcTime 0, a reopened editor never starts from an old result.
   const queries = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } as const;
   return new QueryClient({ defaultOptions: { queries } });
 }
 
 export async function startRuntime(adapters: Adapters): Promise<Runtime> {
-  const { settingsStorage, generateId, getCurrentTime, cloudFileStore, connectivity, syncFileNameStorage } =
-    adapters;
+  const { generateId, getCurrentTime, cloudFileStore, connectivity, syncFileNameStorage } = adapters;
   const [database] = await Promise.all([
     // The settings also load after a failure, so that the error screen has the chosen language.
     adapters
@@ -27,9 +28,10 @@ export async function startRuntime(adapters: Adapters): Promise<Runtime> {
       .finally(() => reloadSettings(adapters)),
     MaterialIcons.loadFont(),
   ]);
+  const settingsStorage = observeSettingsStorage(adapters.settingsStorage);
   const serviceContext = { database, settingsStorage, generateId, getCurrentTime };
   const queryClient = createQueryClient();
-  const reloadData = createDataReloader(queryClient, adapters);
+  const reloadData = createDataReloader(queryClient);
   const syncEngine = createSyncEngine({
     context: serviceContext,
     cloudFileStore,

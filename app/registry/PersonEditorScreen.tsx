@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -23,8 +22,7 @@ export function PersonEditorScreen({ route }: ScreenProps<'PersonEditor'>) {
 function PersonForm({ personId, person }: { personId: string; person: Person | null }) {
   const { t } = useTranslation();
   const editor = usePersonEditor(personId, person);
-  const { control } = editor.form;
-  const dojoId = useWatch({ control, name: 'dojoId' });
+  const { dojoId } = editor.values;
   return (
     <EditorScreen title={person ? t('person.editTitle') : t('person.newTitle')} editor={editor}>
       <TextField

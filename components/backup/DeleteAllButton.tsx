@@ -8,23 +8,19 @@ import { Card } from '@/components/common/Card';
 import { Dialog } from '@/components/common/Dialog';
 import { SelectableRow } from '@/components/common/SelectableRow';
 import { useDeleteAllData } from '@/hooks/backup/useDeleteAllData';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { useSync } from '@/hooks/sync/useSync';
 
 export function DeleteAllButton({ disabled }: { disabled: boolean }) {
   const { t } = useTranslation();
   const { status, provider } = useSync();
   const { isDeleting, deleteData } = useDeleteAllData();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const dialog = useOverlay();
   const [includesCloudCopy, setIncludesCloudCopy] = useState(false);
 
   function openDialog() {
     setIncludesCloudCopy(false);
-    setIsDialogOpen(true);
-  }
-
-  function closeDialog(isConfirmed: boolean) {
-    setIsDialogOpen(false);
-    if (isConfirmed && isDialogOpen) void deleteData(includesCloudCopy);
+    dialog.openOverlay();
   }
 
   return (
@@ -42,8 +38,8 @@ export function DeleteAllButton({ disabled }: { disabled: boolean }) {
         title={t('backup.deleteTitle')}
         message={t('backup.deleteMessage')}
         confirmLabel={t('common.delete')}
-        isOpen={isDialogOpen}
-        onClose={closeDialog}
+        control={dialog}
+        onChoice={(choice) => choice === 'confirm' && deleteData(includesCloudCopy)}
       >
         {status.state !== 'off' && (
           <>

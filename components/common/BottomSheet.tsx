@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { PAGE_GUTTER, RADIUS, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
 import { useTransitionValue } from '@/components/theme/useTransitionValue';
+import type { OverlayControl } from '@/hooks/common/useOverlay';
 import { registerOpenSheet } from '@/store/sheetStore';
 
 import { AppText } from './AppText';
@@ -18,27 +19,24 @@ import { Overlay } from './Overlay';
 
 const ENTRY_OFFSET = 80;
 
-export type SheetProps = { isOpen: boolean; onClose(): void };
-
-type BottomSheetProps = SheetProps & {
+type BottomSheetProps = {
+  control: OverlayControl;
   title: string;
   /** Keeps the height constant while a search changes the content. */
   isFullHeight?: boolean;
-  /** Called once the native modal is gone. On iOS, removing the sheet's screen any earlier can freeze the app. */
-  onDismiss?(): void;
   /** Mounted only while the sheet is open. */
   children: ReactNode;
 };
 
 export function BottomSheet(props: BottomSheetProps) {
   return (
-    <Overlay label={props.title} isOpen={props.isOpen} onClose={props.onClose}>
+    <Overlay label={props.title} control={props.control}>
       <SheetPanel {...props} />
     </Overlay>
   );
 }
 
-function SheetPanel({ title, isFullHeight, onClose, onDismiss, children }: BottomSheetProps) {
+function SheetPanel({ title, isFullHeight, control, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -46,22 +44,19 @@ function SheetPanel({ title, isFullHeight, onClose, onDismiss, children }: Botto
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const insetStyle = { marginTop: insets.top + SPACING.xs, paddingBottom: insets.bottom + SPACING.md };
 
-  const notifyDismiss = useEffectEvent(() => onDismiss?.());
-
   useEffect(() => registerOpenSheet(), []);
-  useEffect(() => () => notifyDismiss(), []);
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
       <Animated.View
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={() => control.closeOverlay()}
         style={[styles.panel, isFullHeight && LAYOUT.fill, insetStyle, slideStyle]}
       >
         <View style={LAYOUT.row}>
           <AppText isCompact role="heading" variant="heading" style={LAYOUT.fill}>
             {title}
           </AppText>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <IconButton icon="close" label={t('common.close')} onPress={() => control.closeOverlay()} />
         </View>
         {children}
       </Animated.View>

@@ -7,7 +7,14 @@ import { LAYOUT } from '@/components/theme/layout';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
-import { closeDialog, useDialogStore, type DialogContent } from '@/store/dialogStore';
+import { useOverlay, type OverlayControl } from '@/hooks/common/useOverlay';
+import {
+  useDialogStore,
+  type DialogChoice,
+  type DialogContent,
+  type DialogRequest,
+} from '@/store/dialogStore';
+import { useSheetStore } from '@/store/sheetStore';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -16,8 +23,9 @@ import { Overlay } from './Overlay';
 import { IconTile } from './Tile';
 
 type DialogProps = DialogContent & {
-  isOpen: boolean;
-  onClose(isConfirmed: boolean): void;
+  control: OverlayControl;
+  /** Called once the dialog is gone. */
+  onChoice(choice: DialogChoice): void;
   children?: ReactNode;
 };
 
@@ -28,15 +36,16 @@ export function Dialog({
   message,
   confirmLabel,
   cancelLabel,
-  isOpen,
-  onClose,
+  control,
+  onChoice,
   children,
 }: DialogProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const closeWithChoice = (choice: DialogChoice) => control.closeOverlay(() => onChoice(choice));
   return (
-    <Overlay label={title} isOpen={isOpen} onClose={() => onClose(false)}>
+    <Overlay label={title} control={{ ...control, closeOverlay: () => closeWithChoice('dismiss') }}>
       <View style={[LAYOUT.center, styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={styles.dialog}>
           <ScrollView
@@ -59,7 +68,7 @@ export function Dialog({
                 size="sm"
                 variant="neutral"
                 label={cancelLabel ?? t('common.cancel')}
-                onPress={() => onClose(false)}
+                onPress={() => closeWithChoice('cancel')}
                 style={LAYOUT.grow}
               />
             )}
@@ -67,7 +76,7 @@ export function Dialog({
               size="sm"
               variant={tone === 'danger' ? 'solidDanger' : 'primary'}
               label={confirmLabel}
-              onPress={() => onClose(true)}
+              onPress={() => closeWithChoice('confirm')}
               style={LAYOUT.grow}
             />
           </Columns>
@@ -77,10 +86,15 @@ export function Dialog({
   );
 }
 
-/** Renders the dialog of requestConfirmation. iOS cannot present it while a sheet, a sibling modal, is open. */
+/** Renders the dialog of requestChoice. It waits for an open sheet, because iOS cannot present sibling modals. */
 export function DialogHost() {
-  const { content, resolveDialog } = useDialogStore();
-  return content && <Dialog {...content} isOpen={resolveDialog !== null} onClose={closeDialog} />;
+  const request = useDialogStore((state) => state.request);
+  const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
+  return request && !isSheetOpen ? <RequestedDialog key={request.id} {...request} /> : null;
+}
+
+function RequestedDialog({ content, resolveRequest }: DialogRequest) {
+  return <Dialog {...content} control={useOverlay({ isInitiallyOpen: true })} onChoice={resolveRequest} />;
 }
 
 const createStyles = (palette: Palette) =>

@@ -1,13 +1,15 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePalette } from '@/components/theme/usePalette';
+import type { OverlayControl } from '@/hooks/common/useOverlay';
 
-type OverlayProps = { label: string; isOpen: boolean; onClose(): void; children: ReactNode };
+type OverlayProps = { label: string; control: OverlayControl; children: ReactNode };
 
-/** A native modal over a backdrop. Android Back and a tap on the backdrop call `onClose`. */
-export function Overlay({ label, isOpen, onClose, children }: OverlayProps) {
+/** A native modal over a backdrop. Android Back and a tap on the backdrop close it. */
+export function Overlay({ label, control, children }: OverlayProps) {
+  const { isOpen, closeOverlay, handleDismiss } = control;
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
 
@@ -23,15 +25,23 @@ export function Overlay({ label, isOpen, onClose, children }: OverlayProps) {
       aria-label={label}
       visible={isOpen}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onRequestClose={() => closeOverlay()}
     >
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={() => closeOverlay()}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
       />
       {children}
+      <UnmountListener onUnmount={handleDismiss} />
     </Modal>
   );
+}
+
+/** Modal unmounts its children once it is dismissed. Its own `onDismiss` is not called on Android. */
+function UnmountListener({ onUnmount }: { onUnmount(): void }) {
+  const notifyUnmount = useEffectEvent(onUnmount);
+  useEffect(() => () => notifyUnmount(), []);
+  return null;
 }

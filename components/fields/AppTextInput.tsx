@@ -1,49 +1,36 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/components/theme/typography';
 import { usePalette } from '@/components/theme/usePalette';
 
-/** For one line of text that wraps on screen: Return ends the edit and inserts no line break. */
-export const WRAPPING_LINE_PROPS = {
-  multiline: true,
-  returnKeyType: 'done',
-  submitBehavior: 'blurAndSubmit',
-  blurOnSubmit: true,
-} as const;
-
-type AppTextInputProps = TextInputProps & {
+export type AppTextInputProps = TextInputProps & {
   /** The accessibility label. */
   label: string;
   variant?: TextVariant;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
 };
 
-/**
- * Free text passes `defaultValue`, which typing does not update: on iOS, a controlled `value` or `maxLength`
- * interrupts Japanese conversion. Only number fields pass `value`.
- */
+/** The styled native input. Number fields use it directly, and free text goes through FreeTextInput. */
 export function AppTextInput({
   label,
   variant = 'label',
-  defaultValue,
   multiline,
+  submitBehavior,
   style,
   ...inputProps
 }: AppTextInputProps) {
   const palette = usePalette();
-  // A change of text color or size makes the native view show defaultValue again, so it is reread then.
-  const attributesKey = `${palette.colorScheme}/${useWindowDimensions().fontScale}`;
-  const [snapshot, setSnapshot] = useState({ attributesKey, defaultValue });
-  if (snapshot.attributesKey !== attributesKey) setSnapshot({ attributesKey, defaultValue });
   // On iOS, lineHeight moves the text of a single-line input off center.
   const { lineHeight, ...fontStyle } = TYPOGRAPHY[variant];
   return (
     <TextInput
       aria-label={label}
-      defaultValue={snapshot.defaultValue}
       multiline={multiline}
       scrollEnabled={multiline ? false : undefined}
+      submitBehavior={submitBehavior}
+      // Only the browser preview reads blurOnSubmit: react-native-web does not implement submitBehavior.
+      blurOnSubmit={submitBehavior && submitBehavior === 'blurAndSubmit'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={palette.text.secondary}
       cursorColor={palette.text.accent}

@@ -1,4 +1,3 @@
-import { useController, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
-import type { Editor } from '@/hooks/common/useEditor';
+import type { FieldEditor } from '@/hooks/common/useEditor';
 import { useFormatters, useToday } from '@/hooks/common/useLocalization';
 import { getMaxRecordDate } from '@/lib/dates';
 
@@ -15,31 +14,31 @@ import { FieldFrame } from './FieldFrame';
 import { FieldMessage } from './FieldMessage';
 import { useDateTimePicker, type PickerRequest } from './useDateTimePicker';
 
-type DateTimeFieldProps<Values extends FieldValues, Output> = Pick<PickerRequest, 'mode' | 'label'> & {
-  editor: Editor<Values, Output>;
-  name: FieldPathByValue<Values, string | null>;
+type DateTimeFieldProps<Name extends string> = Pick<PickerRequest, 'mode' | 'label'> & {
+  editor: FieldEditor<NoInfer<Name>, string | null>;
+  name: Name;
   isOptional?: boolean;
 };
 
 /** A time, or a date up to tomorrow, that is bound to a field of an editor's form. */
-export function DateTimeField<Values extends FieldValues, Output>({
+export function DateTimeField<Name extends string>({
   editor,
   name,
   mode,
   label,
   isOptional,
-}: DateTimeFieldProps<Values, Output>) {
+}: DateTimeFieldProps<Name>) {
   const { t } = useTranslation();
   const { formatDate, formatTime, joinList } = useFormatters();
-  const { field, fieldState } = useController({ control: editor.form.control, name });
-  const value: string | null = field.value;
+  const errorKey = editor.getErrorKey(name);
+  const value: string | null = editor.values[name];
   const { openPicker, pickerSheet } = useDateTimePicker({
     mode,
     label,
     value,
     maxDate: getMaxRecordDate(useToday()),
-    onChange: field.onChange,
-    onClear: isOptional ? () => field.onChange(null) : undefined,
+    onChange: (nextValue) => editor.setField(name, nextValue),
+    onClear: isOptional ? () => editor.setField(name, null) : undefined,
   });
   const formatValue = mode === 'date' ? formatDate : formatTime;
   const valueText = value === null ? t('common.notSet') : formatValue(value);
@@ -47,7 +46,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   return (
     <View style={LAYOUT.tightStack}>
       <Touchable label={joinList([label, valueText])} onPress={openPicker}>
-        <FieldFrame hasError={fieldState.invalid} style={styles.frame}>
+        <FieldFrame hasError={errorKey !== undefined} style={styles.frame}>
           <View style={LAYOUT.fill}>
             <AppText variant="caption" color="secondary">
               {label}
@@ -62,7 +61,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
           <Icon name="expand-more" />
         </FieldFrame>
       </Touchable>
-      <FieldMessage errorKey={fieldState.error?.message} />
+      <FieldMessage errorKey={errorKey} />
       {pickerSheet}
     </View>
   );

@@ -7,27 +7,25 @@ import { IconButton } from '@/components/common/IconButton';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE } from '@/components/theme/metrics';
 
-import { AppTextInput } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
-import { useClearableInput } from './useClearableInput';
+import { FreeTextInput } from './FreeTextInput';
 
 type SearchFieldProps = {
   label: string;
-  /** The input is uncontrolled: of the values that the parent sets, only '' reaches it. */
   searchText: string;
   onChangeText(searchText: string): void;
 };
 
 export function SearchField({ label, searchText, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
-  const inputRef = useClearableInput(searchText);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <FieldFrame isFocused={isFocused} style={[LAYOUT.row, styles.frame]}>
       <Icon name="search" color="accent" />
-      <AppTextInput
-        ref={inputRef}
+      <FreeTextInput
+        text={searchText}
+        containerStyle={LAYOUT.fill}
         variant="body"
         label={label}
         placeholder={label}
@@ -53,5 +51,5 @@ export function SearchField({ label, searchText, onChangeText }: SearchFieldProp
 
 const styles = StyleSheet.create({
   frame: { minHeight: 48, paddingVertical: 0, paddingRight: 0 },
-  input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  input: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { LAYOUT } from '@/components/theme/layout';
 import { usePalette } from '@/components/theme/usePalette';
 import { useLocalization } from '@/hooks/common/useLocalization';
+import { useOverlay, type OverlayControl } from '@/hooks/common/useOverlay';
 import { useAdapters } from '@/hooks/common/useRuntime';
 import { parseIsoDate, parseIsoTime, toIsoDate, toIsoTime, type IsoDate } from '@/lib/dates';
 
@@ -28,8 +29,7 @@ export function useDateTimePicker({ mode, label, value, maxDate, onChange, onCle
   const { t } = useTranslation();
   const { dateTimePicker } = useAdapters();
   const { today, is24Hour, firstWeekdayIndex } = useLocalization();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
+  const sheet = useOverlay();
 
   const options: DialogPickerOptions = {
     mode,
@@ -45,14 +45,14 @@ export function useDateTimePicker({ mode, label, value, maxDate, onChange, onCle
     return { openPicker: () => dateTimePicker.openDialog(options), pickerSheet: null };
   }
   return {
-    openPicker: () => setIsSheetOpen(true),
+    openPicker: sheet.openOverlay,
     pickerSheet: (
-      <BottomSheet title={label} isOpen={isSheetOpen} onClose={closeSheet}>
+      <BottomSheet title={label} control={sheet}>
         <InlinePickerForm
           InlinePicker={dateTimePicker.InlinePicker}
           label={label}
           options={options}
-          onClose={closeSheet}
+          control={sheet}
         />
       </BottomSheet>
     ),
@@ -63,20 +63,15 @@ type InlinePickerFormProps = {
   InlinePicker: ComponentType<InlinePickerProps>;
   label: string;
   options: DialogPickerOptions;
-  onClose(): void;
+  control: OverlayControl;
 };
 
-function InlinePickerForm({ InlinePicker, label, options, onClose }: InlinePickerFormProps) {
+function InlinePickerForm({ InlinePicker, label, options, control }: InlinePickerFormProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { language } = useLocalization();
   const [selection, setSelection] = useState(options.value);
   const { clearButton } = options;
-
-  function closeAfter(action: () => void) {
-    action();
-    onClose();
-  }
 
   return (
     <>
@@ -96,12 +91,12 @@ function InlinePickerForm({ InlinePicker, label, options, onClose }: InlinePicke
           <Button
             variant="neutral"
             label={clearButton.label}
-            onPress={() => closeAfter(clearButton.onPress)}
+            onPress={() => control.closeOverlay(clearButton.onPress)}
           />
         )}
         <Button
           label={t('common.done')}
-          onPress={() => closeAfter(() => options.onSelect(selection))}
+          onPress={() => control.closeOverlay(() => options.onSelect(selection))}
           style={LAYOUT.fill}
         />
       </View>

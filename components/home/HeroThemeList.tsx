@@ -8,7 +8,7 @@ import { LAYOUT } from '@/components/theme/layout';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
-import type { PracticeTheme } from '@/services/practices/themes';
+import type { PracticeTheme } from '@/lib/carryOver';
 
 const MAX_VISIBLE_THEME_COUNT = 6;
 
@@ -18,12 +18,12 @@ export function HeroThemeList({ themes }: { themes: PracticeTheme[] }) {
   const hiddenCount = themes.length - MAX_VISIBLE_THEME_COUNT;
   return (
     <View style={styles.list}>
-      {themes.slice(0, MAX_VISIBLE_THEME_COUNT).map(({ id, text, carryCount }) => (
-        <View key={id} style={[LAYOUT.wrappingRow, LAYOUT.spaceBetween, styles.row]}>
+      {themes.slice(0, MAX_VISIBLE_THEME_COUNT).map((theme) => (
+        <View key={theme.id} style={[LAYOUT.wrappingRow, LAYOUT.spaceBetween, styles.row]}>
           <AppText variant="bodyStrong" color="hero" style={LAYOUT.shrink}>
-            {text}
+            {theme.text}
           </AppText>
-          <CarriedBadge carryCount={carryCount} />
+          <CarriedBadge theme={theme} />
         </View>
       ))}
       {themes.length === 0 && (

@@ -9,8 +9,8 @@ import { Touchable } from '@/components/common/Touchable';
 import { formatCarryCount } from '@/components/practices/CarriedBadge';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters, useLocalization, useToday } from '@/hooks/common/useLocalization';
+import type { PracticeTheme } from '@/lib/carryOver';
 import type { HomeData } from '@/services/home/getHomeData';
-import type { PracticeTheme } from '@/services/practices/themes';
 
 import { HeroThemeList } from './HeroThemeList';
 
@@ -68,7 +68,7 @@ function NextPracticeHero({ practice, themes }: NextPracticeHeroProps) {
     formatQuantity(practice.durationMin, 'minutes'),
     practice.isVisiting && t('practice.visiting'),
   ]);
-  const themeLabels = themes.flatMap(({ text, carryCount }) => [text, formatCarryCount(t, carryCount)]);
+  const themeLabels = themes.flatMap((theme) => [theme.text, formatCarryCount(t, theme)]);
   const openEditor = () => navigation.navigate('PracticeEditor', { practiceId: practice.id });
 
   return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
@@ -9,6 +8,7 @@ import { QueryFallback } from '@/components/common/QueryFallback';
 import { IconTile } from '@/components/common/Tile';
 import { SheetEntryList } from '@/components/log/SheetEntryList';
 import { useFormatters } from '@/hooks/common/useLocalization';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { usePendingReviews } from '@/hooks/home/useHome';
 import type { PendingReviewSummary } from '@/services/home/pendingReviews';
 
@@ -17,12 +17,11 @@ export function PendingReviewRow({ practiceCount, oldestId, oldestDate }: Pendin
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { formatDay, formatShortDate } = useFormatters();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useOverlay();
   const title = t('practice.status.pendingReview');
   const hasSeveral = practiceCount > 1;
 
   function openReview(practiceId: string) {
-    setIsSheetOpen(false);
     navigation.navigate('Review', { practiceId });
   }
 
@@ -36,10 +35,10 @@ export function PendingReviewRow({ practiceCount, oldestId, oldestDate }: Pendin
             ? t('home.pendingReviews', { count: practiceCount, date: formatShortDate(oldestDate) })
             : formatDay(oldestDate)
         }
-        onPress={() => (hasSeveral ? setIsSheetOpen(true) : openReview(oldestId))}
+        onPress={() => (hasSeveral ? sheet.openOverlay() : openReview(oldestId))}
       />
-      <BottomSheet title={title} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <PendingReviewList onSelect={openReview} />
+      <BottomSheet title={title} control={sheet}>
+        <PendingReviewList onSelect={(practiceId) => sheet.closeOverlay(() => openReview(practiceId))} />
       </BottomSheet>
     </Card>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { BadgeProps } from '@/components/common/Badge';
 import { GRADING_RESULT_APPEARANCE } from '@/components/gradings/gradingResultAppearance';
 import type { Tone } from '@/components/theme/palette';
-import { useFormatters } from '@/hooks/common/useFormatters';
+import { useFormatters } from '@/hooks/common/useLocalization';
 import type { IsoDate } from '@/lib/dates';
 import type { Formatters } from '@/lib/formatters';
 import type { Rating } from '@/lib/schemas/entities';
@@ -27,7 +27,8 @@ export type EntryDescription = EntryContent & { date: IsoDate; accessibilityLabe
 
 function describePractice(practice: PracticeSummary, context: TextContext): EntryContent {
   const { t, formatQuantity, formatReference, formatTime, joinDetails } = context;
-  const { startTime, ratings, avgHr, kcal, partnerCount } = practice;
+  const { startTime, avgHr, kcal, partnerCount } = practice;
+  const ratings = practice.themes.map((theme) => theme.rating);
   const status = practice.isPendingReview ? 'pendingReview' : practice.status;
   const showsRatings = status === 'reviewed' && ratings.length > 0;
   const badges: BadgeProps[] = [];

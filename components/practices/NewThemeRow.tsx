@@ -1,11 +1,9 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
-import { AppTextInput } from '@/components/fields/AppTextInput';
-import { useClearableInput } from '@/components/fields/useClearableInput';
+import { FreeTextInput } from '@/components/fields/FreeTextInput';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
 import type { PracticeEditor } from '@/hooks/practices/usePracticeEditor';
@@ -15,20 +13,19 @@ import { ThemeLengthMessage } from './ThemeRow';
 /** Return adds the theme and keeps the keyboard open for the next one. */
 export function NewThemeRow({ editor }: { editor: PracticeEditor }) {
   const { t } = useTranslation();
-  const text = useWatch({ control: editor.form.control, name: 'newThemeText' });
-  const inputRef = useClearableInput(text);
+  const text = editor.values.newThemeText;
   return (
     <View style={styles.container}>
       <View style={[LAYOUT.row, styles.row]}>
         <Icon name="add" color="accent" />
-        <AppTextInput
-          ref={inputRef}
+        <FreeTextInput
+          text={text}
+          containerStyle={LAYOUT.fill}
           variant="body"
           label={t('practice.addTheme')}
           placeholder={t('practice.addTheme')}
           returnKeyType="next"
           submitBehavior="submit"
-          blurOnSubmit={false}
           onChangeText={(nextText) => editor.setField('newThemeText', nextText)}
           onSubmitEditing={editor.commitNewTheme}
           style={styles.input}
@@ -45,5 +42,5 @@ export function NewThemeRow({ editor }: { editor: PracticeEditor }) {
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.xs },
   row: { gap: SPACING.sm },
-  input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  input: { minHeight: MIN_TOUCH_SIZE },
 });

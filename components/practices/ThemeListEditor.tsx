@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -7,7 +6,7 @@ import { Chip } from '@/components/common/Chip';
 import { PAGE_GUTTER, SPACING } from '@/components/theme/metrics';
 import { useFontScale } from '@/components/theme/useFontScale';
 import type { PracticeEditor } from '@/hooks/practices/usePracticeEditor';
-import { filterMissingSuggestions } from '@/lib/carryOver';
+import { deduplicateBy } from '@/lib/collections';
 import type { PracticeEditorData } from '@/services/practices/getPracticeEditorData';
 
 import { NewThemeRow } from './NewThemeRow';
@@ -19,21 +18,22 @@ type ThemeListEditorProps = { editor: PracticeEditor; data: PracticeEditorData }
 
 export function ThemeListEditor({ editor, data }: ThemeListEditorProps) {
   const { t } = useTranslation();
-  const themes = useWatch({ control: editor.form.control, name: 'themes' });
   const fontScale = useFontScale();
-  const suggestions = filterMissingSuggestions(data.suggestions, themes);
+  const suggestions = deduplicateBy(data.suggestions, ({ text }) => text).filter(
+    ({ text }) => !editor.hasTheme(text),
+  );
 
   return (
     <>
       <RowGroup>
-        {themes.map(({ id, text }, index) => (
+        {editor.themes.map(({ id, text, storedTheme }, index) => (
           <ThemeRow
-            key={`${editor.revision}/${id}`}
+            key={id}
             label={t('practice.themeField', { number: index + 1 })}
             text={text}
-            storedTheme={data.themes.find((theme) => theme.id === id)}
+            storedTheme={storedTheme}
             onChangeText={(nextText) => editor.setThemeText(id, nextText)}
-            onRemove={() => editor.removeTheme(id)}
+            onRemove={() => editor.setThemeText(id, null)}
           />
         ))}
         <NewThemeRow editor={editor} />

@@ -5,31 +5,25 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { LAYOUT } from '@/components/theme/layout';
-import { useFormatters } from '@/hooks/common/useLocalization';
 import type { Rating } from '@/lib/schemas/entities';
-import type { PracticeTheme } from '@/services/practices/themes';
+import type { ReviewTheme } from '@/services/practices/findReviewData';
 
 import { CarriedBadge } from './CarriedBadge';
 import { RatingButton } from './RatingButton';
-import { RatingMarks, SELECTABLE_RATINGS } from './RatingMark';
+import { SELECTABLE_RATINGS } from './RatingMark';
 
-type ThemeRatingCardProps = { theme: PracticeTheme; onRate(rating: Rating): void };
+type ThemeRatingCardProps = { theme: ReviewTheme; onRate(rating: Rating): void };
 
 export function ThemeRatingCard({ theme, onRate }: ThemeRatingCardProps) {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
-  const { text, carryCount, carriedSinceDate } = theme;
+  const { text, exclusion } = theme;
   return (
     <Card>
       <View style={LAYOUT.tightStack}>
         <AppText variant="heading">{text}</AppText>
-        {carryCount > 0 && (
+        {theme.carriedFromId !== null && (
           <View style={LAYOUT.wrappingRow}>
-            <CarriedBadge carryCount={carryCount} />
-            <AppText variant="caption" color="secondary" style={LAYOUT.grow}>
-              {carriedSinceDate && t('review.since', { date: formatShortDate(carriedSinceDate) })}
-            </AppText>
-            <RatingMarks ratings={Array<Rating>(carryCount).fill('not')} />
+            <CarriedBadge theme={theme} />
           </View>
         )}
       </View>
@@ -43,6 +37,11 @@ export function ThemeRatingCard({ theme, onRate }: ThemeRatingCardProps) {
           />
         ))}
       </Columns>
+      {theme.rating === 'not' && exclusion && (
+        <AppText variant="caption" color="secondary">
+          {t(`review.exclusions.${exclusion}`)}
+        </AppText>
+      )}
     </Card>
   );
 }

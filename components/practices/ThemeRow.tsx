@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { AppTextInput, WRAPPING_LINE_PROPS } from '@/components/fields/AppTextInput';
 import { FieldMessage } from '@/components/fields/FieldMessage';
+import { FreeTextInput, WRAPPING_LINE_PROPS } from '@/components/fields/FreeTextInput';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import type { PracticeTheme } from '@/lib/carryOver';
 import { MAX_THEME_LENGTH } from '@/lib/limits';
 import { themeField } from '@/lib/schemas/formFields';
-import type { PracticeTheme } from '@/services/practices/themes';
 
 import { CarriedBadge } from './CarriedBadge';
 import { RatingMarks } from './RatingMark';
@@ -29,20 +29,22 @@ type ThemeRowProps = {
 export function ThemeRow({ label, text, storedTheme, onChangeText, onRemove }: ThemeRowProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const { rating = 'none', carryCount = 0 } = storedTheme ?? {};
+  const rating = storedTheme?.rating ?? 'none';
+  const badge = storedTheme?.carriedFromId ? <CarriedBadge theme={storedTheme} /> : null;
   const isBadgeInline = text.length <= MAX_INLINE_TEXT_LENGTH && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
   return (
     <View style={styles.container}>
       <View style={styles.row}>
         {rating !== 'none' && <RatingMarks ratings={[rating]} />}
-        <AppTextInput
+        <FreeTextInput
           {...WRAPPING_LINE_PROPS}
           label={label}
-          defaultValue={text}
+          text={text}
           onChangeText={onChangeText}
-          style={[styles.input, rating !== 'none' && styles.ratedInput]}
+          style={styles.input}
+          containerStyle={[LAYOUT.fill, rating !== 'none' && styles.ratedInput]}
         />
-        {isBadgeInline && <CarriedBadge carryCount={carryCount} />}
+        {isBadgeInline && badge}
         <IconButton
           variant="plain"
           icon="close"
@@ -50,11 +52,7 @@ export function ThemeRow({ label, text, storedTheme, onChangeText, onRemove }: T
           onPress={onRemove}
         />
       </View>
-      {!isBadgeInline && carryCount > 0 && (
-        <View style={[LAYOUT.row, styles.badgeLine]}>
-          <CarriedBadge carryCount={carryCount} />
-        </View>
-      )}
+      {!isBadgeInline && badge && <View style={[LAYOUT.row, styles.badgeLine]}>{badge}</View>}
       <ThemeLengthMessage text={text} />
     </View>
   );
@@ -68,7 +66,7 @@ export function ThemeLengthMessage({ text }: { text: string }) {
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  input: { flex: 1, paddingTop: SPACING.md, paddingBottom: SPACING.md },
+  input: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
   ratedInput: { marginLeft: SPACING.sm },
   badgeLine: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
 });

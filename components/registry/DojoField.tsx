@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
@@ -6,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { SelectableRow } from '@/components/common/SelectableRow';
 import { useFormatters } from '@/hooks/common/useLocalization';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { useRecord } from '@/hooks/common/useRecord';
 import { useCreateDojo, useDojos } from '@/hooks/registry/useDojos';
 
@@ -17,14 +17,13 @@ type DojoSelection = { dojoId: string | null; onChange(dojoId: string | null): v
 export function DojoField({ label, dojoId, onChange }: DojoSelection & { label: string }) {
   const { t } = useTranslation();
   const { joinList } = useFormatters();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const { data: dojo } = useRecord('dojos', dojoId ?? '');
   const dojoName = dojo?.deletedAt ? t('common.deleted') : dojo?.name;
   const title = dojoId === null ? t('dojo.choose') : (dojoName ?? '');
 
   function selectDojo(id: string | null) {
-    setIsOpen(false);
-    onChange(id);
+    sheet.closeOverlay(() => onChange(id));
   }
 
   return (
@@ -34,9 +33,9 @@ export function DojoField({ label, dojoId, onChange }: DojoSelection & { label: 
         label={joinList([label, title])}
         title={title}
         titleColor={dojoId === null ? 'secondary' : 'primary'}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.openOverlay}
       />
-      <BottomSheet isFullHeight title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <BottomSheet isFullHeight title={label} control={sheet}>
         <DojoPicker dojoId={dojoId} onChange={selectDojo} />
         {dojoId !== null && (
           <Button variant="neutral" label={t('dojo.none')} onPress={() => selectDojo(null)} />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { IconTile, InitialTile } from '@/components/common/Tile';
 import { useFormatters } from '@/hooks/common/useLocalization';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { usePerson } from '@/hooks/registry/usePersons';
 
 import { PersonPicker } from './PersonPicker';
@@ -23,14 +23,13 @@ type PersonFieldProps = {
 export function PersonField({ label, personId, isOptional, onChange }: PersonFieldProps) {
   const { t } = useTranslation();
   const { formatAffiliation, joinList } = useFormatters();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const { data: person, isPlaceholderData } = usePerson(personId);
   const personName = person === null && !isPlaceholderData ? t('common.deleted') : person?.name;
   const title = personId === null ? t('person.choose') : (personName ?? '');
 
   function selectPerson(id: string | null) {
-    setIsOpen(false);
-    onChange(id);
+    sheet.closeOverlay(() => onChange(id));
   }
 
   return (
@@ -41,9 +40,9 @@ export function PersonField({ label, personId, isOptional, onChange }: PersonFie
         title={title}
         subtitle={person ? formatAffiliation(person) : label}
         trailing={<Icon name="expand-more" color="primary" />}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.openOverlay}
       />
-      <BottomSheet isFullHeight title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <BottomSheet isFullHeight title={label} control={sheet}>
         <PersonPicker role="radio" selectedIds={[personId]} onPressPerson={selectPerson} />
         {isOptional && personId !== null && (
           <Button variant="neutral" label={t('person.none')} onPress={() => selectPerson(null)} />

@@ -1,11 +1,10 @@
-import { useState } from 'react';
-
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { RowGroup } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { SelectableRow } from '@/components/common/SelectableRow';
 import type { SingleSelectProps } from '@/components/common/SingleSelectProps';
+import { useOverlay } from '@/hooks/common/useOverlay';
 
 type OptionRowProps<Value> = SingleSelectProps<Value> & { icon: IconName; value: Value };
 
@@ -18,17 +17,16 @@ export function OptionRow<Value extends string>({
   value,
   onChange,
 }: OptionRowProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
 
   function selectOption(option: Value) {
-    setIsOpen(false);
-    onChange(option);
+    sheet.closeOverlay(() => onChange(option));
   }
 
   return (
     <>
-      <ListRow icon={icon} title={label} value={getOptionLabel(value)} onPress={() => setIsOpen(true)} />
-      <BottomSheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <ListRow icon={icon} title={label} value={getOptionLabel(value)} onPress={sheet.openOverlay} />
+      <BottomSheet title={label} control={sheet}>
         <RowGroup>
           {options.map((option) => (
             <SelectableRow

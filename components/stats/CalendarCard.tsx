@@ -8,6 +8,7 @@ import { QueryFallback } from '@/components/common/QueryFallback';
 import { Stepper } from '@/components/common/Stepper';
 import { SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { useMonthSummary } from '@/hooks/stats/useStats';
 import type { IsoDate } from '@/lib/dates';
 
@@ -20,7 +21,8 @@ export function CalendarCard({ monthDate, onStepMonth }: CalendarCardProps) {
   const { t } = useTranslation();
   const { formatDate, formatQuantity } = useFormatters();
   const query = useMonthSummary(monthDate);
-  const [daySheet, setDaySheet] = useState({ date: monthDate, isOpen: false });
+  const [selectedDate, setSelectedDate] = useState(monthDate);
+  const daySheet = useOverlay();
   if (!query.data) return <QueryFallback query={query} />;
 
   const { range, practiceCount, totalMinutes, suburiTotal } = query.data;
@@ -34,7 +36,13 @@ export function CalendarCard({ monthDate, onStepMonth }: CalendarCardProps) {
           onStep={onStepMonth}
         />
       </View>
-      <CalendarGrid summary={query.data} onPressDay={(date) => setDaySheet({ date, isOpen: true })} />
+      <CalendarGrid
+        summary={query.data}
+        onPressDay={(date) => {
+          setSelectedDate(date);
+          daySheet.openOverlay();
+        }}
+      />
       <Divider />
       <MetricRow
         isCentered
@@ -44,7 +52,7 @@ export function CalendarCard({ monthDate, onStepMonth }: CalendarCardProps) {
           { value: suburiTotal, label: t('stats.suburiCount') },
         ]}
       />
-      <DaySheet {...daySheet} onClose={() => setDaySheet({ ...daySheet, isOpen: false })} />
+      <DaySheet date={selectedDate} control={daySheet} />
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { useOpponentRanking } from '@/hooks/stats/useStats';
 import type { StatsPeriod } from '@/lib/statsPeriods';
 import type { OpponentTotal } from '@/services/stats/opponentStats';
@@ -24,14 +24,15 @@ export function RankingCard({ period }: { period: StatsPeriod }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { formatNumber, joinList } = useFormatters();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useOverlay();
   const query = useOpponentRanking(period);
   const ranking = query.data ?? [];
   const maxCount = ranking[0]?.jigeikoCount ?? 1;
 
   function openPerson(personId: string) {
-    setIsSheetOpen(false);
-    navigation.navigate('PersonDetail', { personId });
+    const navigateToPerson = () => navigation.navigate('PersonDetail', { personId });
+    if (sheet.isOpen) sheet.closeOverlay(navigateToPerson);
+    else navigateToPerson();
   }
 
   const renderRow = ({ personId, name, jigeikoCount }: OpponentTotal, index: number) => (
@@ -62,14 +63,9 @@ export function RankingCard({ period }: { period: StatsPeriod }) {
         <View style={styles.rows}>{ranking.slice(0, MAX_CARD_ROW_COUNT).map(renderRow)}</View>
       )}
       {ranking.length > MAX_CARD_ROW_COUNT && (
-        <Button
-          size="sm"
-          variant="secondary"
-          label={t('common.seeAll')}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <Button size="sm" variant="secondary" label={t('common.seeAll')} onPress={sheet.openOverlay} />
       )}
-      <BottomSheet title={t('stats.ranking')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+      <BottomSheet title={t('stats.ranking')} control={sheet}>
         <FlatList
           data={ranking}
           initialNumToRender={20}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
@@ -6,6 +6,7 @@ import { BottomSheet } from '@/components/common/BottomSheet';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { SheetEntryList } from '@/components/log/SheetEntryList';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { useWorkoutImport } from '@/hooks/workouts/useWorkoutImport';
 import type { ImportableWorkout } from '@/services/workouts/workoutLinks';
 
@@ -22,8 +23,7 @@ export function WorkoutList({ caption, items, practiceId }: WorkoutListProps) {
   const { t } = useTranslation();
   const { importAsNewPractice, linkToPractice } = useWorkoutImport();
   const [selectedItem, setSelectedItem] = useState<ImportableWorkout | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const actionAfterDismissRef = useRef<(() => void) | null>(null);
+  const sheet = useOverlay();
 
   function getBadgeLabel({ candidatePractices }: ImportableWorkout): string | null {
     const practices = candidatePractices.filter(({ id }) => practiceId === undefined || id === practiceId);
@@ -36,14 +36,8 @@ export function WorkoutList({ caption, items, practiceId }: WorkoutListProps) {
   function selectWorkout(item: ImportableWorkout) {
     if (practiceId) return linkToPractice(item.workout, practiceId);
     if (item.candidatePractices.length === 0) return importAsNewPractice(item.workout);
-    actionAfterDismissRef.current = null;
     setSelectedItem(item);
-    setIsSheetOpen(true);
-  }
-
-  function closeSheetThenRun(action: () => void) {
-    actionAfterDismissRef.current = action;
-    setIsSheetOpen(false);
+    sheet.openOverlay();
   }
 
   return (
@@ -58,22 +52,17 @@ export function WorkoutList({ caption, items, practiceId }: WorkoutListProps) {
         />
       ))}
       {selectedItem && (
-        <BottomSheet
-          title={t('workout.choosePractice')}
-          isOpen={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
-          onDismiss={() => actionAfterDismissRef.current?.()}
-        >
+        <BottomSheet title={t('workout.choosePractice')} control={sheet}>
           <SheetEntryList
             entries={selectedItem.candidatePractices}
-            onPressEntry={({ id }) => closeSheetThenRun(() => linkToPractice(selectedItem.workout, id))}
+            onPressEntry={({ id }) => sheet.closeOverlay(() => linkToPractice(selectedItem.workout, id))}
           />
           <Card variant="rows">
             <ListRow
               icon="add"
               title={t('practice.newTitle')}
               subtitle={t('workout.newPracticeDetail')}
-              onPress={() => closeSheetThenRun(() => importAsNewPractice(selectedItem.workout))}
+              onPress={() => sheet.closeOverlay(() => importAsNewPractice(selectedItem.workout))}
             />
           </Card>
         </BottomSheet>

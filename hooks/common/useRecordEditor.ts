@@ -1,21 +1,20 @@
 import { useRef } from 'react';
-import type { FieldValues } from 'react-hook-form';
 
+import { findRecord } from '@/database/reads';
+import { deleteUnusedRecord } from '@/database/writes';
+import type { TableName } from '@/lib/schemas/entities';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { useConfirmedDelete, type DeletePrompt } from './useConfirmedDelete';
-import { useEditor, type EditorOptions } from './useEditor';
+import { useEditor, type EditorOptions, type FormValues } from './useEditor';
+import { useServiceMutation } from './useServiceMutation';
 
-type RecordEditorOptions<Values, Output> = Omit<EditorOptions<Values, Output>, 'writeRecord'> & {
+type RecordEditorOptions<Values, Output> = Omit<EditorOptions<Values, Output>, 'writeRecord' | 'onCancel'> & {
+  tableName: TableName;
   id: string;
   isSaved: boolean;
   createRecord(context: ServiceContext, id: string, values: NoInfer<Output>): Promise<void>;
-  updateRecord(
-    context: ServiceContext,
-    id: string,
-    changes: Partial<NoInfer<Output>>,
-    previousValues: NoInfer<Values>,
-  ): Promise<void>;
+  updateRecord(context: ServiceContext, id: string, changes: Partial<NoInfer<Output>>): Promise<void>;
   deleteRecord(context: ServiceContext, id: string): Promise<void>;
   deletePrompt: DeletePrompt;
   /** Set when the record's detail screen is below the editor; a delete closes both. */
@@ -23,22 +22,24 @@ type RecordEditorOptions<Values, Output> = Omit<EditorOptions<Values, Output>, '
 };
 
 /** An editor of one database record: the first save creates it, and later saves write the changed fields. */
-export function useRecordEditor<Values extends FieldValues, Output extends FieldValues>(
+export function useRecordEditor<Values extends FormValues, Output extends FormValues>(
   options: RecordEditorOptions<Values, Output>,
 ) {
-  const { id, isSaved, schema, storedValues, onSaved } = options;
+  const { tableName, id } = options;
   const confirmAndDelete = useConfirmedDelete(options.deleteRecord);
-  // isSaved lags behind the first save until the editor's query has refetched.
-  const isCreatedRef = useRef(isSaved);
+  const deleteIfUnused = useServiceMutation(deleteUnusedRecord);
+  // Opening a child screen saves a new record even when the user has entered nothing.
+  const isCreatedWithoutInputRef = useRef(false);
 
   const editor = useEditor({
-    schema,
-    storedValues,
-    onSaved,
-    async writeRecord(context, { values, changes, previousValues }) {
-      if (isCreatedRef.current) return options.updateRecord(context, id, changes, previousValues);
+    ...options,
+    async writeRecord(context, { values, changes }) {
+      if (await findRecord(context, tableName, id)) return options.updateRecord(context, id, changes);
       await options.createRecord(context, id, values);
-      isCreatedRef.current = true;
+      isCreatedWithoutInputRef.current = Object.keys(changes).length === 0;
+    },
+    onCancel() {
+      if (isCreatedWithoutInputRef.current) void deleteIfUnused(tableName, id);
     },
   });
 
@@ -47,5 +48,5 @@ export function useRecordEditor<Values extends FieldValues, Output extends Field
       editor.closeScreens(options.hasDetailScreen ? 2 : 1);
   }
 
-  return { ...editor, deleteAndClose: isSaved ? deleteAndClose : null };
+  return { ...editor, deleteAndClose: options.isSaved ? deleteAndClose : null };
 }

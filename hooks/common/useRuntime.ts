@@ -13,7 +13,7 @@ export type Runtime = {
   serviceContext: ServiceContext;
   queryClient: QueryClient;
   syncEngine: SyncEngine;
-  /** Rereads the settings and the queries of the focused screen, and marks the other queries stale. */
+  /** Rereads the queries of the focused screen, and marks the other queries stale. */
   reloadData(): Promise<void>;
 };
 

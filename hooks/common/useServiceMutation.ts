@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MissingRecordError } from '@/database/writes';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { reportFailure } from '@/store/toastStore';
 
@@ -24,7 +25,10 @@ export function useServiceMutation<Arguments extends unknown[], Data>(
       await reloadData();
       return { isSuccess: true, data };
     } catch (error) {
-      reportFailure(error, t('errors.saveFailed'));
+      reportFailure(
+        error,
+        error instanceof MissingRecordError ? t('errors.missingTitle') : t('errors.saveFailed'),
+      );
       return { isSuccess: false };
     }
   };

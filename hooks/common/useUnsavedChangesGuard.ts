@@ -1,11 +1,14 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { requestConfirmation } from '@/store/dialogStore';
 
-/** Asks before Back or swipe-back discards changes. Returns a function that closes screens without asking. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
+/**
+ * Asks before Back or swipe-back discards changes, and calls `onCancel` when the user leaves that way.
+ * Returns a function that closes screens without either.
+ */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean, onCancel?: () => void) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const isClosingRef = useRef(false);
@@ -21,8 +24,19 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
     });
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isClosingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isClosingRef.current) {
+      if (!(await confirmDiscard())) return;
+      onCancel?.();
+    }
+    navigation.dispatch(data.action);
   });
+
+  useEffect(() => {
+    if (hasUnsavedChanges) return;
+    return navigation.addListener('beforeRemove', () => {
+      if (!isClosingRef.current) onCancel?.();
+    });
+  }, [hasUnsavedChanges, navigation, onCancel]);
 
   return (screenCount = 1) => {
     // After a slow save, the user may already have left this screen.

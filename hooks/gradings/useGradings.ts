@@ -38,6 +38,7 @@ export function useGradingEditor(id: string, { grading }: GradingEditorData) {
     reflection: grading?.reflection ?? '',
   };
   return useRecordEditor({
+    tableName: 'gradings',
     id,
     isSaved: grading !== null,
     schema,

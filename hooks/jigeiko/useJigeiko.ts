@@ -41,6 +41,7 @@ export function useJigeikoEditor(id: string, { entry, practice, defaults }: Jige
   const { personId, stance, notes, advice } = entry ?? defaults;
   const name = usePerson(personId).data?.name ?? t('common.deleted');
   return useRecordEditor({
+    tableName: 'jigeiko',
     id,
     isSaved: entry !== null,
     schema: jigeikoFormSchema,

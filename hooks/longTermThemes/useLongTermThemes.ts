@@ -50,6 +50,7 @@ export function useLongTermThemeEditor(id: string, theme: LongTermTheme | null) 
   const { t } = useTranslation();
   const storedValues = { text: theme?.text ?? '' };
   return useRecordEditor({
+    tableName: 'longTermThemes',
     id,
     isSaved: theme !== null,
     schema: longTermThemeFormSchema,

@@ -39,6 +39,7 @@ export function useMatchEditor(id: string, { match }: MatchEditorData) {
     award: match?.award ?? '',
   };
   return useRecordEditor({
+    tableName: 'matches',
     id,
     isSaved: match !== null,
     schema,
@@ -63,6 +64,7 @@ export function useBoutEditor(id: string, matchId: string, { bout, defaults }: B
   const { t } = useTranslation();
   const { personId, result, scored, conceded, teamPosition } = bout ?? defaults;
   const editor = useRecordEditor({
+    tableName: 'bouts',
     id,
     isSaved: bout !== null,
     schema: boutFormSchema,
@@ -80,12 +82,13 @@ export function useBoutEditor(id: string, matchId: string, { bout, defaults }: B
   /** The result follows the points until the user overrides the suggested one. */
   function setPoints(side: BoutSide, points: Technique[]) {
     editor.setField(side, points);
-    if (!isResultOverridden) editor.setField('result', suggestBoutResult(editor.form.getValues()));
+    if (!isResultOverridden)
+      editor.setField('result', suggestBoutResult({ ...editor.values, [side]: points }));
   }
 
   function setResult(nextResult: Bout['result']) {
     editor.setField('result', nextResult);
-    setIsResultOverridden(nextResult !== suggestBoutResult(editor.form.getValues()));
+    setIsResultOverridden(nextResult !== suggestBoutResult(editor.values));
   }
 
   return { ...editor, setPoints, setResult };

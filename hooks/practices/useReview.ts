@@ -7,17 +7,23 @@ import { useLocalization } from '@/hooks/common/useLocalization';
 import { useOptimisticValues } from '@/hooks/common/useOptimisticValues';
 import { useServiceMutation } from '@/hooks/common/useServiceMutation';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
-import { filterUnmetThemes } from '@/lib/carryOver';
+import { isOpen, isUnratedCopy } from '@/lib/carryOver';
 import type { Rating } from '@/lib/schemas/entities';
-import { findReviewData, finishReview, rateTheme, type ReviewData } from '@/services/practices/review';
-import { requestConfirmation } from '@/store/dialogStore';
+import { findReviewData, type ReviewData, type ReviewTheme } from '@/services/practices/findReviewData';
+import { finishReview, rateTheme } from '@/services/practices/review';
+import { requestChoice, requestConfirmation } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
 
 export function useReviewData(practiceId: string) {
   return useServiceQuery(['review', practiceId], (context) => findReviewData(context, practiceId));
 }
 
-export function useReview({ practice, themes: storedThemes, effect }: ReviewData) {
+function countCarriedThemes(themes: ReviewTheme[]): number {
+  const carriedThemes = themes.filter((theme) => isOpen(theme) && theme.exclusion === null);
+  return new Set(carriedThemes.map((theme) => theme.themeKey)).size;
+}
+
+export function useReview({ practice, themes: storedThemes }: ReviewData) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { today, formatters } = useLocalization();
@@ -30,12 +36,12 @@ export function useReview({ practice, themes: storedThemes, effect }: ReviewData
     ...theme,
     rating: ratings.getValue(theme.id, theme.rating),
   }));
-  const carriedThemeCount = effect === 'carryOver' ? filterUnmetThemes(themes).length : 0;
+  const unratedCopies = themes.filter(isUnratedCopy);
   const isFuturePlan = practice.status === 'planned' && practice.date > today;
 
   function setRating(themeId: string, rating: Rating) {
     playSelectionHaptic();
-    void ratings.setValue(themeId, rating, writeRating(themeId, rating));
+    void ratings.setValue(themeId, rating, writeRating(practice.id, themeId, rating));
   }
 
   const confirmMoveToToday = () =>
@@ -47,9 +53,25 @@ export function useReview({ practice, themes: storedThemes, effect }: ReviewData
       confirmLabel: t('review.moveConfirm'),
     });
 
+  const requestDeferralChoice = () =>
+    requestChoice({
+      icon: 'redo',
+      tone: 'warning',
+      title: t('review.unratedTitle', { count: unratedCopies.length }),
+      message: unratedCopies.map(({ text }) => t('common.quotation', { text })).join('\n'),
+      confirmLabel: t('review.keepForNextTime'),
+      cancelLabel: t('review.finishAnyway'),
+    });
+
   async function finishAndClose() {
     if (isFuturePlan && !(await confirmMoveToToday())) return;
-    if (!(await writeFinishedReview(practice.id)).isSuccess) return;
+    const choice = unratedCopies.length > 0 ? await requestDeferralChoice() : null;
+    if (choice === 'dismiss') return;
+    const isDeferred = choice === 'confirm';
+    if (!(await writeFinishedReview(practice.id, { isDeferred })).isSuccess) return;
+    const carriedThemeCount = countCarriedThemes(
+      themes.map((theme) => (isUnratedCopy(theme) ? { ...theme, isDeferred } : theme)),
+    );
     playSuccessHaptic();
     showToast(
       'success',
@@ -62,7 +84,7 @@ export function useReview({ practice, themes: storedThemes, effect }: ReviewData
 
   return {
     themes,
-    carriedThemeCount,
+    carriedThemeCount: countCarriedThemes(themes),
     isFuturePlan,
     setRating,
     finishAndClose: () => runExclusively(finishAndClose),

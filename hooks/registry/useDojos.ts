@@ -23,6 +23,7 @@ export function useDojoEditor(id: string, dojo: Dojo | null) {
   const { t } = useTranslation();
   const name = dojo?.name ?? '';
   return useRecordEditor({
+    tableName: 'dojos',
     id,
     isSaved: dojo !== null,
     schema: dojoFormSchema,

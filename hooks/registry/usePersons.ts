@@ -34,6 +34,7 @@ export function usePersonEditor(id: string, person: Person | null) {
   const { t } = useTranslation();
   const name = person?.name ?? '';
   return useRecordEditor({
+    tableName: 'persons',
     id,
     isSaved: person !== null,
     schema: personFormSchema,

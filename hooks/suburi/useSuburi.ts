@@ -46,6 +46,7 @@ export function useSuburiTypeEditor(id: string, type: SuburiType | null) {
   const { t } = useTranslation();
   const storedValues = { name: type?.name ?? '' };
   return useRecordEditor({
+    tableName: 'suburiTypes',
     id,
     isSaved: type !== null,
     schema: suburiTypeFormSchema,

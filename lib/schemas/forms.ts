@@ -15,15 +15,14 @@ import {
 } from './formFields';
 import { rankSchema } from './settings';
 
-const themeFormSchema = ENTITY_SCHEMAS.themes
-  .pick({ id: true, carriedFromId: true })
-  .extend({ text: themeField });
+/** The new text of the theme `id`, which may be a new theme. A null or empty text removes the theme. */
+const themeEditSchema = z.object({ id: z.string(), text: themeField.nullable() });
 
 export function createPracticeFormSchema(status: Practice['status'], today: IsoDate) {
   return ENTITY_SCHEMAS.practices.pick({ startTime: true, dojoId: true, isVisiting: true }).extend({
     date: status === 'planned' ? z.iso.date() : createRecordDateField(today),
     durationMin: durationField,
-    themes: z.array(themeFormSchema),
+    themeEdits: z.array(themeEditSchema),
     newThemeText: themeField,
   });
 }
@@ -77,8 +76,10 @@ export function createRankFormSchema(today: IsoDate) {
 }
 
 export type PracticeFormValues = z.input<ReturnType<typeof createPracticeFormSchema>>;
-export type PracticeInput = Omit<z.output<ReturnType<typeof createPracticeFormSchema>>, 'newThemeText'>;
-export type ThemeInput = z.output<typeof themeFormSchema>;
+type PracticeFormOutput = z.output<ReturnType<typeof createPracticeFormSchema>>;
+export type PracticeInput = Omit<PracticeFormOutput, 'themeEdits' | 'newThemeText'> &
+  Partial<PracticeFormOutput>;
+export type ThemeEdit = z.output<typeof themeEditSchema>;
 export type JigeikoInput = z.output<typeof jigeikoFormSchema>;
 export type LongTermThemeInput = z.output<typeof longTermThemeFormSchema>;
 export type SuburiTypeInput = z.output<typeof suburiTypeFormSchema>;

@@ -24,6 +24,7 @@ export const common = {
   name: 'Name',
   memo: 'Memo',
   detailSeparator: ' · ',
+  quotation: '“{{text}}”',
   listSeparator: ', ',
   dayWithDetail: '{{day}}, {{detail}}',
   savedToast: 'Saved',

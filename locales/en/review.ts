@@ -6,15 +6,19 @@ export const review = {
   heading: 'How did it go?',
   editPractice: 'Edit practice',
   progress: '{{ratedCount}} of {{themeCount}} rated',
-  since: 'since {{date}}',
   carriesForward: 'Carries forward',
   unratedNotice: 'Unrated themes do not carry forward.',
   futureNotice: 'This practice is planned for {{date}}. Finishing the review moves it to today.',
-  effect: {
-    suggestion:
-      'A later practice is already reviewed, so your plans will not change. Unmet themes will be suggested when you plan.',
-    none: 'A later practice is already reviewed, so your plans will not change.',
+  exclusions: {
+    outOfRange:
+      'This will not carry forward: the practice is more than 30 days before your latest reviewed one.',
+    closedLater: 'This will not carry forward: you rated it ○ or △, or let it go, in a later practice.',
+    removedFromPlan: 'This will not carry forward: you removed it from your next practice.',
   },
+  unratedTitle_one: 'A carried theme is not rated',
+  unratedTitle_other: '{{count}} carried themes are not rated',
+  keepForNextTime: 'Keep for next time',
+  finishAnyway: 'Finish anyway',
   noThemesTitle: 'No themes to rate',
   noThemesMessage: 'Add what you worked on, or just finish the review.',
   addThemes: 'Add themes',

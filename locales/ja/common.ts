@@ -24,6 +24,7 @@ export const common = {
   name: '名前',
   memo: 'メモ',
   detailSeparator: '・',
+  quotation: '「{{text}}」',
   listSeparator: '、',
   dayWithDetail: '{{day}} {{detail}}',
   savedToast: '保存しました',

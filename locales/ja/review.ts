@@ -6,15 +6,18 @@ export const review = {
   heading: '稽古はどうでしたか？',
   editPractice: '稽古を編集',
   progress: '{{themeCount}}件中{{ratedCount}}件を評価',
-  since: '{{date}}から',
   carriesForward: '次回へ持ち越し',
   unratedNotice: '未評価の課題は持ち越されません。',
   futureNotice: 'この稽古は{{date}}の予定です。振り返りを完了すると、日付が今日に変わります。',
-  effect: {
-    suggestion:
-      'これより後の稽古が振り返り済みのため、予定には持ち越されません。できなかった課題は、予定を立てるときに候補として表示されます。',
-    none: 'これより後の稽古が振り返り済みのため、予定には持ち越されません。',
+  exclusions: {
+    outOfRange: '振り返り済みの最新の稽古より30日以上前のため、この課題は持ち越されません。',
+    closedLater: 'あとの稽古で○か△にしたか、持ち越しをやめたため、この課題は持ち越されません。',
+    removedFromPlan: '次の稽古から外したため、この課題は持ち越されません。',
   },
+  unratedTitle_one: '持ち越した課題が未評価です',
+  unratedTitle_other: '持ち越した課題{{count}}件が未評価です',
+  keepForNextTime: '次回に持ち越す',
+  finishAnyway: 'このまま完了',
   noThemesTitle: '評価する課題がありません',
   noThemesMessage: '取り組んだ課題を追加するか、このまま振り返りを完了してください。',
   addThemes: '課題を追加',

@@ -1,6 +1,7 @@
 import { toMetadataDatabase, type Database } from '@/database/Database';
 import { defineTransaction } from '@/database/defineTransaction';
 import { readSyncState } from '@/database/syncState';
+import { pickFields } from '@/lib/collections';
 import { isNewerVersion, mergeRecord, type MergeRule } from '@/lib/mergeRule';
 import { scaleProgress, type ProgressListener } from '@/lib/progress';
 import type { RecordMetadata, TableName } from '@/lib/schemas/entities';
@@ -67,10 +68,6 @@ async function writeCandidates(
   return changeCount !== initialChangeCount;
 }
 
-function pickSettings(settings: Settings, keys: string[]): Partial<Settings> {
-  return Object.fromEntries(Object.entries(settings).filter(([key]) => keys.includes(key)));
-}
-
 type PendingMerge = Required<MergeOptions> & {
   candidates: IncomingRecords;
   rank: Rank;
@@ -84,7 +81,10 @@ const commitMerge = defineTransaction(async (context: ServiceContext, merge: Pen
   const currentSettings = await readSettings(context);
   const changes = isNewerVersion(rank, currentSettings.rank) ? { ...settings, rank } : settings;
   const changedKeys = Object.keys(changes);
-  Object.assign(previousSettings, pickSettings(currentSettings, changedKeys));
+  Object.assign(
+    previousSettings,
+    pickFields(currentSettings, (key) => key in changes),
+  );
   await updateSettings(context, changes);
   return hasChangedRows || changedKeys.length > 0;
 });

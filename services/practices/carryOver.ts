@@ -1,73 +1,135 @@
-import { deleteRecord, updateRecord } from '@/database/writes';
-import { calculateCarryOverChanges, filterUnmetThemes } from '@/lib/carryOver';
+// Loads the part of the log that lib/carryOver.ts computes from.
+import { sql } from 'kysely';
+
+import { isInList } from '@/database/reads';
+import {
+  calculatePlanThemes,
+  CARRY_OVER_DAY_COUNT,
+  type PracticeTheme,
+  type ThemedPractice,
+} from '@/lib/carryOver';
+import { groupBy } from '@/lib/collections';
 import type { IsoDate } from '@/lib/dates';
+import type { Practice } from '@/lib/schemas/entities';
+import { toThemeKey } from '@/lib/themeKey';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-import { appendThemes, listThemes, type PracticeTheme } from './themes';
+type DatedPractice = Pick<Practice, 'id' | 'date'>;
 
-/** Selects the reviewed practices, latest first. */
-export function selectReviewedPractices({ database }: ServiceContext) {
-  return database
-    .selectFrom('practices')
-    .select(['id', 'date', 'reviewedAt'])
-    .where('status', '=', 'reviewed')
-    .orderBy('date', 'desc')
-    .orderBy('reviewedAt', 'desc');
+type ThemeRow = Omit<PracticeTheme, 'themeKey' | 'parent'> & {
+  practiceId: string;
+  deletedAt: number | null;
+  parentText: string;
+  parentOrder: number;
+  /** Null without a parent; the other two parent columns then have no meaning. */
+  parentDate: IsoDate | null;
+};
+
+/** Returns the reviewed practices that are a source for a plan on any of `planDates`, newest first. */
+async function listSources({ database }: ServiceContext, planDates: IsoDate[]): Promise<DatedPractice[]> {
+  const { rows } = await sql<DatedPractice>`
+    with ranges (endDate) as (
+      select distinct (select max(date) from practices where status = 'reviewed' and date <= value)
+      from json_each(${JSON.stringify(planDates)})
+    )
+    select distinct id, date from ranges cross join practices
+    where status = 'reviewed' and date between date(endDate, ${`-${CARRY_OVER_DAY_COUNT} days`}) and endDate
+    order by date desc, reviewedAt desc, id
+  `.execute(database);
+  return rows;
 }
 
-export function findLatestReviewedPractice(context: ServiceContext) {
-  return selectReviewedPractices(context).limit(1).executeTakeFirst();
+/** Returns the live themes and the removed copies of the practices. A chain also runs through deleted rows. */
+async function listThemeRows({ database }: ServiceContext, practiceIds: string[]): Promise<ThemeRow[]> {
+  // `union` drops repeated rows, so the recursion also ends on a chain that has a cycle.
+  const { rows } = await sql<ThemeRow>`
+    with recursive chains (themeId, linkId) as (
+      select id, id from main.themes
+      where ${isInList('practiceId', practiceIds)} and (deletedAt is null or carriedFromId is not null)
+      union
+      select themeId, carriedFromId from chains cross join main.themes on id = linkId
+      where carriedFromId is not null
+    ), chainTotals as (
+      select themeId, coalesce(min(linkId) filter (where carriedFromId is null), min(linkId)) as rootId,
+        count(*) filter (where rating = 'not' and linkId != themeId) as unmetCount
+      from chains left join main.themes on id = linkId group by themeId
+    )
+    select theme.id, theme.practiceId, theme.deletedAt, theme.text, theme.rating, theme.isDeferred,
+      theme.carriedFromId, theme."order", rootId, unmetCount,
+      parent.text as parentText, parent."order" as parentOrder, parentPractice.date as parentDate
+    from chainTotals
+    cross join main.themes as theme on theme.id = themeId
+    left join main.themes as parent on parent.id = theme.carriedFromId
+    left join main.practices as parentPractice on parentPractice.id = parent.practiceId
+    order by theme."order", theme.createdAt, theme.id
+  `.execute(database);
+  return rows;
 }
 
-/** Returns the unsaved copies that the new practice `practiceId` starts with. Their ids are stable across calls. */
-export async function buildCarriedThemes(
-  context: ServiceContext,
-  practiceId: string,
-): Promise<PracticeTheme[]> {
-  const source = await findLatestReviewedPractice(context);
-  if (!source) return [];
-  return filterUnmetThemes(await listThemes(context, source.id)).map((theme, order) => ({
-    id: `${practiceId}-${order}`,
-    text: theme.text,
-    rating: 'none',
-    carriedFromId: theme.id,
+function toPracticeTheme(row: ThemeRow): PracticeTheme {
+  const { id, text, rating, isDeferred, carriedFromId, order, rootId, unmetCount, parentDate } = row;
+  const parent =
+    parentDate === null ? null : { text: row.parentText, order: row.parentOrder, date: parentDate };
+  return {
+    id,
+    text,
+    themeKey: toThemeKey(text),
+    rating,
+    isDeferred,
+    carriedFromId,
     order,
-    carryCount: theme.carryCount + 1,
-    carriedSinceDate: theme.carriedSinceDate ?? source.date,
-  }));
+    rootId,
+    unmetCount,
+    parent,
+  };
 }
 
-export async function applyCarryOverToPlan(
+async function loadStoredThemes(
   context: ServiceContext,
-  sourceThemes: PracticeTheme[],
-  planId: string,
-): Promise<void> {
-  for (const change of calculateCarryOverChanges(sourceThemes, await listThemes(context, planId))) {
-    switch (change.type) {
-      case 'insert':
-        await appendThemes(context, planId, [{ ...change, id: context.generateId() }]);
-        break;
-      case 'relink':
-        await updateRecord(context, 'themes', change.themeId, { carriedFromId: change.carriedFromId });
-        break;
-      case 'delete':
-        await deleteRecord(context, 'themes', change.themeId);
-        break;
-    }
-  }
+  practices: DatedPractice[],
+): Promise<ThemedPractice[]> {
+  const rows = await listThemeRows(
+    context,
+    practices.map(({ id }) => id),
+  );
+  const rowsByPracticeId = groupBy(rows, (row) => row.practiceId);
+  return practices.map(({ id, date }) => {
+    const practiceRows = rowsByPracticeId.get(id) ?? [];
+    return {
+      id,
+      date,
+      themes: practiceRows.filter((row) => row.deletedAt === null).map(toPracticeTheme),
+      removedCopies: practiceRows.filter((row) => row.deletedAt !== null).map(toPracticeTheme),
+    };
+  });
 }
 
-/** Updates every plan that is dated on or after `sourceDate`. */
-export async function applyCarryOverToPlans(
+/** Returns `plans` with their stored themes, in the same order, and the reviewed practices that they carry from. */
+export async function loadCarryOverLog(context: ServiceContext, plans: DatedPractice[]) {
+  const sources = await listSources(
+    context,
+    plans.map(({ date }) => date),
+  );
+  const practices = await loadStoredThemes(context, [...plans, ...sources]);
+  return { plans: practices.slice(0, plans.length), reviewedPractices: practices.slice(plans.length) };
+}
+
+/** Maps the id of each plan, which may be unsaved, to the themes that it shows. */
+export async function getThemesByPlanId(
   context: ServiceContext,
-  sourceThemes: PracticeTheme[],
-  sourceDate: IsoDate,
-): Promise<void> {
-  const plans = await context.database
-    .selectFrom('practices')
-    .select('id')
-    .where('status', '=', 'planned')
-    .where('date', '>=', sourceDate)
-    .execute();
-  for (const plan of plans) await applyCarryOverToPlan(context, sourceThemes, plan.id);
+  datedPlans: DatedPractice[],
+): Promise<Map<string, PracticeTheme[]>> {
+  if (datedPlans.length === 0) return new Map();
+  const { plans, reviewedPractices } = await loadCarryOverLog(context, datedPlans);
+  return new Map(plans.map((plan) => [plan.id, calculatePlanThemes(plan, reviewedPractices)]));
+}
+
+/** Returns the themes that a practice shows. A reviewed practice shows its stored rows only. */
+export async function listThemes(
+  context: ServiceContext,
+  practice: Pick<Practice, 'id' | 'date' | 'status'>,
+): Promise<PracticeTheme[]> {
+  if (practice.status === 'planned')
+    return (await getThemesByPlanId(context, [practice])).get(practice.id) ?? [];
+  return (await loadStoredThemes(context, [practice])).flatMap(({ themes }) => themes);
 }

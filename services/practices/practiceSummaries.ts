@@ -2,19 +2,42 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { isInList, NO_LIMIT } from '@/database/reads';
 import { groupBy } from '@/lib/collections';
+import type { IsoDate } from '@/lib/dates';
+import type { Theme } from '@/lib/schemas/entities';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
+import { getThemesByPlanId } from './carryOver';
 import { buildPendingReviewCondition } from './practiceConditions';
 
 export type PracticeSummary = Awaited<ReturnType<typeof listPracticeSummaries>>[number];
 
 /** Selects practices with the name of their dojo. */
-export function selectPracticesWithDojo({ database }: ServiceContext) {
+function selectPracticesWithDojo({ database }: ServiceContext) {
   return database
     .selectFrom('practices')
     .leftJoin('dojos', 'dojos.id', 'practices.dojoId')
     .selectAll('practices')
     .select('dojos.name as dojoName');
+}
+
+/** Selects the plans dated on or after `startDate`, earliest first. */
+export function selectPlansFrom(context: ServiceContext, startDate: IsoDate) {
+  return selectPracticesWithDojo(context)
+    .where('status', '=', 'planned')
+    .where('date', '>=', startDate)
+    .orderBy('date')
+    .orderBy(sql`startTime nulls last`)
+    .orderBy('practices.createdAt');
+}
+
+/** Selects the reviewed practices, latest first. */
+export function selectReviewedPractices({ database }: ServiceContext) {
+  return database
+    .selectFrom('practices')
+    .selectAll()
+    .where('status', '=', 'reviewed')
+    .orderBy('date', 'desc')
+    .orderBy('reviewedAt', 'desc');
 }
 
 /** Returns the live practices that satisfy every condition, newest first, with what a list row shows. */
@@ -24,7 +47,11 @@ export async function listPracticeSummaries(
   limit = NO_LIMIT,
 ) {
   const practices = await selectPracticesWithDojo(context)
-    .select(sql<number>`(select count(*) from jigeiko where practiceId = practices.id)`.as('partnerCount'))
+    .select(
+      sql<number>`(
+        select count(distinct coalesce(personId, deletedPersonId, id)) from jigeiko where practiceId = practices.id
+      )`.as('partnerCount'),
+    )
     .select(buildPendingReviewCondition(getToday(context)).as('isPendingReview'))
     .where(({ and }) => and(conditions))
     .orderBy('practices.date', 'desc')
@@ -33,17 +60,21 @@ export async function listPracticeSummaries(
     .orderBy('practices.id', 'desc')
     .limit(limit)
     .execute();
-  const practiceIds = practices.map((practice) => practice.id);
+  const reviewedIds = practices.filter(({ status }) => status === 'reviewed').map(({ id }) => id);
   const themes = await context.database
     .selectFrom('themes')
-    .select(['practiceId', 'rating'])
-    .where(isInList('practiceId', practiceIds))
+    .select(['practiceId', 'text', 'rating'])
+    .where(isInList('practiceId', reviewedIds))
     .orderBy('order')
     .execute();
-  const themesByPracticeId = groupBy(themes, (theme) => theme.practiceId);
+  const plans = practices.filter(({ status }) => status === 'planned');
+  const themesByPracticeId = new Map<string, Pick<Theme, 'text' | 'rating'>[]>([
+    ...groupBy(themes, (theme) => theme.practiceId),
+    ...(await getThemesByPlanId(context, plans)),
+  ]);
   return practices.map((practice) => ({
     ...practice,
     recordType: 'practice' as const,
-    ratings: (themesByPracticeId.get(practice.id) ?? []).map((theme) => theme.rating),
+    themes: themesByPracticeId.get(practice.id) ?? [],
   }));
 }

@@ -45,13 +45,13 @@ describe('updatePractice', () => {
   it('keeps a theme that was added after the editor opened', async () => {
     const themes = [buildTheme({ text: 'Edited' }), buildTheme({ text: 'Synced' })];
     const context = await createContext(buildPractice({ id: 'practice' }), themes);
-    await updatePractice(context, 'practice', { themes: [] }, { themes: [themes[0]] });
+    await updatePractice(context, 'practice', { themeEdits: [{ id: themes[0].id, text: null }] });
     expect(await listLiveRecords(context, 'themes')).toMatchObject([{ text: 'Synced' }]);
   });
 
   it("keeps the practice's updatedAt when only a theme changes", async () => {
     const context = await createContext(buildPractice({ id: 'practice' }));
-    await updatePractice(context, 'practice', { themes: [buildTheme()] });
+    await updatePractice(context, 'practice', { newThemeText: 'A' });
     expect(await listLiveRecords(context, 'practices')).toMatchObject([{ updatedAt: 1 }]);
   });
 

@@ -1,14 +1,17 @@
-import { buildPractice, buildReviewedPractice, buildSuburiEntry, buildTheme } from '@/test/builders';
+import { buildPractice, buildSuburiEntry, buildTheme } from '@/test/builders';
 import { createTestContext, listLiveRecords } from '@/test/createTestContext';
+import { planWeek, WEEK } from '@/test/plannedWeek';
+import { logPractice, planPractice, removeTheme, reviewPractice } from '@/test/practiceActions';
 
-import { findReviewData, finishReview } from './review';
+import { findReviewData } from './findReviewData';
+import { finishReview } from './review';
 
 describe('finishReview', () => {
   it('leaves an unrated theme as none', async () => {
     const context = await createTestContext({
       records: { practices: [buildPractice({ id: 'practice' })], themes: [buildTheme()] },
     });
-    await finishReview(context, 'practice');
+    await finishReview(context, 'practice', { isDeferred: false });
     expect(await findReviewData(context, 'practice')).toMatchObject({
       practice: { status: 'reviewed' },
       themes: [{ rating: 'none' }],
@@ -19,30 +22,13 @@ describe('finishReview', () => {
     const context = await createTestContext({
       records: { practices: [buildPractice({ id: 'plan', date: '2027-01-10' })] },
     });
-    await finishReview(context, 'plan');
+    await finishReview(context, 'plan', { isDeferred: false });
     expect(await listLiveRecords(context, 'practices')).toMatchObject([{ date: '2027-01-09' }]);
   });
 });
 
 describe('findReviewData', () => {
-  const practices = [
-    ...[1, 2, 3, 4].map((day) =>
-      buildReviewedPractice({ id: `reviewed-${day}`, date: `2027-01-0${day}`, reviewedAt: day }),
-    ),
-    buildPractice({ id: 'earlier-plan', date: '2026-12-01' }),
-    buildPractice({ id: 'same-day-plan', date: '2027-01-04' }),
-  ];
-
-  it.each([
-    ['same-day-plan', 'carryOver'],
-    ['reviewed-4', 'carryOver'],
-    ['earlier-plan', 'suggestion'],
-    ['reviewed-2', 'suggestion'],
-    ['reviewed-1', 'none'],
-  ])('reports for %s the effect %s', async (practiceId, expectedEffect) => {
-    const context = await createTestContext({ records: { practices } });
-    expect((await findReviewData(context, practiceId)).effect).toBe(expectedEffect);
-  });
+  const practices = [buildPractice({ id: 'earlier-plan', date: '2026-12-01' })];
 
   it.each([
     [0, true],
@@ -54,14 +40,55 @@ describe('findReviewData', () => {
     expect((await findReviewData(context, 'earlier-plan')).isPossiblySkipped).toBe(expected);
   });
 
-  it('returns a finite carryCount for a carriedFromId cycle', async () => {
+  it('returns a finite unmetCount for a carriedFromId cycle', async () => {
     const themes = [
       buildTheme({ id: 'a', carriedFromId: 'b' }),
-      buildTheme({ id: 'b', practiceId: 'other', carriedFromId: 'a' }),
+      buildTheme({ id: 'b', practiceId: 'other', carriedFromId: 'a', rating: 'not' }),
     ];
     const context = await createTestContext({
       records: { practices: [buildPractice({ id: 'practice' })], themes },
     });
-    expect((await findReviewData(context, 'practice')).themes).toMatchObject([{ carryCount: 2 }]);
+    expect((await findReviewData(context, 'practice')).themes).toMatchObject([{ unmetCount: 1 }]);
+  });
+});
+
+describe('the exclusion of a theme', () => {
+  let context;
+
+  beforeEach(async () => {
+    context = await createTestContext();
+  });
+
+  const getExclusion = async (practiceId) => (await findReviewData(context, practiceId)).themes[0].exclusion;
+
+  it('is null in a late review when no later practice had the theme', async () => {
+    await logPractice(context, WEEK.friday, {});
+    expect(await getExclusion(await planPractice(context, WEEK.monday, ['A']))).toBeNull();
+  });
+
+  it('is null in the second review of a date whose first achieved the theme', async () => {
+    await logPractice(context, WEEK.friday, { A: 'achieved' });
+    expect(await getExclusion(await planPractice(context, WEEK.friday, ['A']))).toBeNull();
+  });
+
+  it.each([
+    ['not', null],
+    ['achieved', 'closedLater'],
+    ['none', 'closedLater'],
+  ])('after a later rating of %s is %s', async (rating, expected) => {
+    const { wednesday, friday } = await planWeek(context);
+    await reviewPractice(context, friday, { A: rating });
+    expect(await getExclusion(wednesday)).toBe(expected);
+  });
+
+  it('is outOfRange in a practice from last spring', async () => {
+    await logPractice(context, WEEK.friday, {});
+    expect(await getExclusion(await planPractice(context, '2026-04-10', ['A']))).toBe('outOfRange');
+  });
+
+  it('is removedFromPlan when the user removed it from the next plan', async () => {
+    const { monday } = await planWeek(context);
+    await removeTheme(context, await planPractice(context, WEEK.sunday), 'A');
+    expect(await getExclusion(monday)).toBe('removedFromPlan');
   });
 });

@@ -6,7 +6,6 @@ import { updateRecord } from '@/database/writes';
 import { getPracticeDefaults } from '@/lib/practiceDefaults';
 import type { Workout } from '@/lib/workout';
 import { filterImportableWorkouts, getWorkoutStart, sortByNearestStart } from '@/lib/workoutImport';
-import { buildCarriedThemes } from '@/services/practices/carryOver';
 import { listPracticeTemplates } from '@/services/practices/listPracticeTemplates';
 import { createPractice, UNLINKED_WORKOUT_FIELDS } from '@/services/practices/practices';
 import { listPracticeSummaries, type PracticeSummary } from '@/services/practices/practiceSummaries';
@@ -69,7 +68,6 @@ export const importWorkout = defineTransaction(async (context: ServiceContext, w
     durationMin: workout.durationMin,
     dojoId,
     isVisiting: false,
-    themes: await buildCarriedThemes(context, practiceId),
   });
   await linkWorkout(context, practiceId, workout);
   return practiceId;
