@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { defineConfig, type Project } from '@playwright/test';
 
-const SERVER_ADDRESS = '127.0.0.1:4173';
+const SERVER_ADDRESS = `127.0.0.1:${process.env.PREVIEW_PORT ?? 4173}`;
 const CHROMIUM_FILE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 

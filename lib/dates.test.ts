@@ -28,8 +28,11 @@ describe('parseIsoDate', () => {
 });
 
 describe('parseIsoTime', () => {
-  it('round-trips a time that a clock change skips', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it("round-trips a time that today's clock change skips", () => {
     setTimeZone('Europe/Berlin');
+    jest.useFakeTimers({ now: new Date('2026-03-29T12:00') });
     expect(toIsoTime(parseIsoTime('02:30'))).toBe('02:30');
   });
 });

@@ -2,6 +2,7 @@ import { buildFixedWorkouts, createFakeWorkoutSource } from '@/dev/fakes/fakeWor
 import { getToday } from '@/services/ServiceContext';
 
 import { createFakeCloudFileStore } from './fakes/fakeCloudFileStore';
+import { createFakeDateTimePicker } from './fakes/fakeDateTimePicker';
 import { createFakeSyncFileNameStorage } from './fakes/fakeSyncFileNameStorage';
 
 /** Returns fake adapters on the database, settings and clock of a test context. */
@@ -16,7 +17,7 @@ export function createTestAdapters(context) {
     generateId: context.generateId,
     getCurrentTime: context.getCurrentTime,
     setColorScheme: jest.fn(),
-    dateTimePicker: { presentation: 'dialog', openDialog: jest.fn() },
+    dateTimePicker: createFakeDateTimePicker(),
     workoutSource: createFakeWorkoutSource('fixed', buildFixedWorkouts(getToday(context))),
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     cloudFileStore: createFakeCloudFileStore(),

@@ -1,5 +1,6 @@
 // Screen tests render the real app on real SQLite. Timers are fake, and each action waits until the app is idle.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
 import { App } from '@/app/App';
@@ -12,23 +13,34 @@ import { useToastStore } from '@/store/toastStore';
 import { createTestAdapters } from './createTestAdapters';
 import { createTestContext } from './createTestContext';
 
-// A navigation mounts a screen, whose query result mounts further queries.
-const RENDER_PASS_COUNT = 4;
+const MAX_IDLE_PASS_COUNT = 100;
+
+let commitCount = 0;
+
+/** Advances the timers 1 ms at a time until React commits nothing more. */
+export async function waitUntilIdle() {
+  for (let passIndex = 0; passIndex < MAX_IDLE_PASS_COUNT; passIndex += 1) {
+    const previousCommitCount = commitCount;
+    await act(() => jest.advanceTimersByTimeAsync(1));
+    if (commitCount === previousCommitCount) return;
+  }
+  throw new Error(`React is still committing after ${MAX_IDLE_PASS_COUNT} passes`);
+}
 
 export async function advanceTimers(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  for (let passIndex = 0; passIndex < RENDER_PASS_COUNT; passIndex += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(1));
-  }
+  await waitUntilIdle();
 }
-
-export const waitUntilIdle = () => advanceTimers(0);
 
 async function mountApp(adapters) {
   for (const store of [useDialogStore, useSettingsStore, useSyncStatusStore, useToastStore]) {
     store.setState(store.getInitialState());
   }
-  render(<App adapters={adapters} />);
+  render(
+    <Profiler id="App" onRender={() => (commitCount += 1)}>
+      <App adapters={adapters} />
+    </Profiler>,
+  );
   await waitUntilIdle();
 }
 
@@ -64,6 +76,10 @@ export async function renderApp({
     /** Opens the picker of the button `name` and selects the local `dateTime`. */
     async pickDateTime(name, dateTime) {
       await pressButton(name);
+      if (adapters.dateTimePicker.presentation === 'inline') {
+        await dispatchEvent(screen.getByTestId('inlinePicker'), 'select', new Date(dateTime));
+        return pressButton('Done');
+      }
       const [options] = adapters.dateTimePicker.openDialog.mock.lastCall;
       await act(async () => options.onSelect(new Date(dateTime)));
       await waitUntilIdle();
@@ -86,7 +102,10 @@ export async function dispatchEvent(element, eventName, ...eventData) {
   await waitUntilIdle();
 }
 
-export const pressElement = (element) => dispatchEvent(element, 'press');
+/** Without a `position` of pageX and pageY, a press is never taken for the second tap of a double tap. */
+export const buildPressEvent = (position = {}) => ({ timeStamp: Date.now(), nativeEvent: position });
+
+export const pressElement = (element, position) => dispatchEvent(element, 'press', buildPressEvent(position));
 
 /** Presses the last match, which is the one in the topmost sheet or dialog. */
 export const pressControl = (role, name) => pressElement(screen.getAllByRole(role, { name }).at(-1));

@@ -9,6 +9,7 @@ import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { StatsScreen } from '@/app/stats/StatsScreen';
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/components/theme/metrics';
 import { usePalette } from '@/components/theme/usePalette';
 import { playSelectionHaptic } from '@/hooks/common/haptics';
@@ -43,8 +44,18 @@ export function TabNavigator() {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarStyle,
+        tabBarButton: ({ 'aria-selected': isSelected, role, style, onPress, children }) => (
+          <Touchable
+            role={role}
+            label={t(`tabs.${route.name}`)}
+            aria-selected={isSelected}
+            onPress={onPress}
+            style={style}
+          >
+            {children}
+          </Touchable>
+        ),
         tabBarLabelPosition: 'below-icon',
-        tabBarAccessibilityLabel: t(`tabs.${route.name}`),
         tabBarIcon: ({ focused }) => (
           <Icon name={TAB_ICONS[route.name]} size="md" color={focused ? 'accent' : 'secondary'} />
         ),

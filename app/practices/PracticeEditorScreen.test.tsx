@@ -10,6 +10,7 @@ import {
 } from '@/test/builders';
 import { listLiveRecords } from '@/test/createTestContext';
 import {
+  buildPressEvent,
   dispatchEvent,
   openTab,
   pressButton,
@@ -164,8 +165,8 @@ describe('saving', () => {
     const { context } = await openNewPractice();
     const saveButton = screen.getByRole('button', { name: 'Save' });
     await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
+      fireEvent.press(saveButton, buildPressEvent());
+      fireEvent.press(saveButton, buildPressEvent());
     });
     await waitUntilIdle();
     expect(await listLiveRecords(context, 'practices')).toHaveLength(1);

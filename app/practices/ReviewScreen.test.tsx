@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPractice, buildReviewedPractice, buildTheme } from '@/test/builders';
 import { listLiveRecords } from '@/test/createTestContext';
-import { dispatchEvent, pressButton, renderApp, selectOption } from '@/test/renderApp';
+import { buildPressEvent, dispatchEvent, pressButton, renderApp, selectOption } from '@/test/renderApp';
 
 async function openReview(date = '2027-01-09') {
   const app = await renderApp({
@@ -30,7 +30,7 @@ describe('a rating tap', () => {
   it('shows before the write completes', async () => {
     const { context } = await openReview();
     context.sqlDriver.executeStatement = () => new Promise(() => {});
-    fireEvent.press(screen.getByRole('radio', { name: 'So-so' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'So-so' }), buildPressEvent());
     expect(screen.getByRole('radio', { name: 'So-so' })).toBeChecked();
   });
 

@@ -2,7 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSuburiEntry, buildSuburiType } from '@/test/builders';
 import { listLiveRecords } from '@/test/createTestContext';
-import { advanceTimers, dispatchEvent, openTab, pressButton, renderApp, typeText } from '@/test/renderApp';
+import {
+  buildPressEvent,
+  advanceTimers,
+  dispatchEvent,
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '@/test/renderApp';
 
 async function openQuickSuburi(count = 0) {
   const app = await renderApp({ records: { suburiEntries: count > 0 ? [buildSuburiEntry({ count })] : [] } });
@@ -14,7 +22,7 @@ describe('the step buttons', () => {
   it('store 30 rapid taps when the user leaves at once', async () => {
     await openQuickSuburi();
     const increaseButton = screen.getByLabelText('Increase Men');
-    for (let tapIndex = 0; tapIndex < 30; tapIndex += 1) fireEvent.press(increaseButton);
+    for (let tapIndex = 0; tapIndex < 30; tapIndex += 1) fireEvent.press(increaseButton, buildPressEvent());
     await pressButton('Done');
     expect(screen.getByLabelText('Today’s suburi, 30')).toBeOnTheScreen();
   });

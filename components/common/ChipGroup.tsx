@@ -12,7 +12,7 @@ type ChipGroupProps<Value> = SingleSelectProps<Value> & {
   getOptionText?(option: Value): string;
 };
 
-/** A grid of chips: radio buttons, or plain buttons when `value` is undefined. */
+/** A grid of chips: radio buttons, or buttons that can be tapped repeatedly when `value` is undefined. */
 export function ChipGroup<Value extends string | number>({
   label,
   options,
@@ -36,6 +36,7 @@ export function ChipGroup<Value extends string | number>({
           text={getOptionText(option)}
           label={getOptionLabel(option)}
           isSelected={isSelectable ? option === value : undefined}
+          isRepeatable={!isSelectable}
           onPress={() => onChange(option)}
           style={styles.chip}
         />

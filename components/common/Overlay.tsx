@@ -5,6 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '@/components/theme/usePalette';
 import type { OverlayControl } from '@/hooks/common/useOverlay';
 
+import { ignoreDoubleTap } from './ignoreDoubleTap';
+
 type OverlayProps = { label: string; control: OverlayControl; children: ReactNode };
 
 /** A native modal over a backdrop. Android Back and a tap on the backdrop close it. */
@@ -30,7 +32,7 @@ export function Overlay({ label, control, children }: OverlayProps) {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => closeOverlay()}
+        onPress={ignoreDoubleTap(() => closeOverlay())}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
       />
       {children}

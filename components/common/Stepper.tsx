@@ -13,11 +13,23 @@ export function Stepper({ title, previousLabel, nextLabel, onStep }: StepperProp
   useAnnouncement(title);
   return (
     <View style={LAYOUT.row}>
-      <IconButton variant="plain" icon="chevron-left" label={previousLabel} onPress={() => onStep(-1)} />
+      <IconButton
+        isRepeatable
+        variant="plain"
+        icon="chevron-left"
+        label={previousLabel}
+        onPress={() => onStep(-1)}
+      />
       <AppText isCentered variant="label" style={LAYOUT.fill}>
         {title}
       </AppText>
-      <IconButton variant="plain" icon="chevron-right" label={nextLabel} onPress={() => onStep(1)} />
+      <IconButton
+        isRepeatable
+        variant="plain"
+        icon="chevron-right"
+        label={nextLabel}
+        onPress={() => onStep(1)}
+      />
     </View>
   );
 }

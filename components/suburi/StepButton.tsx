@@ -23,6 +23,7 @@ export function StepButton({ direction, label, disabled, onStep }: StepButtonPro
 
   return (
     <IconButton
+      isRepeatable
       icon={direction > 0 ? 'add' : 'remove'}
       variant={direction > 0 ? 'primary' : 'neutral'}
       label={label}

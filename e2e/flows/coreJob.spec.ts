@@ -6,7 +6,7 @@ test.beforeEach(({ app }) => app.launchApp());
 
 test('the unmet theme reaches the next plan and survives a restart', async ({ app, page }) => {
   await app.tapControl('New practice');
-  await app.findField('Add a theme').tap();
+  await app.tapLocator(app.findField('Add a theme'));
   // One tap on the field: it must keep the focus after each Return.
   await page.keyboard.type('Left foot\nSeme\nKiai', { delay: 20 });
   await app.saveForm();

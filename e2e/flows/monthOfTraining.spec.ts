@@ -63,7 +63,7 @@ for (const locale of ['en-GB', 'ja-JP']) {
 
       await test.step('import a visit and add a partner', async () => {
         await app.tapControl(t('home.importWorkout'));
-        await app.findText('642').tap();
+        await app.tapLocator(app.findText('642'));
         await app.tapControl(t('dojo.title'));
         await createInPicker(app, '明倫館');
         await app.tapControl(t('practice.visitingToggle'), 'switch');

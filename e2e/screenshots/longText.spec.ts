@@ -65,10 +65,10 @@ test('long text', async ({ app, page, locale, captureScreen }) => {
   await app.goBack();
   await app.openTab('Log');
   await captureScreen('text-log');
-  await app.findText(t('match.kinds.tournament')).tap();
+  await app.tapLocator(app.findText(t('match.kinds.tournament')));
   await captureScreen('text-match');
   await app.goBack();
   await app.openTab('Registry');
-  await app.findText(t('person.lastMetOn', { date: '' })).tap();
+  await app.tapLocator(app.findText(t('person.lastMetOn', { date: '' })));
   await captureScreen('text-person');
 });

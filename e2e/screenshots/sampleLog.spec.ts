@@ -25,10 +25,7 @@ test('Review', async ({ app, page, captureScreen }) => {
   const { t } = app;
   await app.tapControl(t('review.start'));
   for (const [index, rating] of ['achieved', 'not', 'soso'].entries()) {
-    await page
-      .getByRole('radio', { name: t(`rating.${rating}`), exact: true })
-      .nth(index)
-      .tap();
+    await app.tapLocator(page.getByRole('radio', { name: t(`rating.${rating}`), exact: true }).nth(index));
   }
   await captureScreen('review', app.findText(t('review.heading')));
   await app.tapControl(t('review.finish'));
@@ -48,7 +45,7 @@ test('long-term themes', async ({ app, captureScreen }) => {
   const { t } = app;
   await app.tapControl(t('common.seeAll'));
   await captureScreen('long-term-list');
-  await app.findText(t('grading.danTitle', { dan: t('dan.third') })).tap();
+  await app.tapLocator(app.findText(t('grading.danTitle', { dan: t('dan.third') })));
   await captureScreen('long-term-editor');
 });
 
@@ -59,9 +56,9 @@ test('workout import', async ({ app, captureScreen }) => {
   await app.tapControl(t('workout.typesTitle'));
   await captureScreen('workout-types');
   await app.goBack();
-  await app.findText(t('workout.matchesPlan')).tap();
+  await app.tapLocator(app.findText(t('workout.matchesPlan')));
   await captureScreen('workout-sheet');
-  await app.findText(t('practice.status.pendingReview')).tap();
+  await app.tapLocator(app.findText(t('practice.status.pendingReview')));
   await captureScreen('workout-linked', app.findControl(t('workout.unlink')));
 });
 
@@ -80,11 +77,11 @@ test('jigeiko', async ({ app, page, captureScreen }) => {
   await app.tapControl(t('review.partnersTitle'));
   await captureScreen('jigeiko-list');
   await app.tapControl(t('jigeiko.addPartners'));
-  await page.getByRole('checkbox').nth(1).tap();
-  await page.getByRole('checkbox').nth(3).tap();
+  await app.tapLocator(page.getByRole('checkbox').nth(1));
+  await app.tapLocator(page.getByRole('checkbox').nth(3));
   await captureScreen('jigeiko-partner-sheet');
   await app.closeOverlay();
-  await app.findText(new RegExp(t('jigeiko.reunion', { count: 1 }).replace('1', '\\d'))).tap();
+  await app.tapLocator(app.findText(new RegExp(t('jigeiko.reunion', { count: 1 }).replace('1', '\\d'))));
   await captureScreen('jigeiko-editor');
 });
 
@@ -101,20 +98,20 @@ test('Log, matches and gradings', async ({ app, page, captureScreen }) => {
   await app.tapControl(t('common.add'));
   await captureScreen('log-add-sheet');
   await app.closeOverlay();
-  await findFirstRow(t('rating.not')).tap();
+  await app.tapLocator(findFirstRow(t('rating.not')));
   await captureScreen('practice-reviewed');
   await app.goBack();
   await app.tapControl(t('log.filters.match'), 'radio');
   await captureScreen('log-matches');
-  await findFirstRow(t('match.kinds.tournament')).tap();
+  await app.tapLocator(findFirstRow(t('match.kinds.tournament')));
   await captureScreen('match');
-  await findFirstRow(t('bout.positions.chuken')).tap();
+  await app.tapLocator(findFirstRow(t('bout.positions.chuken')));
   await captureScreen('match-bout');
   await app.goBack();
   await app.goBack();
   await app.tapControl(t('log.filters.grading'), 'radio');
   await captureScreen('log-gradings');
-  await findFirstRow(t('grading.attempt', { number: 2 })).tap();
+  await app.tapLocator(findFirstRow(t('grading.attempt', { number: 2 })));
   await captureScreen('grading');
   await captureScreen('grading-end', app.findField(t('grading.reflection')));
   await app.goBack();
@@ -126,7 +123,7 @@ test('Stats', async ({ app, page, captureScreen }) => {
   const { t } = app;
   await app.openTab('Stats');
   await captureScreen('stats');
-  await page.getByRole('button', { name: t('stats.markers.event') }).tap();
+  await app.tapLocator(page.getByRole('button', { name: t('stats.markers.event') }));
   await captureScreen('stats-day-sheet');
   await app.closeOverlay();
   await app.tapControl(t('stats.intervals.month'), 'radio');

@@ -65,7 +65,7 @@ test('every workout imported', async ({ app, page, captureScreen }) => {
   await app.launchApp();
   for (const kcal of ['642', '518', '390']) {
     await app.tapControl(t('home.importWorkout'));
-    await app.findText(kcal).tap();
+    await app.tapLocator(app.findText(kcal));
     await app.saveForm();
   }
   await app.tapControl(t('practice.status.pendingReview'));

@@ -1,6 +1,7 @@
 import { createI18n } from '@/locales/createI18n';
 
 const START_TIME = '2027-01-09T12:00:00+09:00';
+const TAP_INTERVAL_MS = 420;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 /** Operates the preview by touch. Names are the visible labels, in `language`. */
@@ -18,7 +19,16 @@ export async function createAppDriver(page, language) {
   }
 
   const findField = (label) => page.getByRole('textbox', { name: label, exact: true });
-  const tapControl = (name, role = 'button') => findControl(name, role).tap();
+
+  let lastTapTime = 0;
+  /** Waits first, because the app ignores the second tap of a double tap. */
+  async function tapLocator(locator) {
+    await page.waitForTimeout(Math.max(0, lastTapTime + TAP_INTERVAL_MS - Date.now()));
+    await locator.tap();
+    lastTapTime = Date.now();
+  }
+
+  const tapControl = (name, role = 'button') => tapLocator(findControl(name, role));
   const sendTouch = (type, touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
 
   async function startTouch(locator) {
@@ -36,6 +46,7 @@ export async function createAppDriver(page, language) {
     findControl,
     findField,
     tapControl,
+    tapLocator,
     startTouch,
     endTouch,
     findText: (text) => page.getByText(text).filter({ visible: true }).last(),
@@ -44,10 +55,11 @@ export async function createAppDriver(page, language) {
     saveForm: () => tapControl(t('common.save')),
 
     rateTheme: (text, rating) =>
-      page
-        .getByRole('radiogroup', { name: text })
-        .getByRole('radio', { name: t(`rating.${rating}`), exact: true })
-        .tap(),
+      tapLocator(
+        page
+          .getByRole('radiogroup', { name: text })
+          .getByRole('radio', { name: t(`rating.${rating}`), exact: true }),
+      ),
 
     async launchApp(options = {}) {
       await page.goto(`/?${new URLSearchParams(options)}`);

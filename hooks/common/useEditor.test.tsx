@@ -5,7 +5,8 @@ import { synchronizeLog } from '@/services/sync/synchronizeLog';
 import { buildLongTermTheme, buildPractice } from '@/test/builders';
 import { createTestContext, listLiveRecords } from '@/test/createTestContext';
 import { createFakeSyncFileNameStorage } from '@/test/fakes/fakeSyncFileNameStorage';
-import { advanceTimers, pressButton, renderApp, typeText } from '@/test/renderApp';
+import { advanceTimers, pressButton, renderApp, typeText, waitUntilIdle } from '@/test/renderApp';
+import { suspendNextCall } from '@/test/transfer';
 
 describe('a sync while an editor is open', () => {
   const records = {
@@ -67,4 +68,37 @@ it("keeps a new record's date and text past midnight", async () => {
   expect(await listLiveRecords(context, 'practices')).toMatchObject([
     { date: '2027-01-09', durationMin: 60 },
   ]);
+});
+
+it('writes text that was typed during a slow save with the next save', async () => {
+  const { context } = await renderApp();
+  await pressButton('New practice');
+  await typeText('Duration (min)', '60');
+  const { resumeCall } = suspendNextCall(context.sqlDriver, 'executeStatement');
+  await pressButton('Suburi');
+  await typeText('Duration (min)', '75');
+  resumeCall();
+  await waitUntilIdle();
+  await pressButton('Done');
+  await pressButton('Save');
+  expect(await listLiveRecords(context, 'practices')).toMatchObject([{ durationMin: 75 }]);
+});
+
+describe('Back from a new editor that opened a child screen', () => {
+  it.each([
+    ['leaves no record when nothing was entered', [], 0],
+    ['keeps the record when something was entered there', ['Increase Men'], 1],
+  ])('%s', async (_title, buttonNames, expectedCount) => {
+    const { context } = await renderApp();
+    for (const name of ['New practice', 'Suburi', ...buttonNames, 'Done', 'Back']) await pressButton(name);
+    expect(await listLiveRecords(context, 'practices')).toHaveLength(expectedCount);
+  });
+});
+
+it('does not reread the settings when it saves a record', async () => {
+  const { context } = await renderApp();
+  await pressButton('New practice');
+  const getItem = jest.spyOn(context.settingsStorage, 'getItem');
+  await pressButton('Save');
+  expect(getItem).not.toHaveBeenCalled();
 });

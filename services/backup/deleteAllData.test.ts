@@ -71,7 +71,7 @@ it('is undone by restoring an export', async () => {
   const json = await exportJson(phone);
   await deletePhoneData();
   await restoreJson(phone, json);
-  expect(await exportJson(phone)).toBe(EXPORT_JSON);
+  expect(await exportJson(phone)).toBe(json);
 });
 
 it('keeps the log empty when a pull was running', async () => {
@@ -118,9 +118,10 @@ describe('with includesCloudCopy', () => {
   });
 
   it('deletes nothing local when the cloud refuses', async () => {
+    const json = await exportJson(phone);
     cloud.setFault('refused');
     await expect(deletePhoneData({ includesCloudCopy: true })).rejects.toMatchObject({ reason: 'refused' });
-    expect(await exportJson(phone)).toBe(EXPORT_JSON);
+    expect(await exportJson(phone)).toBe(json);
   });
 
   it('rejects offline although the store accepts deletions', async () => {

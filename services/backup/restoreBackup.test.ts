@@ -23,8 +23,9 @@ async function createRestoredContext(json = EXPORT_JSON) {
 
 it('changes nothing when the same file is restored twice', async () => {
   const context = await createRestoredContext();
+  const initialJson = await exportJson(context);
   await restoreJson(context, EXPORT_JSON);
-  expect(await exportJson(context)).toBe(EXPORT_JSON);
+  expect(await exportJson(context)).toBe(initialJson);
 });
 
 it("keeps the file's updatedAt", async () => {

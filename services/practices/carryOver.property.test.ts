@@ -78,8 +78,10 @@ const PRACTICE_ACTIONS = {
 const LOG_ACTIONS = {
   async plan(phone, { date }, history) {
     history.themeCount += 1;
-    const id = await planPractice(phone, date, [String(history.themeCount)]);
+    const text = String(history.themeCount);
+    const id = await planPractice(phone, date, [text]);
     writeEntry(phone, id, { id, date });
+    writeThemeEntry(phone, id, { text }, { rating: 'none', isTyped: true });
   },
   async export(phone, _action, history) {
     history.backup = { json: await exportJson(phone), journal: new Map(phone.journal) };
@@ -137,6 +139,8 @@ function findLatestRating(phone, themeNumber, { droppedKeys }) {
   for (const { id } of reviewedPractices) {
     const key = `${id}/${themeNumber}`;
     const entry = phone.journal.get(key);
+    // Only a carried theme can be dropped. A typed one that is unrated or removed says nothing.
+    if (entry?.isTyped && (entry.isDeleted || entry.rating === 'none')) continue;
     if (entry) return entry.isDeleted ? null : entry.rating;
     if (droppedKeys.has(key)) return null;
   }

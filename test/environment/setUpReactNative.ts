@@ -15,6 +15,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(), useCalendars: jest.fn() }));
 
+// React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 6;
+
 beforeEach(() => {
   useLocales.mockReturnValue([{ languageCode: 'en' }]);
   useCalendars.mockReturnValue([{ firstWeekday: 1, uses24hourClock: true }]);

@@ -1,0 +1,19 @@
+import type { GestureResponderEvent } from 'react-native';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+const DOUBLE_TAP_RADIUS = 24;
+
+// Shared by all controls: the first tap can move the layout, so that the second hits another row, screen or dialog.
+let lastTap = { time: -Infinity, x: 0, y: 0 };
+
+/** Returns a press handler that calls `onPress`, except for the second tap of a double tap. */
+export function ignoreDoubleTap(onPress: ((event: GestureResponderEvent) => void) | null | undefined) {
+  return (event: GestureResponderEvent) => {
+    // An activation by a screen reader or keyboard has no position; its distance is NaN, so it always counts.
+    const tap = { time: event.timeStamp, x: event.nativeEvent.pageX, y: event.nativeEvent.pageY };
+    const distance = Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y);
+    if (Math.abs(tap.time - lastTap.time) < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_RADIUS) return;
+    lastTap = tap;
+    onPress?.(event);
+  };
+}
