@@ -26,6 +26,8 @@ export const settingsSchema = z.object({
   language: z.enum(LANGUAGE_SETTINGS).default('system'),
   appearance: z.enum(APPEARANCE_SETTINGS).default('system'),
   workoutTypes: z.array(z.enum(WORKOUT_TYPES)).default(['fencing']),
+  /** True once this device has shown the health permission dialog. It is neither exported nor synced. */
+  hasRequestedHealthAccess: z.boolean().default(false),
   rank: rankSchema.default({ currentDan: null, danDate: null, updatedAt: 0 }),
   syncEnabled: z.boolean().default(false),
   lastSyncAt: z.int().nullable().default(null),
