@@ -1,5 +1,6 @@
 export const suburi = {
   title: 'Suburi',
+  explanation: 'Solo practice swings',
   quickTitle: 'Quick suburi',
   total: 'Total',
   hint: 'Hold − or + to count in tens. Tap a number to type it.',

@@ -1,5 +1,6 @@
 export const suburi = {
   title: '素振り',
+  explanation: '',
   quickTitle: '素振りを記録',
   total: '合計',
   hint: '−・＋の長押しで10本ずつ。数字をタップすると直接入力できます。',
