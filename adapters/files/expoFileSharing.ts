@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileSharing } from './FileSharing';
+import { saveJsonFile } from './saveJsonFile';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 // expo-document-picker copies each picked file into this cache subdirectory.
@@ -17,6 +19,8 @@ export const expoFileSharing: FileSharing = {
     file.write(json);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
+
+  saveJsonFile: Platform.select({ android: saveJsonFile }),
 
   async deleteCachedFiles() {
     for (const directoryName of [EXPORT_DIRECTORY_NAME, PICKED_FILE_DIRECTORY_NAME]) {
