@@ -1,6 +1,9 @@
 export const jigeiko = {
   title: 'Jigeiko',
+  explanation: 'Free sparring',
   partner: 'Partner',
+  partnersQuestion: 'Who did you practice with?',
+  partnersHint: 'Add partners and their advice',
   addPartners: 'Add partners',
   addSelected: 'Add {{count}} partners',
   alreadyAdded: 'Already added',

@@ -1,6 +1,9 @@
 export const jigeiko = {
   title: '地稽古',
+  explanation: '',
   partner: 'お相手',
+  partnersQuestion: '地稽古のお相手',
+  partnersHint: 'お相手とご指導を記録',
   addPartners: 'お相手を追加',
   addSelected: '{{count}}人を追加',
   alreadyAdded: '追加済み',

@@ -15,19 +15,17 @@ export async function createJigeiko(
   await insertRecord(context, 'jigeiko', { ...input, order }, id);
 }
 
-/** Appends one entry per person, each with that person's default stance. */
+/** Appends one entry per person, each with that person's default stance, and returns the entries' ids. */
 export const addPartners = defineTransaction(
   async (context: ServiceContext, practiceId: string, personIds: string[]) => {
+    const entryIds: string[] = [];
     for (const personId of personIds) {
+      const id = context.generateId();
       const stance = await getDefaultStance(context, personId);
-      await createJigeiko(context, context.generateId(), {
-        practiceId,
-        personId,
-        stance,
-        notes: '',
-        advice: '',
-      });
+      await createJigeiko(context, id, { practiceId, personId, stance, notes: '', advice: '' });
+      entryIds.push(id);
     }
+    return entryIds;
   },
 );
 
