@@ -1,6 +1,19 @@
 import { filterByName, sortByName } from './nameSearch';
 
-const NAMES = ['山田　太郎', '髙橋', '山﨑', '𠮷田', 'Müller', 'Satō', 'O’Neil', '100% Kendo', 'a_b'];
+const NAMES = [
+  '山田　太郎',
+  '髙橋',
+  '山﨑',
+  '𠮷田',
+  'Müller',
+  'Satō',
+  'O’Neil',
+  '100% Kendo',
+  'a_b',
+  'José García',
+  'Đorđe',
+  'Schnei\u00adder',
+];
 const RECORDS = [
   { name: '佐藤', phoneticName: 'さとう' },
   { name: '後藤', phoneticName: 'ゴトウ' },
@@ -24,6 +37,11 @@ describe('filterByName', () => {
     ["O'Neil", 'O’Neil'],
     ['%', '100% Kendo'],
     ['_', 'a_b'],
+    ['garcia jose', 'José García'],
+    ['dorde', 'Đorđe'],
+    ['schneider', 'Schnei\u00adder'],
+    ['Mül\u00adler', 'Müller'],
+    ['とう 佐', '佐藤'],
   ])('matches %j to %j only', (searchText, expectedName) => {
     expect(findNames(searchText)).toEqual([expectedName]);
   });
@@ -40,5 +58,10 @@ describe('filterByName', () => {
 describe('sortByName', () => {
   it('orders by phoneticName where there is one', () => {
     expect(sortByName(RECORDS.slice(0, 2)).map((record) => record.name)).toEqual(['後藤', '佐藤']);
+  });
+
+  it('sorts a modified letter under its base letter', () => {
+    const records = ['Emil', 'Đorđe', 'Dan'].map((name) => ({ name }));
+    expect(sortByName(records).map((record) => record.name)).toEqual(['Dan', 'Đorđe', 'Emil']);
   });
 });

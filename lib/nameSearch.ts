@@ -1,37 +1,35 @@
 import { compareStrings } from '@/lib/collections';
-
-const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
-const STANDARD_CHARACTERS: Record<string, string> = { 髙: '高', 﨑: '崎', '𠮷': '吉', '’': "'" };
-const VARIANT_PATTERN = new RegExp(Object.keys(STANDARD_CHARACTERS).join('|'), 'g');
+import { toSearchKey, toSearchWords } from '@/lib/searchKey';
 
 type NamedRecord = { name: string; phoneticName?: string | null };
+type NameKeys = { nameKey: string; sortKey: string };
 
-/** Folds width, diacritics, case, kana script, spaces and common kanji variants. */
-function toSearchKey(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET))
-    .replace(/\s/g, '')
-    .replace(VARIANT_PATTERN, (variant) => STANDARD_CHARACTERS[variant] ?? variant);
+// A list is filtered again on each keystroke, and on Android every `normalize` is a call into Java.
+const keysByRecord = new WeakMap<NamedRecord, NameKeys>();
+
+function getNameKeys(record: NamedRecord): NameKeys {
+  const cachedKeys = keysByRecord.get(record);
+  if (cachedKeys) return cachedKeys;
+  const nameKey = toSearchKey(record.name);
+  const keys = { nameKey, sortKey: record.phoneticName ? toSearchKey(record.phoneticName) : nameKey };
+  keysByRecord.set(record, keys);
+  return keys;
 }
 
-/** Returns the records whose `name` or `phoneticName` contains `searchText`, in their original order. */
+/** Returns the records that have every word of `searchText` in `name` or `phoneticName`, in their original order. */
 export function filterByName<Item extends NamedRecord>(records: Item[], searchText: string): Item[] {
-  const searchKey = toSearchKey(searchText);
-  if (searchKey === '') return records;
-  return records.filter(
-    ({ name, phoneticName }) =>
-      toSearchKey(name).includes(searchKey) || toSearchKey(phoneticName ?? '').includes(searchKey),
-  );
+  const words = toSearchWords(searchText);
+  if (words.length === 0) return records;
+  return records.filter((record) => {
+    const { nameKey, sortKey } = getNameKeys(record);
+    return words.every((word) => nameKey.includes(word) || sortKey.includes(word));
+  });
 }
 
 /** Sorts by `phoneticName` where there is one, so that Japanese names are in kana order. */
 export function sortByName<Item extends NamedRecord>(records: Item[]): Item[] {
   return records
-    .map((record) => ({ record, sortKey: toSearchKey(record.phoneticName ?? record.name) }))
+    .map((record) => ({ record, sortKey: getNameKeys(record).sortKey }))
     .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
     .map(({ record }) => record);
 }

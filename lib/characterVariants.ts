@@ -1,0 +1,47 @@
+/** Lowercase characters that Unicode normalization leaves alone, listed under the text that people type for them. */
+const VARIANTS_BY_STANDARD_FORM = {
+  a: 'ɑᶏⱥ',
+  b: 'ƀƃɓᵬᶀꞗ',
+  c: 'ƈȼɕꞓꞔ',
+  d: 'ðđƌȡɖɗᵭᶁᶑꟈ',
+  e: 'ǝɇəɛᶒᶓⱸꬳꬴ',
+  f: 'ƒᵮᶂꞙ',
+  g: 'ǥɠɡɣᶃꞡꬶ',
+  h: 'ħɦⱨꞕ',
+  i: 'ıɨɩᶖ',
+  j: 'ȷɉɟʄʝ',
+  k: 'ĸƙᶄⱪꝁꝃꝅꞣ',
+  l: 'łƚȴɫɬɭᶅⱡꝉꞎꬷꬸꬹ',
+  m: 'ɱᵯᶆꬺ',
+  n: 'ŋƞȵɲɳᵰᶇꞑꞥꬻ',
+  o: 'øɔɵᶗⱺꝋꝍꬿ',
+  p: 'ƥᵱᵽᶈꝑꝓꝕ',
+  q: 'ɋʠꝗꝙ',
+  r: 'ɍɼɽɾᵲᵳᶉꞧꭉꭋꭌ',
+  s: 'ȿʂᵴᶊꞩꟊ',
+  t: 'ŧƫƭȶʈᵵⱦ',
+  u: 'ʉʊᶙꞹꭎꭒ',
+  v: 'ʋᶌⱱⱴꝟ',
+  w: 'ⱳ',
+  x: 'ᶍꭖꭗꭘꭙ',
+  y: 'ƴɏỿꭚ',
+  z: 'ƶȥɀʐʑʒᵶᶎⱬ',
+  ae: 'æ',
+  oe: 'œ',
+  ss: 'ß',
+  th: 'þ',
+  σ: 'ς',
+  高: '髙',
+  崎: '﨑',
+  吉: '𠮷',
+  // The iOS keyboard replaces straight quotes and hyphens with these as the user types.
+  "'": '‘’ʻʼ',
+  '"': '“”„',
+  '-': '‐–—',
+};
+
+export const STANDARD_FORM_BY_VARIANT = new Map(
+  Object.entries(VARIANTS_BY_STANDARD_FORM).flatMap(([standardForm, variants]) =>
+    Array.from(variants, (variant) => [variant, standardForm] as const),
+  ),
+);
