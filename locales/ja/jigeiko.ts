@@ -2,7 +2,7 @@ export const jigeiko = {
   title: '地稽古',
   explanation: '',
   partner: 'お相手',
-  partnersQuestion: '地稽古のお相手',
+  partnersQuestion: 'どなたと稽古しましたか？',
   partnersHint: 'お相手とご指導を記録',
   addPartners: 'お相手を追加',
   addSelected: '{{count}}人を追加',
