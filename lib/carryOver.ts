@@ -44,6 +44,11 @@ export const isUnratedCopy = (theme: PracticeTheme) => theme.carriedFromId !== n
 export const isOpen = (theme: PracticeTheme) =>
   theme.rating === 'not' || (!isRated(theme) && theme.isDeferred);
 
+/** Returns the N of "Achieved on try N", or null unless `theme` is a carried theme that is rated achieved. */
+export function findAchievedTryNumber({ rating, unmetCount }: PracticeTheme): number | null {
+  return rating === 'achieved' && unmetCount > 0 ? unmetCount + 1 : null;
+}
+
 function filterSources(reviewedPractices: ThemedPractice[], planDate: IsoDate): ThemedPractice[] {
   const latestSource = reviewedPractices.find(({ date }) => date <= planDate);
   if (!latestSource) return [];

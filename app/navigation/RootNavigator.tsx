@@ -11,6 +11,7 @@ import { LongTermThemesScreen } from '@/app/longTermThemes/LongTermThemesScreen'
 import { BoutEditorScreen } from '@/app/matches/BoutEditorScreen';
 import { MatchEditorScreen } from '@/app/matches/MatchEditorScreen';
 import { PracticeEditorScreen } from '@/app/practices/PracticeEditorScreen';
+import { PracticePageScreen } from '@/app/practices/PracticePageScreen';
 import { ReviewScreen } from '@/app/practices/ReviewScreen';
 import { DojoDetailScreen } from '@/app/registry/DojoDetailScreen';
 import { DojoEditorScreen } from '@/app/registry/DojoEditorScreen';
@@ -36,6 +37,7 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PracticeEditor" component={PracticeEditorScreen} />
+        <Stack.Screen name="PracticePage" component={PracticePageScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Suburi" component={SuburiScreen} />
         <Stack.Screen name="JigeikoList" component={JigeikoListScreen} />

@@ -9,6 +9,7 @@ export type TabParamList = Record<'Home' | 'Log' | 'Stats' | 'Registry' | 'Setti
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PracticeEditor: { practiceId?: string; date?: IsoDate };
+  PracticePage: { practiceId: string };
   Review: { practiceId: string };
   /** Quick suburi when `practiceId` is absent. */
   Suburi: { practiceId?: string };

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,17 +7,18 @@ import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
-import { EmptyState } from '@/components/common/EmptyState';
 import { FooterSummary } from '@/components/common/FooterSummary';
 import { Footnote } from '@/components/common/Footnote';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { FallbackScreen, Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
+import { PartnersRow } from '@/components/jigeiko/PartnersRow';
+import { PracticeNoteField } from '@/components/practices/PracticeNoteField';
+import { PracticeSuburiRow } from '@/components/practices/PracticeSuburiRow';
 import { ThemeRatingCard } from '@/components/practices/ThemeRatingCard';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useOpenPracticeEditor } from '@/hooks/practices/useOpenPracticeEditor';
 import { useReview, useReviewData } from '@/hooks/practices/useReview';
 import type { ReviewData } from '@/services/practices/findReviewData';
 
@@ -39,8 +40,7 @@ function ReviewContent({ data }: { data: ReviewData }) {
   const { id: practiceId, date, dojoName, deletedDojoId, partnerCount } = data.practice;
   const themeCount = themes.length;
   const ratedCount = themes.filter((theme) => theme.rating !== 'none').length;
-  const openPracticeEditor = useOpenPracticeEditor();
-  const openEditor = () => openPracticeEditor(practiceId);
+  const openEditor = () => navigation.dispatch(StackActions.push('PracticeEditor', { practiceId }));
 
   return (
     <Screen
@@ -77,23 +77,19 @@ function ReviewContent({ data }: { data: ReviewData }) {
         <ThemeRatingCard key={theme.id} theme={theme} onRate={(rating) => setRating(theme.id, rating)} />
       ))}
       {themeCount === 0 && (
-        <EmptyState
-          isInline
-          icon="flag"
-          title={t('review.noThemesTitle')}
-          message={t('review.noThemesMessage')}
-          action={{ label: t('review.addThemes'), variant: 'secondary', onPress: openEditor }}
-        />
+        <RowGroup>
+          <ListRow
+            icon="flag"
+            title={t('review.addThemes')}
+            subtitle={t('review.addThemesDetail')}
+            onPress={openEditor}
+          />
+        </RowGroup>
       )}
+      <PracticeNoteField practiceId={practiceId} storedText={data.noteText} />
       <RowGroup>
-        <ListRow
-          icon="people-alt"
-          title={t('review.partnersTitle')}
-          subtitle={
-            partnerCount > 0 ? t('units.partners', { count: partnerCount }) : t('review.partnersDetail')
-          }
-          onPress={() => navigation.navigate('JigeikoList', { practiceId })}
-        />
+        <PartnersRow practiceId={practiceId} partnerCount={partnerCount} />
+        <PracticeSuburiRow practiceId={practiceId} counts={data.suburiCounts} />
         {data.isPossiblySkipped && (
           <ListRow
             icon="event-busy"

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Logo } from './Logo';
 
 type HeroCardProps = Pick<ViewProps, 'style' | 'children'> & {
-  /** Defaults to the logo. */
+  /** Defaults to the logo; false omits it. */
   watermark?: ReactNode;
 };
 
@@ -40,8 +40,13 @@ export function HeroHeading({ caption, title, detail }: HeroHeadingProps) {
   );
 }
 
+export function HeroDivider() {
+  return <View style={[styles.divider, { backgroundColor: usePalette().heroOverlay }]} />;
+}
+
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.xl, borderRadius: RADIUS.hero, overflow: 'hidden' },
+  divider: { height: 1 },
   watermark: {
     position: 'absolute',
     top: 0,

@@ -8,10 +8,12 @@ import { useStyles } from '@/components/theme/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const ICON_COLORS = { neutral: 'primary', primary: 'onFill', plain: 'secondary' } satisfies Record<
-  string,
-  TextColor
->;
+const ICON_COLORS = {
+  neutral: 'primary',
+  primary: 'onFill',
+  plain: 'secondary',
+  hero: 'hero',
+} satisfies Record<string, TextColor>;
 
 type IconButtonProps = TouchableProps & { icon: IconName; variant?: keyof typeof ICON_COLORS };
 
@@ -29,5 +31,6 @@ const createStyles = (palette: Palette) =>
     button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: RADIUS.control },
     neutral: { backgroundColor: palette.controlBackground },
     primary: { backgroundColor: palette.fill.accent },
+    hero: { backgroundColor: palette.heroOverlay },
     plain: {},
   });

@@ -11,6 +11,7 @@ import { useFormatters } from '@/hooks/common/useLocalization';
 import type { Rating } from '@/lib/schemas/entities';
 
 const MAX_VISIBLE_MARK_COUNT = 5;
+const SYMBOL_SIZES = { sm: 14, md: 17 };
 
 export const SELECTABLE_RATINGS: Rating[] = ['achieved', 'soso', 'not'];
 
@@ -36,11 +37,20 @@ export function RatingSymbol({ rating, size, color }: { rating: Rating; size: nu
   );
 }
 
+/** One ○ △ × mark in a tinted square. The caller's label names the rating. */
+export function RatingMark({ rating, size = 'sm' }: { rating: Rating; size?: keyof typeof SYMBOL_SIZES }) {
+  const { tone } = RATING_APPEARANCE[rating];
+  return (
+    <View style={[LAYOUT.center, styles[size], { backgroundColor: usePalette().tint[tone] }]}>
+      <RatingSymbol rating={rating} size={SYMBOL_SIZES[size]} color={tone} />
+    </View>
+  );
+}
+
 /** A row of small tinted ○ △ × marks. */
 export function RatingMarks({ ratings }: { ratings: Rating[] }) {
   const { t } = useTranslation();
   const { joinList } = useFormatters();
-  const palette = usePalette();
   const hiddenCount = ratings.length - MAX_VISIBLE_MARK_COUNT;
   return (
     <View
@@ -49,14 +59,9 @@ export function RatingMarks({ ratings }: { ratings: Rating[] }) {
       aria-label={joinList(ratings.map((rating) => t(`rating.${rating}`)))}
       style={[LAYOUT.row, styles.marks]}
     >
-      {ratings.slice(0, MAX_VISIBLE_MARK_COUNT).map((rating, index) => {
-        const { tone } = RATING_APPEARANCE[rating];
-        return (
-          <View key={index} style={[LAYOUT.center, styles.mark, { backgroundColor: palette.tint[tone] }]}>
-            <RatingSymbol rating={rating} size={14} color={tone} />
-          </View>
-        );
-      })}
+      {ratings.slice(0, MAX_VISIBLE_MARK_COUNT).map((rating, index) => (
+        <RatingMark key={index} rating={rating} />
+      ))}
       {hiddenCount > 0 && <AppText variant="badge" color="secondary">{`+${hiddenCount}`}</AppText>}
     </View>
   );
@@ -64,5 +69,6 @@ export function RatingMarks({ ratings }: { ratings: Rating[] }) {
 
 const styles = StyleSheet.create({
   marks: { gap: SPACING.xs },
-  mark: { width: 22, height: 22, borderRadius: RADIUS.mark },
+  sm: { width: 22, height: 22, borderRadius: RADIUS.mark },
+  md: { width: 28, height: 28, borderRadius: RADIUS.mark },
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { playSelectionHaptic, playSuccessHaptic } from '@/hooks/common/haptics';
@@ -14,8 +14,11 @@ import { finishReview, rateTheme } from '@/services/practices/review';
 import { requestChoice, requestConfirmation } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
 
+/** Stays enabled under other screens, so that the note field never offers outdated text for editing. */
 export function useReviewData(practiceId: string) {
-  return useServiceQuery(['review', practiceId], (context) => findReviewData(context, practiceId));
+  return useServiceQuery(['review', practiceId], (context) => findReviewData(context, practiceId), {
+    enabled: true,
+  });
 }
 
 function countCarriedThemes(themes: ReviewTheme[]): number {
@@ -63,6 +66,14 @@ export function useReview({ practice, themes: storedThemes }: ReviewData) {
       cancelLabel: t('review.finishAnyway'),
     });
 
+  /** Returns to the screen that the user came from, past the practice's form. */
+  function closeReview() {
+    if (!navigation.isFocused()) return;
+    const routeNames = (navigation.getState()?.routes ?? []).map(({ name }) => name).reverse();
+    const screenCount = routeNames.findIndex((name) => name !== 'Review' && name !== 'PracticeEditor');
+    navigation.dispatch(StackActions.pop(screenCount));
+  }
+
   async function finishAndClose() {
     if (isFuturePlan && !(await confirmMoveToToday())) return;
     const choice = unratedCopies.length > 0 ? await requestDeferralChoice() : null;
@@ -79,7 +90,7 @@ export function useReview({ practice, themes: storedThemes }: ReviewData) {
         ? t('review.carriedToast', { count: carriedThemeCount })
         : t('review.finishedToast'),
     );
-    if (navigation.isFocused()) navigation.goBack();
+    closeReview();
   }
 
   return {

@@ -19,11 +19,10 @@ export const review = {
   unratedTitle_other: '{{count}} carried themes are not rated',
   keepForNextTime: 'Keep for next time',
   finishAnyway: 'Finish anyway',
-  noThemesTitle: 'No themes to rate',
-  noThemesMessage: 'Add what you worked on, or just finish the review.',
+  addThemesDetail: 'What did you work on?',
+  achievedOnTry: 'Achieved on try {{tryNumber}}',
+  tryNumber: 'try {{tryNumber}}',
   addThemes: 'Add themes',
-  partnersTitle: 'Who did you practice with?',
-  partnersDetail: 'Add partners and their advice',
   skippedTitle: 'Could not make it?',
   skippedDetail: 'Move this plan to another day, or delete it',
   finish: 'Finish review',
@@ -33,4 +32,13 @@ export const review = {
   finishedToast: 'Review finished',
   carriedToast_one: 'Review finished. {{count}} theme carries forward.',
   carriedToast_other: 'Review finished. {{count}} themes carry forward.',
+};
+
+export const note = { title: 'Practice note', placeholder: 'What did you notice? What did the sensei say?' };
+
+export const practicePage = {
+  morePartners: '{{names}} and {{hiddenCount}} more',
+  suburiTotal: '{{value}} suburi',
+  suburiTypeTotal: '{{name}}\u00A0{{value}}',
+  addSuburi: 'Count your practice swings',
 };

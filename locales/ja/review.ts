@@ -18,11 +18,10 @@ export const review = {
   unratedTitle_other: '持ち越した課題{{count}}件が未評価です',
   keepForNextTime: '次回に持ち越す',
   finishAnyway: 'このまま完了',
-  noThemesTitle: '評価する課題がありません',
-  noThemesMessage: '取り組んだ課題を追加するか、このまま振り返りを完了してください。',
+  addThemesDetail: '取り組んだことを記録',
+  achievedOnTry: '{{tryNumber}}回目で達成',
+  tryNumber: '{{tryNumber}}回目で達成',
   addThemes: '課題を追加',
-  partnersTitle: 'どなたと稽古しましたか？',
-  partnersDetail: 'お相手とご指導の内容を記録',
   skippedTitle: '稽古に行けなかったときは',
   skippedDetail: '予定を別の日に移すか、削除できます',
   finish: '振り返りを完了',
@@ -32,4 +31,13 @@ export const review = {
   finishedToast: '振り返りを完了しました',
   carriedToast_one: '課題{{count}}件を次回へ持ち越します',
   carriedToast_other: '課題{{count}}件を次回へ持ち越します',
+};
+
+export const note = { title: '稽古メモ', placeholder: '気づいたこと、先生のお話など' };
+
+export const practicePage = {
+  morePartners: '{{names}}、ほか{{hiddenCount}}人',
+  suburiTotal: '素振り{{value}}本',
+  suburiTypeTotal: '{{name}}{{value}}\u2060本',
+  addSuburi: '振った本数を記録',
 };

@@ -1,13 +1,12 @@
-import { sql, type SqlBool } from 'kysely';
-
 import { findCarryOverExclusion, type PracticeTheme, type ThemedPractice } from '@/lib/carryOver';
 import { compareStrings } from '@/lib/collections';
 import type { Practice } from '@/lib/schemas/entities';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
-import { listThemes, loadCarryOverLog } from './carryOver';
+import { loadCarryOverLog } from './carryOver';
+import { findPracticeDetail } from './findPracticeDetail';
 import { buildCountedCondition } from './practiceConditions';
-import { listPracticeSummaries, selectPlansFrom } from './practiceSummaries';
+import { selectPlansFrom } from './practiceSummaries';
 import { getReviewDate } from './review';
 
 export type ReviewData = NonNullable<Awaited<ReturnType<typeof findReviewData>>>;
@@ -58,12 +57,12 @@ async function isPossiblySkipped(context: ServiceContext, practice: Practice): P
 
 /** Returns null when the practice is deleted. */
 export async function findReviewData(context: ServiceContext, practiceId: string) {
-  const [practice] = await listPracticeSummaries(context, [sql<SqlBool>`practices.id = ${practiceId}`]);
-  if (!practice) return null;
-  const themes = await listThemes(context, practice);
+  const detail = await findPracticeDetail(context, practiceId);
+  if (!detail) return null;
+  const { practice, themes } = detail;
   const exclusions = await listExclusions(context, practice, themes);
   return {
-    practice,
+    ...detail,
     themes: themes.map((theme, index) => ({ ...theme, exclusion: exclusions[index] ?? null })),
     isPossiblySkipped: await isPossiblySkipped(context, practice),
   };

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HeroCard, HeroDivider, HeroHeading } from '@/components/common/HeroCard';
+import { IconButton } from '@/components/common/IconButton';
+import { MetricRow } from '@/components/common/MetricRow';
+import { LAYOUT } from '@/components/theme/layout';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import type { PracticeSummary } from '@/services/practices/practiceSummaries';
+
+const METRIC_NAMES = ['durationMin', 'avgHr', 'maxHr', 'kcal'] as const;
+
+export function PracticeHero({ practice, onEdit }: { practice: PracticeSummary; onEdit(): void }) {
+  const { t } = useTranslation();
+  const { formatDay, formatQuantity, formatReference, formatTime, joinDetails } = useFormatters();
+  const metricValues = practice;
+  const hasWorkout = practice.workoutId !== null;
+  const detail = joinDetails([
+    practice.startTime && formatTime(practice.startTime),
+    !hasWorkout && formatQuantity(practice.durationMin, 'minutes'),
+    formatReference(practice.dojoName, practice.deletedDojoId),
+  ]);
+  const caption = joinDetails([
+    t(`practice.status.${practice.status}`),
+    practice.isVisiting && t('practice.visiting'),
+  ]);
+
+  return (
+    <HeroCard watermark={false}>
+      <View style={[LAYOUT.row, styles.headingRow]}>
+        <View style={LAYOUT.fill}>
+          <HeroHeading caption={caption} title={formatDay(practice.date)} detail={detail} />
+        </View>
+        <IconButton variant="hero" icon="edit" label={t('review.editPractice')} onPress={onEdit} />
+      </View>
+      {hasWorkout && (
+        <>
+          <HeroDivider />
+          <MetricRow
+            isOnHero
+            metrics={METRIC_NAMES.map((name) => ({
+              value: metricValues[name],
+              label: t(`workout.metrics.${name}`),
+            }))}
+          />
+        </>
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  headingRow: { alignItems: 'flex-start' },
+});

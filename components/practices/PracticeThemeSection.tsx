@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
+import { RowGroup } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import { findAchievedTryNumber, type PracticeTheme } from '@/lib/carryOver';
+
+import { CarriedBadge, formatCarryCount } from './CarriedBadge';
+import { RatingMark } from './RatingMark';
+
+type PracticeThemeSectionProps = { practiceId: string; themes: PracticeTheme[]; onAddThemes(): void };
+
+export function PracticeThemeSection({ practiceId, themes, onAddThemes }: PracticeThemeSectionProps) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  if (themes.length === 0) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="flag"
+          title={t('review.addThemes')}
+          subtitle={t('review.addThemesDetail')}
+          onPress={onAddThemes}
+        />
+      </RowGroup>
+    );
+  }
+  const openReview = () => navigation.navigate('Review', { practiceId });
+  return (
+    <>
+      <SectionHeader
+        title={t('practice.themes')}
+        action={<Button variant="text" size="sm" label={t('review.start')} onPress={openReview} />}
+      />
+      <RowGroup>
+        {themes.map((theme) => (
+          <RatedThemeRow key={theme.id} theme={theme} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function RatedThemeRow({ theme }: { theme: PracticeTheme }) {
+  const { t } = useTranslation();
+  const { joinList } = useFormatters();
+  const tryNumber = findAchievedTryNumber(theme);
+  const carryLabel =
+    tryNumber === null ? formatCarryCount(t, theme) : t('review.achievedOnTry', { tryNumber });
+  return (
+    <ListRow
+      label={joinList([theme.text, t(`rating.${theme.rating}`), carryLabel])}
+      leading={<RatingMark rating={theme.rating} size="md" />}
+      title={theme.text}
+      accessory={
+        tryNumber === null ? (
+          <CarriedBadge theme={theme} />
+        ) : (
+          <Badge icon="celebration" label={t('review.tryNumber', { tryNumber })} />
+        )
+      }
+    />
+  );
+}

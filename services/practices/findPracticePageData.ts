@@ -1,0 +1,17 @@
+import { selectPracticeJigeiko } from '@/services/jigeiko/jigeikoQueries';
+import type { ServiceContext } from '@/services/ServiceContext';
+
+import { findPracticeDetail } from './findPracticeDetail';
+
+export type PracticePageData = NonNullable<Awaited<ReturnType<typeof findPracticePageData>>>;
+
+/** Returns null when the practice is deleted. */
+export async function findPracticePageData(context: ServiceContext, practiceId: string) {
+  const detail = await findPracticeDetail(context, practiceId);
+  if (!detail) return null;
+  const jigeikoEntries = await selectPracticeJigeiko(context, practiceId)
+    .leftJoin('persons', 'persons.id', 'jigeiko.personId')
+    .select('persons.name as personName')
+    .execute();
+  return { ...detail, jigeikoEntries };
+}
