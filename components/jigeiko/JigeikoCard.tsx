@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
@@ -12,6 +11,8 @@ import { SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { JigeikoSummary } from '@/services/jigeiko/jigeikoQueries';
 
+import { JigeikoText } from './JigeikoText';
+
 export function JigeikoCard({ entry }: { entry: JigeikoSummary }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -20,11 +21,10 @@ export function JigeikoCard({ entry }: { entry: JigeikoSummary }) {
   const subtitle = joinDetails([entry.personRank, t(`jigeiko.stances.${entry.stance}`)]);
   const reunionText =
     entry.reunionYears === null ? null : t('jigeiko.reunion', { count: entry.reunionYears });
-  const excerpt = entry.advice || entry.notes;
   return (
     <Card variant="rows">
       <ListRow
-        label={joinList([title, subtitle, reunionText, excerpt])}
+        label={joinList([title, subtitle, reunionText, entry.advice, entry.notes])}
         leading={
           entry.personName === null ? <IconTile icon="person" tone="neutral" /> : <InitialTile text={title} />
         }
@@ -39,11 +39,7 @@ export function JigeikoCard({ entry }: { entry: JigeikoSummary }) {
             <Badge tone="info" icon="history" label={reunionText} />
           </View>
         )}
-        {excerpt !== '' && (
-          <AppText numberOfLines={3} style={styles.detail}>
-            {excerpt}
-          </AppText>
-        )}
+        <JigeikoText advice={entry.advice} notes={entry.notes} maxLineCount={3} />
       </ListRow>
     </Card>
   );
