@@ -21,7 +21,8 @@ it('refuses a newer user_version without changing the file', async () => {
 
 it.each(TABLE_NAMES)('creates the two change triggers of %s', async (tableName) => {
   const { rows } = await sql`
-    select name from sqlite_schema where type = 'trigger' and tbl_name = ${tableName} order by name
+    select name from sqlite_schema
+    where type = 'trigger' and tbl_name = ${tableName} and sql like '%changeCount%' order by name
   `.execute(await openDatabase(openNodeSqlDriver()));
   expect(rows).toEqual([{ name: `${tableName}AfterInsert` }, { name: `${tableName}AfterUpdate` }]);
 });

@@ -1,3 +1,4 @@
+import { THEME_RATINGS_STATEMENTS } from './themeRatings';
 import { createChangeTriggers, METADATA_COLUMNS } from './version1';
 
 export const VERSION_2 = [
@@ -8,4 +9,6 @@ export const VERSION_2 = [
     text text not null)`,
   'create index practiceNotesByPractice on practiceNotes (practiceId)',
   ...createChangeTriggers('practiceNotes'),
+
+  ...THEME_RATINGS_STATEMENTS,
 ];
