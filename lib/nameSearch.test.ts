@@ -51,7 +51,7 @@ describe('filterByName', () => {
   });
 
   it('returns every record for blank searchText', () => {
-    expect(findNames(' ')).toHaveLength(11);
+    expect(findNames(' ')).toHaveLength(RECORDS.length);
   });
 });
 
