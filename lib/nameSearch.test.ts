@@ -1,4 +1,4 @@
-import { filterByName, sortByName } from './nameSearch';
+import { filterByName, listNamesakes, sortByName } from './nameSearch';
 
 const NAMES = [
   '山田　太郎',
@@ -52,6 +52,15 @@ describe('filterByName', () => {
 
   it('returns every record for blank searchText', () => {
     expect(findNames(' ')).toHaveLength(RECORDS.length);
+  });
+});
+
+describe('listNamesakes', () => {
+  it.each([
+    ['jose garcia', ['José García']],
+    ['jose', []],
+  ])('returns for %j the names %j', (name, expectedNames) => {
+    expect(listNamesakes(RECORDS, name).map((record) => record.name)).toEqual(expectedNames);
   });
 });
 

@@ -26,6 +26,12 @@ export function filterByName<Item extends NamedRecord>(records: Item[], searchTe
   });
 }
 
+/** Returns the records whose `name` has the same search key as `name`. */
+export function listNamesakes<Item extends NamedRecord>(records: Item[], name: string): Item[] {
+  const nameKey = toSearchKey(name);
+  return records.filter((record) => getNameKeys(record).nameKey === nameKey);
+}
+
 /** Sorts by `phoneticName` where there is one, so that Japanese names are in kana order. */
 export function sortByName<Item extends NamedRecord>(records: Item[]): Item[] {
   return records
