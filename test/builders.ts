@@ -116,6 +116,6 @@ export const buildPerson = createBuilder('person', {
 export const buildDojo = createBuilder('dojo', { name: 'Seishinkan', area: null, memo: '' });
 
 export function buildWorkout(overrides = {}) {
-  const metrics = { durationMin: 90, avgHr: 138, maxHr: 181, kcal: 642 };
+  const metrics = { durationMin: 90, pausedMin: 0, avgHr: 138, maxHr: 181, kcal: 642 };
   return { id: 'workout', type: 'fencing', start: '2027-01-08T19:02:00+09:00', ...metrics, ...overrides };
 }

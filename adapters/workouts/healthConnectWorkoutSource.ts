@@ -6,6 +6,7 @@ import {
   initialize,
   readRecords,
   requestPermission,
+  type ReadRecordsOptions,
   type RecordResult,
 } from 'react-native-health-connect';
 
@@ -17,6 +18,7 @@ import { isHealthConnectAvailable } from './isHealthConnectAvailable';
 import type { WorkoutSource } from './WorkoutSource';
 
 type ExerciseRecord = RecordResult<'ExerciseSession'>;
+type TimeRangeFilter = ReadRecordsOptions['timeRangeFilter'];
 
 const RECORD_TYPES = ['ExerciseSession', 'HeartRate', 'ActiveCaloriesBurned', 'TotalCaloriesBurned'] as const;
 
@@ -34,6 +36,15 @@ const EXERCISE_TYPES: Record<WorkoutType, number[]> = {
 export function createHealthConnectWorkoutSource(getCurrentTime: () => number): WorkoutSource {
   let permissionRequest: Promise<void> | undefined;
 
+  /** A request ends with a foreground event, on which callers request again. Only a failed request is repeated. */
+  function requestPermissionsOnce(): Promise<void> {
+    permissionRequest ??= requestReadPermissions().catch((error: unknown) => {
+      permissionRequest = undefined;
+      throw error;
+    });
+    return permissionRequest;
+  }
+
   return {
     provider: 'healthConnect',
 
@@ -41,24 +52,28 @@ export function createHealthConnectWorkoutSource(getCurrentTime: () => number): 
       if (!(await isHealthConnectAvailable())) return 'unavailable';
       await initialize();
       if (await canReadExercise()) return 'granted';
-
-      // One request per launch: each request ends with a foreground event, on which callers request again.
-      permissionRequest ??= requestReadPermissions();
-      await permissionRequest;
+      await requestPermissionsOnce();
       return (await canReadExercise()) ? 'granted' : 'denied';
     },
 
-    async listRecent(types) {
-      const grantedRecordTypes = await listGrantedRecordTypes();
-      const records = await readExerciseRecords(getRecentWorkoutCutoff(getCurrentTime()));
-      // Each aggregation counts against the read quota, so the type filter comes first.
-      return Promise.all(
-        records.flatMap((record) => {
-          const type = types.find((candidate) => EXERCISE_TYPES[candidate].includes(record.exerciseType));
-          return type ? [readWorkout(record, type, grantedRecordTypes)] : [];
-        }),
-      );
+    async hasAccess() {
+      if (!(await isHealthConnectAvailable())) return false;
+      await initialize();
+      return canReadExercise();
     },
+
+    listRecent: (types) =>
+      listWorkouts(types, {
+        operator: 'after',
+        startTime: getRecentWorkoutCutoff(getCurrentTime()).toISOString(),
+      }),
+
+    listInRange: (types, { startDate, endDate }) =>
+      listWorkouts(types, {
+        operator: 'between',
+        startTime: startDate.toISOString(),
+        endTime: endDate.toISOString(),
+      }),
   };
 }
 
@@ -75,14 +90,23 @@ async function canReadExercise(): Promise<boolean> {
   return (await listGrantedRecordTypes()).includes('ExerciseSession');
 }
 
-async function readExerciseRecords(cutoff: Date): Promise<ExerciseRecord[]> {
+async function listWorkouts(types: WorkoutType[], timeRangeFilter: TimeRangeFilter): Promise<Workout[]> {
+  const grantedRecordTypes = await listGrantedRecordTypes();
+  const records = await readExerciseRecords(timeRangeFilter);
+  // Each aggregation counts against the read quota, so the type filter comes first.
+  return Promise.all(
+    records.flatMap((record) => {
+      const type = types.find((candidate) => EXERCISE_TYPES[candidate].includes(record.exerciseType));
+      return type ? [readWorkout(record, type, grantedRecordTypes)] : [];
+    }),
+  );
+}
+
+async function readExerciseRecords(timeRangeFilter: TimeRangeFilter): Promise<ExerciseRecord[]> {
   const records: ExerciseRecord[] = [];
   let pageToken: string | undefined;
   do {
-    const page = await readRecords('ExerciseSession', {
-      timeRangeFilter: { operator: 'after', startTime: cutoff.toISOString() },
-      pageToken,
-    });
+    const page = await readRecords('ExerciseSession', { timeRangeFilter, pageToken });
     records.push(...page.records);
     // The last pageToken is null, or an empty string on Android 13 and older.
     pageToken = page.pageToken;
@@ -110,6 +134,7 @@ async function readWorkout(
     id,
     type,
     startDate: new Date(record.startTime),
+    endDate: new Date(record.endTime),
     utcOffsetMin: record.startZoneOffset ? Math.round(record.startZoneOffset.totalSeconds / 60) : null,
     durationMs: calculateDurationMs(record) - sumBy(pauses ?? [], calculateDurationMs),
     avgHr: heartRate?.BPM_AVG,

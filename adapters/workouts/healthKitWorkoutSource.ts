@@ -1,4 +1,6 @@
 import {
+  AuthorizationRequestStatus,
+  getRequestStatusForAuthorization,
   isHealthDataAvailable,
   queryStatisticsForQuantity,
   queryWorkoutSamples,
@@ -9,12 +11,24 @@ import {
 } from '@kingstinct/react-native-healthkit';
 
 import type { WorkoutType } from '@/lib/schemas/settings';
-import { findUtcOffsetMin, getRecentWorkoutCutoff, normalizeWorkout, type Workout } from '@/lib/workout';
+import {
+  findUtcOffsetMin,
+  getRecentWorkoutCutoff,
+  normalizeMetrics,
+  normalizeWorkout,
+  type TimeRange,
+  type Workout,
+} from '@/lib/workout';
 
 import type { WorkoutSource } from './WorkoutSource';
 
 const HEART_RATE_TYPE = 'HKQuantityTypeIdentifierHeartRate';
 const HEART_RATE_UNIT = 'count/min';
+const READ_TYPES = [
+  'HKWorkoutTypeIdentifier',
+  HEART_RATE_TYPE,
+  'HKQuantityTypeIdentifierActiveEnergyBurned',
+] as const;
 const NO_QUERY_LIMIT = 0;
 
 const ACTIVITY_TYPES: Record<WorkoutType, WorkoutActivityType[]> = {
@@ -35,43 +49,63 @@ export function createHealthKitWorkoutSource(getCurrentTime: () => number): Work
     async requestAccess() {
       if (!isHealthDataAvailable()) return 'unavailable';
       // The result reports that the request completed, not which types the user allowed.
-      const isCompleted = await requestAuthorization({
-        toRead: ['HKWorkoutTypeIdentifier', HEART_RATE_TYPE, 'HKQuantityTypeIdentifierActiveEnergyBurned'],
-      });
+      const isCompleted = await requestAuthorization({ toRead: READ_TYPES });
       return isCompleted ? 'granted' : 'denied';
     },
 
-    async listRecent(types) {
-      const samples = await queryWorkoutSamples({
-        limit: NO_QUERY_LIMIT,
-        filter: { date: { startDate: getRecentWorkoutCutoff(getCurrentTime()), strictStartDate: true } },
-      });
-      return Promise.all(
-        samples.flatMap((sample) => {
-          const type = types.find((candidate) =>
-            ACTIVITY_TYPES[candidate].includes(sample.workoutActivityType),
-          );
-          return type ? [readWorkout(sample, type)] : [];
-        }),
-      );
+    async hasAccess() {
+      if (!isHealthDataAvailable()) return false;
+      // `unnecessary` means that the user has answered the prompt for each type. Querying any other type can crash.
+      const status = await getRequestStatusForAuthorization({ toRead: READ_TYPES });
+      return status === AuthorizationRequestStatus.unnecessary;
+    },
+
+    listRecent: (types) => listWorkouts(types, { startDate: getRecentWorkoutCutoff(getCurrentTime()) }),
+
+    listInRange: listWorkouts,
+
+    async findMetrics(workoutId) {
+      // The library drops a `uuid` filter whose value is not a UUID, and then matches every workout. `uuids` matches none.
+      const [sample] = await queryWorkoutSamples({ limit: 1, filter: { uuids: [workoutId] } });
+      return sample ? normalizeMetrics(await readMetrics(sample)) : null;
     },
   };
 }
 
+async function listWorkouts(types: WorkoutType[], range: Partial<TimeRange>): Promise<Workout[]> {
+  const samples = await queryWorkoutSamples({
+    limit: NO_QUERY_LIMIT,
+    filter: { date: { ...range, strictStartDate: true } },
+  });
+  return Promise.all(
+    samples.flatMap((sample) => {
+      const type = types.find((candidate) => ACTIVITY_TYPES[candidate].includes(sample.workoutActivityType));
+      return type ? [readWorkout(sample, type)] : [];
+    }),
+  );
+}
+
 async function readWorkout(sample: WorkoutProxyTyped, type: WorkoutType): Promise<Workout> {
-  const heartRate = await readHeartRate(sample);
   const timeZone = sample.metadata?.HKTimeZone;
   return normalizeWorkout({
     id: sample.uuid,
     type,
     startDate: sample.startDate,
+    endDate: sample.endDate,
     utcOffsetMin: timeZone ? findUtcOffsetMin(timeZone, sample.startDate) : null,
     // duration is in seconds and already excludes pauses.
     durationMs: sample.duration.quantity * 1000,
+    ...(await readMetrics(sample)),
+  });
+}
+
+async function readMetrics(sample: WorkoutProxyTyped) {
+  const heartRate = await readHeartRate(sample);
+  return {
     avgHr: heartRate.averageQuantity?.quantity,
     maxHr: heartRate.maximumQuantity?.quantity,
     kcal: sample.totalEnergyBurned?.quantity,
-  });
+  };
 }
 
 async function readHeartRate(sample: WorkoutProxyTyped): Promise<QueryStatisticsResponse> {

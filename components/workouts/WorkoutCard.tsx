@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
-import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
@@ -11,24 +10,28 @@ import { MetricRow } from '@/components/common/MetricRow';
 import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useUnlinkWorkout } from '@/hooks/workouts/useWorkoutImport';
+import { useWorkoutMetrics } from '@/hooks/workouts/useWorkoutMetrics';
 import type { Practice } from '@/lib/schemas/entities';
-import type { Workout } from '@/lib/workout';
+import type { Workout, WorkoutMetrics } from '@/lib/workout';
 import { getWorkoutStart } from '@/lib/workoutImport';
+
+import { UnlinkButton } from './UnlinkButton';
 
 const METRIC_NAMES = ['durationMin', 'avgHr', 'maxHr', 'kcal'] as const;
 
-type WorkoutMetrics = Pick<Workout, (typeof METRIC_NAMES)[number]>;
+type MetricsCardProps = { values: WorkoutMetrics & { durationMin?: number }; children: ReactNode };
 
-function MetricsCard({ values, children }: { values: WorkoutMetrics; children: ReactNode }) {
+function MetricsCard({ values, children }: MetricsCardProps) {
   const { t } = useTranslation();
+  const metrics = METRIC_NAMES.flatMap((name) => {
+    const value = values[name];
+    return value === undefined ? [] : { value, label: t(`workout.metrics.${name}`) };
+  });
   return (
     <RowGroup>
       {children}
       <View style={styles.metrics}>
-        <MetricRow
-          metrics={METRIC_NAMES.map((name) => ({ value: values[name], label: t(`workout.metrics.${name}`) }))}
-        />
+        <MetricRow metrics={metrics} />
       </View>
     </RowGroup>
   );
@@ -59,22 +62,16 @@ export function WorkoutCard({ workout, badgeLabel, onPress }: WorkoutCardProps) 
   );
 }
 
+/** Omits the duration: the user can edit the practice's, so it is not the watch's value. */
 export function LinkedWorkoutCard({ practice }: { practice: Practice }) {
   const { t } = useTranslation();
-  const confirmAndUnlink = useUnlinkWorkout();
+  const metrics = useWorkoutMetrics(practice);
   return (
-    <MetricsCard values={practice}>
+    <MetricsCard values={metrics}>
       <ListRow
         icon="watch"
         title={t('workout.title')}
-        accessory={
-          <Button
-            variant="text"
-            size="sm"
-            label={t('workout.unlink')}
-            onPress={() => confirmAndUnlink(practice.id)}
-          />
-        }
+        accessory={<UnlinkButton practiceId={practice.id} />}
       />
     </MetricsCard>
   );

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SheetEntryList } from '@/components/log/SheetEntryList';
 import { useOverlay } from '@/hooks/common/useOverlay';
 import { useWorkoutImport } from '@/hooks/workouts/useWorkoutImport';
-import type { ImportableWorkout } from '@/services/workouts/workoutLinks';
+import type { ImportableWorkout } from '@/services/workouts/importableWorkouts';
 
 import { WorkoutCard } from './WorkoutCard';
 

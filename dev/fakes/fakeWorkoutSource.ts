@@ -16,7 +16,7 @@ const FIXED_WORKOUTS = [
 export function buildFixedWorkouts(today: IsoDate): Workout[] {
   return FIXED_WORKOUTS.map(({ dayOffset, time, ...fields }) => {
     const start = formatISO(new Date(`${shiftDate(today, dayOffset)}T${time}:00`));
-    return { id: `workout-${start}`, start, ...fields };
+    return { id: `workout-${start}`, start, pausedMin: 0, ...fields };
   });
 }
 
@@ -25,13 +25,29 @@ export function createFakeWorkoutSource(
   workouts: Workout[],
   provider: WorkoutSource['provider'] = 'healthKit',
 ): WorkoutSource {
+  const access = scenario === 'denied' || scenario === 'unavailable' ? scenario : 'granted';
+
+  async function readWorkouts(isMatch: (workout: Workout) => boolean): Promise<Workout[]> {
+    if (scenario === 'error') throw new Error('Injected health store failure');
+    if (scenario === 'timeout') return new Promise(() => {});
+    return scenario === 'fixed' ? workouts.filter(isMatch) : [];
+  }
+
+  async function findMetrics(workoutId: string) {
+    const [workout] = await readWorkouts(({ id }) => id === workoutId);
+    return workout ? { avgHr: workout.avgHr, maxHr: workout.maxHr, kcal: workout.kcal } : null;
+  }
+
   return {
     provider,
-    requestAccess: async () => (scenario === 'denied' || scenario === 'unavailable' ? scenario : 'granted'),
-    async listRecent(types) {
-      if (scenario === 'error') throw new Error('Injected listRecent failure');
-      if (scenario === 'timeout') return new Promise(() => {});
-      return scenario === 'fixed' ? workouts.filter((workout) => types.includes(workout.type)) : [];
-    },
+    requestAccess: async () => access,
+    hasAccess: async () => access === 'granted',
+    listRecent: (types) => readWorkouts(({ type }) => types.includes(type)),
+    listInRange: (types, { startDate, endDate }) =>
+      readWorkouts(
+        ({ type, start }) =>
+          types.includes(type) && startDate <= new Date(start) && new Date(start) < endDate,
+      ),
+    ...(provider === 'healthKit' && { findMetrics }),
   };
 }

@@ -7,13 +7,8 @@ import { useServiceMutation } from '@/hooks/common/useServiceMutation';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
 import { useOpenPracticeEditor } from '@/hooks/practices/useOpenPracticeEditor';
 import type { Workout } from '@/lib/workout';
-import {
-  importWorkout,
-  linkWorkout,
-  listImportableWorkouts,
-  unlinkWorkout,
-} from '@/services/workouts/workoutLinks';
-import { requestConfirmation } from '@/store/dialogStore';
+import { listImportableWorkouts } from '@/services/workouts/importableWorkouts';
+import { importWorkout, linkWorkout } from '@/services/workouts/workoutLinks';
 import { showToast } from '@/store/toastStore';
 
 export function useImportableWorkouts(workouts: Workout[]) {
@@ -41,27 +36,12 @@ export function useWorkoutImport() {
     importAsNewPractice: (workout: Workout) =>
       runExclusively(async () => {
         const result = await writeImport(workout);
-        if (result.isSuccess) openPractice(result.data, t('workout.importedToast'));
+        if (result.isSuccess) openPractice(result.data.id, t('workout.importedToast'));
       }),
     linkToPractice: (workout: Workout, practiceId: string) =>
       runExclusively(async () => {
         if ((await writeLink(practiceId, workout)).isSuccess)
           openPractice(practiceId, t('workout.linkedToast'));
       }),
-  };
-}
-
-export function useUnlinkWorkout() {
-  const { t } = useTranslation();
-  const writeUnlink = useServiceMutation(unlinkWorkout);
-  return async (practiceId: string) => {
-    const isConfirmed = await requestConfirmation({
-      icon: 'link-off',
-      tone: 'danger',
-      title: t('workout.unlinkTitle'),
-      message: t('workout.unlinkMessage'),
-      confirmLabel: t('workout.unlink'),
-    });
-    if (isConfirmed) await writeUnlink(practiceId);
   };
 }

@@ -3,6 +3,9 @@ export const workout = {
   importTitle: 'Import workout',
   linkTitle: 'Link a workout',
   linkDetail: 'Heart rate and calories from your watch',
+  link: 'Link',
+  linkedTitle: 'Workout linked',
+  noMetrics: 'No heart rate or calories',
   typesTitle: 'Workout types',
   typesHint: 'Health apps have no kendo workout. Select each type that you record your practice as.',
   selectedTypes: '{{count}} types',
@@ -25,6 +28,7 @@ export const workout = {
   importedToast: 'Workout imported',
   linkedToast: 'Workout linked',
   unlink: 'Unlink',
+  unlinkShort: 'Unlink',
   unlinkTitle: 'Unlink this workout?',
   unlinkMessage:
     'Heart rate and calories are removed from this practice. The workout stays in your health app.',

@@ -1,76 +1,102 @@
-import { sql } from 'kysely';
-
 import { defineTransaction } from '@/database/defineTransaction';
-import { isInList } from '@/database/reads';
-import { updateRecord } from '@/database/writes';
+import { getRecord } from '@/database/reads';
+import { insertRecord, updateRecord } from '@/database/writes';
 import { getPracticeDefaults } from '@/lib/practiceDefaults';
+import type { Practice } from '@/lib/schemas/entities';
 import type { Workout } from '@/lib/workout';
-import { filterImportableWorkouts, getWorkoutStart, sortByNearestStart } from '@/lib/workoutImport';
+import {
+  filterImportableWorkouts,
+  findNearestWorkout,
+  getImportAction,
+  getWorkoutStart,
+} from '@/lib/workoutImport';
+import { listThemes } from '@/services/practices/carryOver';
 import { listPracticeTemplates } from '@/services/practices/listPracticeTemplates';
-import { createPractice, UNLINKED_WORKOUT_FIELDS } from '@/services/practices/practices';
-import { listPracticeSummaries, type PracticeSummary } from '@/services/practices/practiceSummaries';
+import { UNLINKED_WORKOUT_FIELDS, updatePractice } from '@/services/practices/practices';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-export type ImportableWorkout = {
-  workout: Workout;
-  /** The practices without a workout on the workout's date, nearest start first. */
-  candidatePractices: PracticeSummary[];
-};
+import { listRelatedPractices } from './importableWorkouts';
 
-function listLinkedPractices({ database }: ServiceContext, workouts: Workout[]) {
-  const workoutIds = workouts.map((workout) => workout.id);
-  return database
-    .selectFrom('practices')
-    .select(['id', 'workoutId'])
-    .where(isInList('workoutId', workoutIds))
-    .$narrowType<{ workoutId: string }>()
-    .execute();
+function toLinkedFields({ id: workoutId, durationMin, avgHr, maxHr, kcal }: Workout) {
+  return { workoutId, durationMin, avgHr, maxHr, kcal };
 }
 
-export async function listImportableWorkouts(
-  context: ServiceContext,
-  workouts: Workout[],
-): Promise<ImportableWorkout[]> {
-  const linkedWorkoutIds = (await listLinkedPractices(context, workouts)).map(
-    (practice) => practice.workoutId,
+function findLinkedPractice({ database }: ServiceContext, workoutId: string): Promise<Practice | undefined> {
+  return database.selectFrom('practices').selectAll().where('workoutId', '=', workoutId).executeTakeFirst();
+}
+
+/** The practice is planned when it has carried themes to rate, and otherwise reviewed. */
+async function createLinkedPractice(context: ServiceContext, workout: Workout, dojoId: string | null) {
+  const id = context.generateId();
+  const { date, startTime } = getWorkoutStart(workout);
+  const hasThemes = (await listThemes(context, { id, date, status: 'planned' })).length > 0;
+  await insertRecord(
+    context,
+    'practices',
+    {
+      ...toLinkedFields(workout),
+      date,
+      startTime,
+      dojoId,
+      isVisiting: false,
+      status: hasThemes ? 'planned' : 'reviewed',
+      reviewedAt: hasThemes ? null : context.getCurrentTime(),
+    },
+    id,
   );
-  const dates = workouts.map((workout) => getWorkoutStart(workout).date);
-  const practices = await listPracticeSummaries(context, [isInList('date', dates), sql`workoutId is null`]);
-  return filterImportableWorkouts(workouts, linkedWorkoutIds).map((workout) => {
-    const { date, startTime } = getWorkoutStart(workout);
-    const sameDayPractices = practices.filter((practice) => practice.date === date);
-    return { workout, candidatePractices: sortByNearestStart(sameDayPractices, startTime) };
-  });
+  return getRecord(context, 'practices', id);
 }
 
-/** Copies the duration, heart rate and calories of `workout`, and keeps the practice's other fields. */
+/**
+ * Copies the duration, heart rate and calories of `workout`, fills an empty startTime, and returns the practice.
+ * A practice on another date moves to the workout's date and startTime.
+ */
 export const linkWorkout = defineTransaction(
-  async (context: ServiceContext, practiceId: string, workout: Workout) => {
-    const { id: workoutId, durationMin, avgHr, maxHr, kcal } = workout;
-    const [linkedPractice] = await listLinkedPractices(context, [workout]);
+  async (context: ServiceContext, practiceId: string, workout: Workout): Promise<Practice> => {
+    const linkedPractice = await findLinkedPractice(context, workout.id);
     if (linkedPractice && linkedPractice.id !== practiceId) {
-      throw new Error(`workoutId ${workoutId} is already linked to practice ${linkedPractice.id}`);
+      throw new Error(`workoutId ${workout.id} is already linked to practice ${linkedPractice.id}`);
     }
-    await updateRecord(context, 'practices', practiceId, { workoutId, durationMin, avgHr, maxHr, kcal });
+    const { date, startTime } = await getRecord(context, 'practices', practiceId);
+    const workoutStart = getWorkoutStart(workout);
+    if (date !== workoutStart.date || startTime === null)
+      await updatePractice(context, practiceId, workoutStart);
+    await updateRecord(context, 'practices', practiceId, toLinkedFields(workout));
+    return getRecord(context, 'practices', practiceId);
   },
 );
 
-/** Creates a planned practice from `workout` and returns its id. A repeated call returns the same id. */
-export const importWorkout = defineTransaction(async (context: ServiceContext, workout: Workout) => {
-  const [linkedPractice] = await listLinkedPractices(context, [workout]);
-  if (linkedPractice) return linkedPractice.id;
-  const practiceId = context.generateId();
-  const { date, startTime } = getWorkoutStart(workout);
-  const { dojoId } = getPracticeDefaults(await listPracticeTemplates(context), date);
-  await createPractice(context, practiceId, {
-    date,
-    startTime,
-    durationMin: workout.durationMin,
-    dojoId,
-    isVisiting: false,
-  });
-  await linkWorkout(context, practiceId, workout);
-  return practiceId;
+/** Creates a practice from `workout`, at the usual dojo of that weekday. A repeated call returns the same practice. */
+export const importWorkout = defineTransaction(
+  async (context: ServiceContext, workout: Workout): Promise<Practice> => {
+    const linkedPractice = await findLinkedPractice(context, workout.id);
+    if (linkedPractice) return linkedPractice;
+    const { dojoId } = getPracticeDefaults(
+      await listPracticeTemplates(context),
+      getWorkoutStart(workout).date,
+    );
+    return createLinkedPractice(context, workout, dojoId);
+  },
+);
+
+/** Imports each of `workouts` that needs no choice from the user, without a dojo, and returns their count. */
+export const importAllWorkouts = defineTransaction(async (context: ServiceContext, workouts: Workout[]) => {
+  const practices = await listRelatedPractices(context, workouts);
+  const importableWorkouts = filterImportableWorkouts(workouts, practices);
+  // Each practice's nearest workout goes first, so that a warm-up on the same day cannot take its link.
+  const nearestWorkouts = practices
+    .filter(({ workoutId }) => workoutId === null)
+    .flatMap((practice) => findNearestWorkout(importableWorkouts, practice) ?? []);
+
+  let importedCount = 0;
+  for (const workout of new Set([...nearestWorkouts, ...importableWorkouts])) {
+    const action = getImportAction(workout, await listRelatedPractices(context, [workout]));
+    if (action.type === 'choose') continue;
+    if (action.type === 'link') await linkWorkout(context, action.practice.id, workout);
+    else await createLinkedPractice(context, workout, null);
+    importedCount += 1;
+  }
+  return importedCount;
 });
 
 /** Keeps the practice's duration. */
