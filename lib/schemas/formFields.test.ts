@@ -15,13 +15,18 @@ describe('suburiCountField', () => {
     [' 90 ', 90],
     ['1,000', 1000],
     ['１，０００', 1000],
+    ['٢٥', 25],
+    ['١٬٠٠٠', 1000],
+    ['۲۵', 25],
+    ['२५', 25],
+    ['๙๐', 90],
     ['007', 7],
     ['99999', 99999],
   ])('parses %j as %i', (text, expected) => {
     expect(suburiCountField.parse(text)).toBe(expected);
   });
 
-  it.each(['1.5', '1,5', '-3', '1e3', '100000', '0x10', ''])('rejects %j', (text) => {
+  it.each(['1.5', '1,5', '١٫٥', '-3', '1e3', '100000', '0x10', ''])('rejects %j', (text) => {
     expect(getErrorKey(suburiCountField, text)).toBe('countOutOfRange');
   });
 });

@@ -13,10 +13,24 @@ import {
 import { isWithinLength } from '@/lib/text';
 
 const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}(,\d{3})+)$/;
+const DIGIT_PATTERN = /\p{Nd}/gu;
+const ARABIC_THOUSANDS_SEPARATOR = '\u066c';
 
-/** Parses a whole number that may have full-width digits or thousands commas; returns null for other text. */
+/** Unicode encodes each script's digits consecutively from 0, so a digit's value is its offset in that run. */
+function toAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (String.fromCodePoint(codePoint - offset - 1).match(DIGIT_PATTERN)) offset += 1;
+  return String(offset % 10);
+}
+
+/** Parses a whole number in the digits of any script, with optional thousands commas; returns null for other text. */
 function parseCount(text: string): number | null {
-  const normalizedText = text.normalize('NFKC').trim();
+  const normalizedText = text
+    .normalize('NFKC')
+    .replace(DIGIT_PATTERN, toAsciiDigit)
+    .replaceAll(ARABIC_THOUSANDS_SEPARATOR, ',')
+    .trim();
   return WHOLE_NUMBER_PATTERN.test(normalizedText) ? Number(normalizedText.replace(/,/g, '')) : null;
 }
 
