@@ -1,14 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildLongTermTheme } from '@/test/builders';
-import { advanceTimers, pressButton, pressElement, renderApp } from '@/test/renderApp';
+import { advanceTimers, openTab, pressButton, pressElement, renderApp, selectOption } from '@/test/renderApp';
 
 const POSITION = { pageX: 300, pageY: 200 };
 
+const tapButton = (name, position = POSITION) =>
+  pressElement(screen.getAllByRole('button', { name })[0], position);
+
 async function tapTwice(name, intervalMs, secondPosition = POSITION) {
-  await pressElement(screen.getAllByRole('button', { name })[0], POSITION);
+  await tapButton(name);
   await advanceTimers(intervalMs);
-  await pressElement(screen.getAllByRole('button', { name })[0], secondPosition);
+  await tapButton(name, secondPosition);
+}
+
+async function openNewRecord(buttonName) {
+  await renderApp();
+  await openTab('Log');
+  await pressButton('Add');
+  await pressButton(buttonName);
 }
 
 it.each([
@@ -28,4 +38,28 @@ it('counts both of two rapid taps on a counter', async () => {
   await pressButton('Quick suburi');
   await tapTwice('Increase Men', 100);
   expect(screen.getByLabelText('Men count')).toHaveDisplayValue('2');
+});
+
+it('adds two points for two rapid taps on a technique', async () => {
+  await openNewRecord('New match');
+  await pressButton('Add bout');
+  await tapTwice('Scored: add Men', 100);
+  expect(screen.getAllByLabelText('Scored: remove Men')).toHaveLength(2);
+});
+
+it('adds no point when the second tap on Add bout hits a technique', async () => {
+  await openNewRecord('New match');
+  await tapButton('Add bout');
+  await advanceTimers(200);
+  await tapButton('Conceded: add Do');
+  expect(screen.queryByLabelText('Conceded: remove Do')).toBeNull();
+});
+
+it('keeps the rank offer open when the second tap on Save hits it', async () => {
+  await openNewRecord('New grading');
+  await selectOption('Passed');
+  await tapButton('Save');
+  await advanceTimers(200);
+  await tapButton('Not now');
+  expect(screen.getByText('Update rank')).toBeOnTheScreen();
 });

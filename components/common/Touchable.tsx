@@ -27,7 +27,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={isRepeatable ? onPress : ignoreDoubleTap(onPress)}
+      onPress={ignoreDoubleTap(onPress, { isRepeatable })}
       style={({ pressed }) => [
         style,
         pressed && { opacity: OPACITY.pressed },
