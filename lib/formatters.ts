@@ -12,9 +12,9 @@ import {
   type IsoDate,
   type IsoTime,
 } from '@/lib/dates';
+import { getDatePatterns, type DatePatternKey } from '@/lib/getDatePatterns';
 import type { Match, Person, SuburiType } from '@/lib/schemas/entities';
 import type { Language } from '@/lib/schemas/settings';
-import type { Translation } from '@/locales/en';
 
 const DATE_LOCALES = { en: enUS, ja };
 const DAN_KEYS = [
@@ -33,14 +33,21 @@ const RELATIVE_DAY_KEYS = ['yesterday', 'today', 'tomorrow'] as const;
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
 
 type OptionalText = string | false | null | undefined;
-type FormatterOptions = { t: TFunction; language: Language; is24Hour: boolean; today: IsoDate };
+type FormatterOptions = {
+  t: TFunction;
+  language: Language;
+  regionCode: string | null;
+  is24Hour: boolean;
+  today: IsoDate;
+};
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
-export function createFormatters({ t, language, is24Hour, today }: FormatterOptions) {
-  const formatInstant = (instant: Date, patternKey: keyof Translation['datePatterns']) =>
-    format(instant, t(`datePatterns.${patternKey}`), { locale: DATE_LOCALES[language] });
-  const formatDate = (date: IsoDate, patternKey: keyof Translation['datePatterns'] = 'fullDate') =>
+export function createFormatters({ t, language, regionCode, is24Hour, today }: FormatterOptions) {
+  const datePatterns = getDatePatterns(language, regionCode);
+  const formatInstant = (instant: Date, patternKey: DatePatternKey) =>
+    format(instant, datePatterns[patternKey], { locale: DATE_LOCALES[language] });
+  const formatDate = (date: IsoDate, patternKey: DatePatternKey = 'fullDate') =>
     formatInstant(parseIsoDate(date), patternKey);
   const isInCurrentYear = (date: IsoDate) => date.slice(0, 4) === today.slice(0, 4);
 
@@ -76,7 +83,7 @@ export function createFormatters({ t, language, is24Hour, today }: FormatterOpti
       return key === undefined ? null : t(`common.${key}`);
     },
     formatTime: (time: IsoTime) => formatInstant(parseIsoTime(time), is24Hour ? 'time24Hour' : 'time12Hour'),
-    /** Years and months, or days below one month. */
+    /** Years and months, or the days of a duration that has neither. */
     formatDuration: (duration: CalendarDuration): string =>
       duration.years + duration.months === 0
         ? t('units.days', { count: duration.days })

@@ -15,7 +15,9 @@ export function LocalizationProvider({
   children,
 }: PropsWithChildren<Pick<Adapters, 'getCurrentTime'>>) {
   const languageSetting = useSettingsStore((settings) => settings.language);
-  const deviceLanguageCodes = useLocales().map((locale) => locale.languageCode);
+  const deviceLocales = useLocales();
+  const [{ regionCode }] = deviceLocales;
+  const deviceLanguageCodes = deviceLocales.map((locale) => locale.languageCode);
   const language = resolveLanguage(languageSetting, deviceLanguageCodes);
   const today = useCurrentDate(getCurrentTime);
   const [calendar] = useCalendars();
@@ -25,9 +27,9 @@ export function LocalizationProvider({
 
   const i18n = useMemo(() => createI18n(language), [language]);
   const localization = useMemo(() => {
-    const formatters = createFormatters({ t: i18n.t, language, is24Hour, today });
+    const formatters = createFormatters({ t: i18n.t, language, regionCode, is24Hour, today });
     return { language, today, is24Hour, firstWeekdayIndex, formatters };
-  }, [i18n, language, today, is24Hour, firstWeekdayIndex]);
+  }, [i18n, language, regionCode, today, is24Hour, firstWeekdayIndex]);
 
   return (
     <I18nextProvider i18n={i18n}>

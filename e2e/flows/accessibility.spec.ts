@@ -17,7 +17,7 @@ const SCREENS = [
     'Already added',
   ],
   ['Log', 'Log', [], 'January 2027'],
-  ['the match editor', 'Log', [/Jan 3.*Tournament/], 'Conceded'],
+  ['the match editor', 'Log', [/3 Jan.*Tournament/], 'Conceded'],
   ['the grading editor', 'Log', ['Add', 'New grading'], 'Jitsugi'],
   ['Stats', 'Stats', [], 'Hansoku'],
   ['Registry', 'Registry', [], 'Anna Weber'],

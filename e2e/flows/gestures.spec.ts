@@ -20,7 +20,7 @@ test('a swipe on a Log row deletes it after a confirmation', async ({ app }) => 
   await app.saveForm();
   await app.openTab('Log');
 
-  await app.swipeLeft(app.findControl('Sat, Jan 9'));
+  await app.swipeLeft(app.findControl('Sat 9 Jan'));
   await app.tapControl('Delete');
   await expect(app.findText('Delete this practice?')).toBeVisible();
   await app.closeOverlay('Delete');

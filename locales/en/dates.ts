@@ -7,8 +7,18 @@ export const datePatterns = {
   month: 'MMM',
   monthWithYear: 'MMM yyyy',
   weekday: 'EEE',
+  weekdayName: 'EEEE',
   weekdayInitial: 'EEEEE',
   dayOfMonth: 'd',
   time24Hour: 'HH:mm',
   time12Hour: 'h:mm a',
+};
+
+/** Replaces `datePatterns` in the regions that write the day before the month. */
+export const dayFirstDatePatterns: typeof datePatterns = {
+  ...datePatterns,
+  day: 'EEE d MMM',
+  dayWithYear: 'EEE d MMM yyyy',
+  monthAndDay: 'd MMM',
+  fullDate: 'd MMM yyyy',
 };

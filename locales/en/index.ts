@@ -1,6 +1,5 @@
 import * as backup from './backup';
 import * as common from './common';
-import * as dates from './dates';
 import * as gradings from './gradings';
 import * as home from './home';
 import * as jigeiko from './jigeiko';
@@ -20,7 +19,6 @@ import * as workouts from './workouts';
 export const en = {
   ...backup,
   ...common,
-  ...dates,
   ...gradings,
   ...home,
   ...jigeiko,

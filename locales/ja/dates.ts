@@ -7,6 +7,7 @@ export const datePatterns = {
   month: 'M月',
   monthWithYear: 'yyyy/M',
   weekday: 'EEE',
+  weekdayName: 'EEEE',
   weekdayInitial: 'EEEEE',
   dayOfMonth: 'd',
   time24Hour: 'HH:mm',

@@ -2,7 +2,6 @@ import type { Translation } from '@/locales/en';
 
 import * as backup from './backup';
 import * as common from './common';
-import * as dates from './dates';
 import * as gradings from './gradings';
 import * as home from './home';
 import * as jigeiko from './jigeiko';
@@ -23,7 +22,6 @@ import * as workouts from './workouts';
 export const ja: Translation = {
   ...backup,
   ...common,
-  ...dates,
   ...gradings,
   ...home,
   ...jigeiko,
