@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +26,8 @@ export function ToastHost() {
 }
 
 function ToastView({ type, message }: Toast) {
+  const { t } = useTranslation();
+  const text = typeof message === 'string' ? message : message(t);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const progress = useTransitionValue(1, 0);
@@ -34,16 +37,16 @@ function ToastView({ type, message }: Toast) {
   }));
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [text]);
 
   return (
     <Animated.View
       style={[styles.toast, { top: insets.top + SPACING.xs, boxShadow: palette.overlayShadow }, entryStyle]}
     >
-      <Banner message={message} {...TOAST_APPEARANCE[type]} />
+      <Banner message={text} {...TOAST_APPEARANCE[type]} />
     </Animated.View>
   );
 }

@@ -4,8 +4,21 @@ export const METADATA_COLUMNS = `
   updatedAt integer not null,
   deletedAt integer`;
 
-/** Every table in TABLE_NAMES needs these triggers, or sync does not detect its changes. */
-export function createChangeTriggers(tableName: string): string[] {
+export const VERSION_1_TABLE_NAMES = [
+  'practices',
+  'themes',
+  'suburiTypes',
+  'suburiEntries',
+  'jigeiko',
+  'longTermThemes',
+  'matches',
+  'bouts',
+  'gradings',
+  'persons',
+  'dojos',
+];
+
+function createCountTriggers(tableName: string): string[] {
   return ['Insert', 'Update'].map(
     (event) => `create trigger ${tableName}After${event} after ${event.toLowerCase()} on ${tableName}
     begin update syncState set changeCount = changeCount + 1; end`,
@@ -116,17 +129,5 @@ export const VERSION_1 = [
 
   'create table syncState (changeCount integer not null, checkpointJson text)',
   'insert into syncState (changeCount) values (0)',
-  ...[
-    'practices',
-    'themes',
-    'suburiTypes',
-    'suburiEntries',
-    'jigeiko',
-    'longTermThemes',
-    'matches',
-    'bouts',
-    'gradings',
-    'persons',
-    'dojos',
-  ].flatMap(createChangeTriggers),
+  ...VERSION_1_TABLE_NAMES.flatMap(createCountTriggers),
 ];

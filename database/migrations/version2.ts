@@ -1,14 +1,20 @@
+import { CHANGED_RECORDS_STATEMENTS } from './changedRecords';
+import { REPAIR_VERSION_1_STATEMENTS } from './repairVersion1';
 import { THEME_RATINGS_STATEMENTS } from './themeRatings';
-import { createChangeTriggers, METADATA_COLUMNS } from './version1';
+import { METADATA_COLUMNS } from './version1';
 
 export const VERSION_2 = [
+  ...REPAIR_VERSION_1_STATEMENTS,
+
   'alter table themes add column isDeferred integer not null default 0',
 
   `create table practiceNotes (${METADATA_COLUMNS},
     practiceId text not null,
     text text not null)`,
   'create index practiceNotesByPractice on practiceNotes (practiceId)',
-  ...createChangeTriggers('practiceNotes'),
+
+  ...CHANGED_RECORDS_STATEMENTS,
+  'alter table syncState add column isResetPending integer not null default 0',
 
   ...THEME_RATINGS_STATEMENTS,
 ];

@@ -11,6 +11,8 @@ import {
 } from '@/lib/limits';
 import { isWithinLength } from '@/lib/text';
 
+import { dateSchema, freeTextSchema, idSchema, orderSchema, timestampSchema } from './values';
+
 export const STANCES = ['chudan', 'jodan', 'nito', 'hasso', 'waki', 'other'] as const;
 export const TECHNIQUES = ['men', 'kote', 'do', 'tsuki', 'hansoku', 'other'] as const;
 export const TEAM_POSITIONS = ['senpo', 'jiho', 'chuken', 'fukusho', 'taisho'] as const;
@@ -20,19 +22,17 @@ export const EXAM_PART_NAMES = ['jitsugi', 'kata', 'written'] as const;
 export const GRADING_RESULTS = ['pending', 'passed', 'failed'] as const;
 
 function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .refine((text) => isWithinLength(text, maxLength), `Expected at most ${maxLength} code points`);
+  return freeTextSchema.refine(
+    (text) => isWithinLength(text, maxLength),
+    `Expected at most ${maxLength} code points`,
+  );
 }
 
-const idSchema = z.string().min(1);
-const timestampSchema = z.int().nonnegative();
-const dateSchema = z.iso.date();
 const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
 const textSchema = createTextSchema(MAX_TEXT_LENGTH);
 const metricSchema = z.int().positive().nullable();
 
-// Timestamps are milliseconds since the Unix epoch. A record with deletedAt set is a tombstone.
+// A record with deletedAt set is a tombstone.
 const metadataSchema = z.object({
   id: idSchema,
   createdAt: timestampSchema,
@@ -65,7 +65,7 @@ const themeSchema = metadataSchema.extend({
   // Set by "Keep for next time": the theme carries over although it is unrated.
   isDeferred: z.boolean(),
   carriedFromId: idSchema.nullable(),
-  order: z.int(),
+  order: orderSchema,
 });
 
 // A record of its own, so that an edit of the practice on another phone cannot overwrite it.
@@ -74,7 +74,7 @@ const practiceNoteSchema = metadataSchema.extend({ practiceId: idSchema, text: t
 const suburiTypeSchema = metadataSchema.extend({
   name: nameSchema,
   builtin: z.boolean(),
-  sort: z.int(),
+  sort: orderSchema,
 });
 
 const suburiEntrySchema = metadataSchema.extend({
@@ -90,7 +90,7 @@ const jigeikoSchema = metadataSchema.extend({
   stance: z.enum(STANCES),
   notes: textSchema,
   advice: textSchema,
-  order: z.int(),
+  order: orderSchema,
 });
 
 const longTermThemeSchema = metadataSchema.extend({
@@ -114,7 +114,7 @@ const boutSchema = metadataSchema.extend({
   scored: z.array(z.enum(TECHNIQUES)),
   conceded: z.array(z.enum(TECHNIQUES)),
   teamPosition: z.enum(TEAM_POSITIONS).nullable(),
-  order: z.int(),
+  order: orderSchema,
 });
 
 const gradingSchema = metadataSchema.extend({

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { MAX_DAN } from '@/lib/limits';
 
+import { dateSchema, timestampSchema } from './values';
+
 export const LANGUAGE_SETTINGS = ['system', 'ja', 'en'] as const;
 export const APPEARANCE_SETTINGS = ['system', 'light', 'dark'] as const;
 export const WORKOUT_TYPES = [
@@ -18,8 +20,8 @@ export const WORKOUT_TYPES = [
 /** Syncs as one record. `currentDan` is null until the user sets it, and 0 for "no dan". */
 export const rankSchema = z.object({
   currentDan: z.int().min(0).max(MAX_DAN).nullable(),
-  danDate: z.iso.date().nullable(),
-  updatedAt: z.int().nonnegative(),
+  danDate: dateSchema.nullable(),
+  updatedAt: timestampSchema,
 });
 
 export const settingsSchema = z.object({
@@ -30,7 +32,7 @@ export const settingsSchema = z.object({
   hasRequestedHealthAccess: z.boolean().default(false),
   rank: rankSchema.default({ currentDan: null, danDate: null, updatedAt: 0 }),
   syncEnabled: z.boolean().default(false),
-  lastSyncAt: z.int().nullable().default(null),
+  lastSyncAt: timestampSchema.nullable().default(null),
   /** The app version in which the store review was last requested. */
   storeReviewVersion: z.string().nullable().default(null),
 });

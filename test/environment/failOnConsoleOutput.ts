@@ -1,7 +1,7 @@
 import { format } from 'node:util';
 
-// The app logs the failures that it reports to the user. A test's own failures start with this text.
-const INJECTED_FAILURE_PREFIX = 'console.warn: Error: Injected';
+// The app logs the failures that it reports to the user. The message of a test's own failure starts with "Injected".
+const INJECTED_FAILURE_PATTERN = /^console\.warn: \w*Error: Injected/;
 
 const messages = [];
 
@@ -10,9 +10,7 @@ for (const level of ['warn', 'error']) {
 }
 
 afterEach(() => {
-  const unexpectedMessages = messages
-    .splice(0)
-    .filter((message) => !message.startsWith(INJECTED_FAILURE_PREFIX));
+  const unexpectedMessages = messages.splice(0).filter((message) => !INJECTED_FAILURE_PATTERN.test(message));
   if (unexpectedMessages.length > 0)
     throw new Error(`Unexpected console output:\n${unexpectedMessages.join('\n')}`);
 });
