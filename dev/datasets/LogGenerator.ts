@@ -1,23 +1,16 @@
 import { parseIsoDate, type IsoDate } from '@/lib/dates';
 import type { RecordMetadata, RecordsByTable, TableName, Tables } from '@/lib/schemas/entities';
+import type { Rank } from '@/lib/schemas/settings';
 
 import { createRandom } from './random';
-import type { Vocabulary } from './vocabulary';
 
-export type LogSize = {
-  practiceCount: number;
-  partnersPerPractice: number;
-  personCount: number;
-  matchCount: number;
-};
-
-export type LogOptions = LogSize & { seed: number; today: IsoDate; vocabulary: Vocabulary };
+export type GeneratedLog = { records: RecordsByTable; rank: Rank };
 
 export type LogGenerator = ReturnType<typeof createLogGenerator>;
 
 /** The state that the generation steps share. */
-export function createLogGenerator(options: LogOptions) {
-  const random = createRandom(options.seed);
+export function createLogGenerator(seed: number, today: IsoDate) {
+  const random = createRandom(seed);
   const records: RecordsByTable = {
     practices: [],
     themes: [],
@@ -33,18 +26,19 @@ export function createLogGenerator(options: LogOptions) {
     dojos: [],
   };
   // Starts a day before today, so that every generated timestamp is in the past.
-  let timestamp = parseIsoDate(options.today).getTime() - 86_400_000;
+  let timestamp = parseIsoDate(today).getTime() - 86_400_000;
 
   function addRecord<Name extends TableName>(
     tableName: Name,
     fields: Omit<Tables[Name], keyof RecordMetadata>,
+    id = random.generateId(),
   ): Tables[Name] {
     timestamp += 1;
-    const metadata = { id: random.generateId(), createdAt: timestamp, updatedAt: timestamp, deletedAt: null };
+    const metadata = { id, createdAt: timestamp, updatedAt: timestamp, deletedAt: null };
     const record = { ...metadata, ...fields } as Tables[Name];
     records[tableName].push(record);
     return record;
   }
 
-  return { ...options, random, records, addRecord };
+  return { today, random, records, addRecord };
 }

@@ -1,86 +1,52 @@
 import { BUILTIN_SUBURI_TYPE_IDS } from '@/lib/builtinSuburiTypes';
-import { getWeekdayIndex, shiftDate, type IsoDate } from '@/lib/dates';
-import type { Practice, Rating, Stance, Theme } from '@/lib/schemas/entities';
+import { getWeekdayIndex, parseIsoDate, shiftDate, type IsoDate } from '@/lib/dates';
+import type { Practice } from '@/lib/schemas/entities';
 
 import type { LogGenerator } from './LogGenerator';
 
 const SATURDAY = 6;
 const PRACTICE_WEEKDAYS = [2, 4, SATURDAY];
 const ATTENDANCE_RATE = 0.9;
-const THEMES_PER_PRACTICE = 3;
-const RATING_DISTRIBUTION: Rating[] = ['achieved', 'achieved', 'soso', 'not', 'not'];
-// Sums to zero, so that the mean is partnersPerPractice.
-const PARTNER_COUNT_OFFSETS = [-2, 1, 0, 2, -1];
-const STANCE_BY_PERSON_INDEX: Record<number, Stance> = { 3: 'jodan', 7: 'nito', 8: 'jodan' };
+const VISITING_RATE = 0.12;
+const WORKOUT_RATE = 0.7;
 const NO_WORKOUT = { workoutId: null, avgHr: null, maxHr: null, kcal: null };
 
-function listPastPracticeDates({ today, practiceCount, random }: LogGenerator): IsoDate[] {
+function listPastPracticeDates({ today, random }: LogGenerator, dateCount: number): IsoDate[] {
   const dates: IsoDate[] = [];
-  for (let date = shiftDate(today, -1); dates.length < practiceCount - 1; date = shiftDate(date, -1)) {
-    const isPracticeDay = PRACTICE_WEEKDAYS.includes(getWeekdayIndex(date));
-    if (isPracticeDay && (random.getFraction() < ATTENDANCE_RATE || dates.length === 0)) dates.push(date);
+  for (let date = shiftDate(today, -1); dates.length < dateCount; date = shiftDate(date, -1)) {
+    if (!PRACTICE_WEEKDAYS.includes(getWeekdayIndex(date))) continue;
+    const isInLastWeek = dates.length < PRACTICE_WEEKDAYS.length;
+    if (isInLastWeek || random.getBoolean(ATTENDANCE_RATE)) dates.push(date);
   }
   return dates.reverse();
 }
 
-function generateWorkout({ random }: LogGenerator) {
+function generateWorkout({ random }: LogGenerator, durationMin: number) {
   return {
     workoutId: random.generateId(),
     avgHr: random.getInteger(124, 146),
     maxHr: random.getInteger(168, 189),
-    kcal: random.getInteger(480, 760),
+    kcal: random.getInteger(durationMin * 6, durationMin * 7),
   };
 }
 
 function addPractice(generator: LogGenerator, date: IsoDate, status: Practice['status']): Practice {
   const { random, records } = generator;
   const isReviewed = status === 'reviewed';
-  const isVisiting = isReviewed && random.getFraction() < 0.15;
+  const isVisiting = isReviewed && random.getBoolean(VISITING_RATE);
   const isMorning = isReviewed && getWeekdayIndex(date) === SATURDAY;
+  const durationMin = isMorning ? 120 : isVisiting ? 75 : 90;
   return generator.addRecord('practices', {
     date,
     startTime: isMorning ? '10:00' : '19:00',
-    durationMin: isMorning ? 120 : isVisiting ? 75 : 90,
+    durationMin,
     dojoId: random.pickItem(isVisiting ? records.dojos.slice(1) : records.dojos.slice(0, 1), 2).id,
     deletedDojoId: null,
     isVisiting,
     status,
-    reviewedAt: isReviewed ? records.practices.length + 1 : null,
-    ...(isReviewed && random.getFraction() < 0.5 ? generateWorkout(generator) : NO_WORKOUT),
+    reviewedAt: isReviewed ? parseIsoDate(shiftDate(date, 1)).getTime() : null,
+    ...(isReviewed && random.getBoolean(WORKOUT_RATE) ? generateWorkout(generator, durationMin) : NO_WORKOUT),
   });
-}
-
-function addThemes(generator: LogGenerator, practice: Practice, unmetThemes: Theme[]): Theme[] {
-  const { random, vocabulary } = generator;
-  const unusedTexts = vocabulary.themes.filter((text) => unmetThemes.every((theme) => theme.text !== text));
-  const newTexts = random.pickDistinctItems(unusedTexts, THEMES_PER_PRACTICE - unmetThemes.length, 2);
-  return [...unmetThemes.map((theme) => theme.text), ...newTexts].map((text, order) =>
-    generator.addRecord('themes', {
-      practiceId: practice.id,
-      text,
-      rating: practice.status === 'reviewed' ? random.pickItem(RATING_DISTRIBUTION) : 'none',
-      isDeferred: false,
-      carriedFromId: unmetThemes[order]?.id ?? null,
-      order,
-    }),
-  );
-}
-
-function addJigeiko(generator: LogGenerator, practice: Practice, partnerCount: number): void {
-  const { random, records, vocabulary } = generator;
-  // The last person is reserved for the reunion.
-  const personIndexes = [...records.persons.slice(0, -1).keys()];
-  random.pickDistinctItems(personIndexes, partnerCount, 2).forEach((personIndex, order) =>
-    generator.addRecord('jigeiko', {
-      practiceId: practice.id,
-      personId: records.persons[personIndex]?.id ?? null,
-      deletedPersonId: null,
-      stance: STANCE_BY_PERSON_INDEX[personIndex] ?? 'chudan',
-      notes: random.getFraction() < 0.25 ? random.pickItem(vocabulary.notes) : '',
-      advice: random.getFraction() < 0.35 ? random.pickItem(vocabulary.advice) : '',
-      order,
-    }),
-  );
 }
 
 function addSuburi(
@@ -95,19 +61,18 @@ function addSuburi(
   }
 }
 
-/** Adds reviewed practices, then one past practice to review, then today's plan. */
-export function generatePractices(generator: LogGenerator): void {
-  const dates = listPastPracticeDates(generator);
-  let unmetThemes: Theme[] = [];
-  dates.forEach((date, index) => {
-    const practice = addPractice(generator, date, index === dates.length - 1 ? 'planned' : 'reviewed');
-    const themes = addThemes(generator, practice, unmetThemes);
-    if (practice.status === 'reviewed') unmetThemes = themes.filter((theme) => theme.rating === 'not');
-    const partnerCountOffset = PARTNER_COUNT_OFFSETS[index % PARTNER_COUNT_OFFSETS.length] ?? 0;
-    addJigeiko(generator, practice, generator.partnersPerPractice + partnerCountOffset);
+/** Adds reviewed practices, then one past plan to review, then today's plan, with six suburi entries for each. */
+export function generatePractices(generator: LogGenerator, practiceCount: number): void {
+  const dates = listPastPracticeDates(generator, practiceCount - 1);
+  for (const date of dates) {
+    const practice = addPractice(generator, date, date === dates.at(-1) ? 'planned' : 'reviewed');
     addSuburi(generator, date, practice.id, 4);
     addSuburi(generator, shiftDate(date, -1), null, 2);
-  });
-  addThemes(generator, addPractice(generator, generator.today, 'planned'), unmetThemes);
+  }
+  addPractice(generator, generator.today, 'planned');
   addSuburi(generator, generator.today, null, 6);
+}
+
+export function listPractices({ records }: LogGenerator, status: Practice['status']): Practice[] {
+  return records.practices.filter((practice) => practice.status === status);
 }

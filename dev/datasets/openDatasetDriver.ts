@@ -8,14 +8,13 @@ import { getLocales } from 'expo-localization';
 
 import type { DevOptions } from '@/dev/options';
 
-import { generateLog, LARGE_LOG_SIZE, SAMPLE_LOG_SIZE } from './generateLog';
+import { generateLargeLog } from './large/generateLargeLog';
+import { generateSampleLog } from './sample/generateSampleLog';
 import { seedDatabase } from './seedDatabase';
-import { VOCABULARIES } from './vocabulary';
 
-const DATASET_SEED = 31;
-const LOG_SIZES = { sample: SAMPLE_LOG_SIZE, large: LARGE_LOG_SIZE };
+const LARGE_LOG_SEED = 31;
 
-/** Opens the database and, when the file is new, fills it with `dataset` in the device's language. */
+/** Opens the database and, when the file is new, fills it with `dataset`. The sample is in the device's language. */
 export async function openDatasetDriver(
   adapters: Pick<Adapters, 'openSqlDriver' | 'settingsStorage' | 'getCurrentTime'>,
   dataset: DevOptions['dataset'],
@@ -24,13 +23,10 @@ export async function openDatasetDriver(
   const tables = await sqlDriver.executeStatement('select name from sqlite_master', []);
   if (dataset === 'empty' || tables.length > 0) return sqlDriver;
 
-  const vocabulary = VOCABULARIES[resolveLanguage('system', [getLocales()[0].languageCode])];
-  const { records, rank } = generateLog({
-    ...LOG_SIZES[dataset],
-    seed: DATASET_SEED,
-    today: getToday(adapters),
-    vocabulary,
-  });
+  const today = getToday(adapters);
+  const language = resolveLanguage('system', [getLocales()[0].languageCode]);
+  const { records, rank } =
+    dataset === 'sample' ? generateSampleLog(today, language) : generateLargeLog(today, LARGE_LOG_SEED);
   await seedDatabase({ database: await openDatabase(sqlDriver) }, records);
   await updateSettings(adapters, { rank });
   return sqlDriver;

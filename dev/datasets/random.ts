@@ -15,6 +15,10 @@ export function createRandom(seed: number) {
     return min + Math.floor(getFraction() * (max - min + 1));
   }
 
+  function getBoolean(probability: number): boolean {
+    return getFraction() < probability;
+  }
+
   /** A `skew` above 1 favors the first items. */
   function pickItem<Item>(items: readonly Item[], skew = 1): Item {
     const item = items[Math.floor(getFraction() ** skew * items.length)];
@@ -32,5 +36,5 @@ export function createRandom(seed: number) {
     return 'xx-x-x-x-xxx'.replace(/x/g, () => getInteger(0x1000, 0xffff).toString(16));
   }
 
-  return { getFraction, getInteger, pickItem, pickDistinctItems, generateId };
+  return { getFraction, getInteger, getBoolean, pickItem, pickDistinctItems, generateId };
 }
