@@ -1,3 +1,4 @@
+import { shiftDateByMonths } from './dates';
 import { calculateEligibility } from './eligibility';
 
 it.each([
@@ -19,6 +20,19 @@ it('is waiting on the day before eligibleDate', () => {
     status: 'waiting',
     remainingDuration: { years: 0, months: 0, days: 1 },
   });
+});
+
+it.each([
+  ['58 days', '2027-03-08', { years: 0, months: 0, days: 58 }],
+  ['89 days', '2027-04-08', { years: 0, months: 0, days: 89 }],
+  ['90 days', '2027-04-09', { years: 0, months: 3, days: 0 }],
+  ['3 months 10 days', '2027-04-19', { years: 0, months: 3, days: 0 }],
+  ['3 months 27 days', '2027-05-06', { years: 0, months: 4, days: 0 }],
+  ['11 months 25 days', '2028-01-03', { years: 1, months: 0, days: 0 }],
+  ['14 months', '2028-03-09', { years: 1, months: 2, days: 0 }],
+])('rounds %s until %s to %j', (_title, eligibleDate, expected) => {
+  const rank = { currentDan: 2, danDate: shiftDateByMonths(eligibleDate, -24) };
+  expect(calculateEligibility(rank, '2027-01-09').remainingDuration).toEqual(expected);
 });
 
 it('is eligible on 2025-02-28 for a 1st dan gained on 2024-02-29', () => {

@@ -1,6 +1,6 @@
 import { buildGrading } from '@/test/builders';
 
-import { calculateAttempt, isRankPromotion } from './grading';
+import { calculateAttempt, suggestGradingResult } from './grading';
 
 describe('calculateAttempt', () => {
   it('ignores the grading itself, other dans and later dates', () => {
@@ -27,15 +27,14 @@ describe('calculateAttempt', () => {
   });
 });
 
-describe('isRankPromotion', () => {
+describe('suggestGradingResult', () => {
   it.each([
-    ['passed', 3, true],
-    ['passed', null, true],
-    ['passed', 4, false],
-    ['passed', 2, false],
-    ['pending', 3, false],
-    ['failed', 3, false],
-  ])('for a %s 4th dan grading and currentDan %j is %j', (result, currentDan, expected) => {
-    expect(isRankPromotion({ dan: 4, result }, currentDan)).toBe(expected);
+    [[true, true, true], 'passed'],
+    [[true, false, true], 'failed'],
+    [[false, null, null], 'failed'],
+    [[true, true, null], 'pending'],
+    [[null, null, null], 'pending'],
+  ])('for the parts %j is %s', (outcomes, expected) => {
+    expect(suggestGradingResult({ parts: outcomes.map((passed) => ({ passed })) })).toBe(expected);
   });
 });

@@ -1,6 +1,5 @@
 import { calculateDuration, type CalendarDuration } from '@/lib/dates';
 import type { Grading } from '@/lib/schemas/entities';
-import type { Rank } from '@/lib/schemas/settings';
 
 export type GradingAttempt = Pick<Grading, 'id' | 'dan' | 'date' | 'createdAt'>;
 
@@ -27,10 +26,8 @@ export function calculateAttempt(grading: GradingAttempt, savedGradings: Grading
   };
 }
 
-/** True for a pass of the dan after `currentDan`, and for any pass while the rank is unset. */
-export function isRankPromotion(
-  { dan, result }: Pick<Grading, 'dan' | 'result'>,
-  currentDan: Rank['currentDan'],
-): boolean {
-  return result === 'passed' && (currentDan === null || dan === currentDan + 1);
+/** One failed part fails the grading, and a pass needs every part. */
+export function suggestGradingResult({ parts }: Pick<Grading, 'parts'>): Grading['result'] {
+  if (parts.some((part) => part.passed === false)) return 'failed';
+  return parts.every((part) => part.passed) ? 'passed' : 'pending';
 }

@@ -4,16 +4,19 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { Columns } from '@/components/common/Columns';
 import { EditorScreen } from '@/components/common/EditorScreen';
 import { FallbackScreen } from '@/components/common/Screen';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { SectionLabel } from '@/components/common/SectionHeader';
 import { DateTimeField } from '@/components/fields/DateTimeField';
+import { ResultField } from '@/components/fields/ResultField';
 import { TextField } from '@/components/fields/TextField';
 import { AttemptHero } from '@/components/gradings/AttemptHero';
 import { DanPicker } from '@/components/gradings/DanPicker';
 import { ExamPartsEditor } from '@/components/gradings/ExamPartsEditor';
 import { GRADING_RESULT_APPEARANCE } from '@/components/gradings/gradingResultAppearance';
+import { RankOfferCard } from '@/components/gradings/RankOfferCard';
 import { CreateThemeButton } from '@/components/longTermThemes/CreateThemeButton';
 import { useRecordId } from '@/hooks/common/useRecord';
 import { useGradingEditor, useGradingEditorData } from '@/hooks/gradings/useGradings';
+import { suggestGradingResult } from '@/lib/grading';
 import { GRADING_RESULTS } from '@/lib/schemas/entities';
 import type { GradingEditorData } from '@/services/gradings/gradings';
 
@@ -30,10 +33,14 @@ function GradingForm({ gradingId, data }: { gradingId: string; data: GradingEdit
   const editor = useGradingEditor(gradingId, data);
   const { dan, date, parts, result, reflection } = editor.values;
   const createdAt = data.grading?.createdAt ?? Infinity;
+  const suggestedResult = suggestGradingResult({ parts });
+  const hasResultHint = suggestedResult !== 'pending' && suggestedResult !== result;
 
   return (
     <EditorScreen title={data.grading ? t('grading.title') : t('grading.newTitle')} editor={editor}>
-      <AttemptHero grading={{ id: gradingId, dan, date, createdAt }} savedGradings={data.attempts} />
+      <AttemptHero grading={{ id: gradingId, dan, date, createdAt }} savedGradings={data.otherGradings} />
+      <RankOfferCard {...data} />
+      <SectionLabel text={t('grading.targetDan')} />
       <DanPicker
         label={t('grading.targetDan')}
         value={dan}
@@ -49,13 +56,15 @@ function GradingForm({ gradingId, data }: { gradingId: string; data: GradingEdit
           autoCapitalize="words"
         />
       </Columns>
+      <SectionLabel text={t('grading.examParts')} />
       <ExamPartsEditor parts={parts} onChange={(nextParts) => editor.setField('parts', nextParts)} />
-      <SegmentedControl
+      <ResultField
         label={t('grading.result')}
         options={GRADING_RESULTS}
         getOptionLabel={(option) => t(`grading.results.${option}`)}
         value={result}
         selectedTone={GRADING_RESULT_APPEARANCE[result].tone}
+        hint={hasResultHint ? t(`grading.resultHints.${suggestedResult}`) : undefined}
         onChange={(option) => editor.setField('result', option)}
       />
       <TextField

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/common/Banner';
 import { Chip } from '@/components/common/Chip';
 import { EditorScreen } from '@/components/common/EditorScreen';
 import { Footnote } from '@/components/common/Footnote';
@@ -9,16 +10,15 @@ import { FieldMessage } from '@/components/fields/FieldMessage';
 import { DanPicker } from '@/components/gradings/DanPicker';
 import { RankCard } from '@/components/gradings/RankCard';
 import { useCountdownDescription } from '@/components/gradings/useCountdownDescription';
-import { useToday } from '@/hooks/common/useLocalization';
+import { useFormatters, useToday } from '@/hooks/common/useLocalization';
 import { useRankEditor } from '@/hooks/gradings/useRank';
 import { calculateEligibility } from '@/lib/eligibility';
+import type { Rank } from '@/lib/schemas/settings';
 
 export function RankEditorScreen() {
   const { t } = useTranslation();
   const editor = useRankEditor();
   const { currentDan, danDate } = editor.values;
-  const eligibility = calculateEligibility({ currentDan, danDate }, useToday());
-  const countdown = useCountdownDescription(eligibility);
   const setCurrentDan = (dan: number) => editor.setField('currentDan', dan);
 
   return (
@@ -30,14 +30,24 @@ export function RankEditorScreen() {
       {currentDan !== 0 && (
         <DateTimeField editor={editor} name="danDate" mode="date" label={t('rank.dateGained')} isOptional />
       )}
-      {eligibility.status === 'rankUnset' ? (
-        <Footnote text={t('rank.editorHint')} />
-      ) : (
-        <>
-          <RankCard {...countdown} />
-          <Footnote text={t('rank.footnote')} />
-        </>
-      )}
+      <CountdownPreview currentDan={currentDan} danDate={danDate} />
     </EditorScreen>
+  );
+}
+
+function CountdownPreview({ currentDan, danDate }: Omit<Rank, 'updatedAt'>) {
+  const { t } = useTranslation();
+  const { formatDan } = useFormatters();
+  const eligibility = calculateEligibility({ currentDan, danDate }, useToday());
+  const countdown = useCountdownDescription(eligibility);
+  if (currentDan === null) return <Footnote text={t('rank.editorHint')} />;
+  if (eligibility.status === 'rankUnset') {
+    return <Banner icon="event" message={t('rank.dateQuestion', { dan: formatDan(currentDan) })} />;
+  }
+  return (
+    <>
+      <RankCard {...countdown} />
+      <Footnote text={t('rank.footnote')} />
+    </>
   );
 }

@@ -15,6 +15,9 @@ async function openNewGrading(gradings = []) {
   return app;
 }
 
+const selectPartOutcome = (part, name) =>
+  pressElement(within(screen.getByLabelText(part)).getByRole('radio', { name }));
+
 describe('the attempt number', () => {
   it('follows the unsaved date', async () => {
     const { pickDateTime } = await openNewGrading([
@@ -31,9 +34,9 @@ describe('the attempt number', () => {
     expect(screen.getByText('Attempt 2')).toBeOnTheScreen();
   });
 
-  it('counts an earlier attempt on the same day as 0 months', async () => {
-    await openNewGrading([buildGrading({ date: '2027-01-09' })]);
-    expect(screen.getByText('0 months since the first')).toBeOnTheScreen();
+  it.each(['2027-01-09', '2026-12-19'])('is less than a month after an attempt on %s', async (date) => {
+    await openNewGrading([buildGrading({ date })]);
+    expect(screen.getByText('Less than a month since the first')).toBeOnTheScreen();
   });
 });
 
@@ -51,15 +54,38 @@ describe('a pass of the next dan', () => {
   });
 });
 
-it('does not repeat a declined rank update on a later save', async () => {
-  await openNewGrading();
-  await selectOption('Passed');
+describe('a declined rank offer', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openNewGrading();
+    await selectOption('Passed');
+    await pressButton('Save');
+    await pressButton('Not now');
+    await pressButton('4th dan grading');
+  });
+
+  it('can be accepted on its grading later', async () => {
+    await pressButton('Update rank');
+    expect((await readSettings(app.context)).rank).toMatchObject({ currentDan: 4, danDate: '2027-01-09' });
+  });
+
+  it('opens no dialog when another field is saved', async () => {
+    await typeText('Venue', 'Budokan');
+    await pressButton('Save');
+    expect(screen.queryByText('Not now')).toBeNull();
+  });
+});
+
+it('offers to correct the rank after its grading is corrected', async () => {
+  const gradings = [buildGrading({ dan: 3, date: THIRD_DAN.danDate, result: 'passed' })];
+  const { context, pickDateTime } = await renderApp({ records: { gradings }, settings: { rank: THIRD_DAN } });
+  await openTab('Log');
+  await pressButton('3rd dan grading');
+  await pickDateTime('Date', '2023-05-01T00:00');
   await pressButton('Save');
-  await pressButton('Not now');
-  await pressButton('4th dan grading');
-  await typeText('Venue', 'Budokan');
-  await pressButton('Save');
-  expect(screen.queryByText('Update rank')).toBeNull();
+  await pressButton('Update rank');
+  expect((await readSettings(context)).rank).toMatchObject({ currentDan: 3, danDate: '2023-05-01' });
 });
 
 it('saves each part as passed, failed or not taken', async () => {
@@ -70,11 +96,27 @@ it('saves each part as passed, failed or not taken', async () => {
     ['Written', 'Pass'],
     ['Written', 'Pass'],
   ]) {
-    await pressElement(within(screen.getByLabelText(part)).getByRole('radio', { name }));
+    await selectPartOutcome(part, name);
   }
   await pressButton('Save');
   const [{ parts }] = await listLiveRecords(context, 'gradings');
   expect(parts.map(({ passed }) => passed)).toEqual([true, false, null]);
+});
+
+describe('the result', () => {
+  it('follows the exam parts', async () => {
+    const { context } = await openNewGrading();
+    await selectPartOutcome('Jitsugi', 'Fail');
+    await pressButton('Save');
+    expect(await listLiveRecords(context, 'gradings')).toMatchObject([{ result: 'failed' }]);
+  });
+
+  it('shows a hint when it contradicts the exam parts', async () => {
+    await openNewGrading();
+    for (const part of ['Jitsugi', 'Kata', 'Written']) await selectPartOutcome(part, 'Fail');
+    await selectOption('Passed');
+    expect(screen.getByText('You failed a part, which suggests Failed.')).toBeOnTheScreen();
+  });
 });
 
 it('refuses a grading dated two days ahead', async () => {
@@ -105,7 +147,7 @@ describe('the rank editor', () => {
 
   it('starts the countdown for a danDate of tomorrow', async () => {
     await saveRank('2027-01-10T00:00');
-    expect(screen.getByLabelText('3rd dan in, 2 years')).toBeOnTheScreen();
+    expect(screen.getByLabelText('3rd dan exam in, 2 years')).toBeOnTheScreen();
   });
 
   it('refuses a danDate two days ahead', async () => {
@@ -119,4 +161,34 @@ describe('the rank editor', () => {
     await pressButton('Save');
     expect(screen.getByText('Choose your rank.')).toBeOnTheScreen();
   });
+});
+
+describe('another dan in the rank editor', () => {
+  beforeEach(async () => {
+    await renderApp({ settings: { rank: THIRD_DAN } });
+    await pressButton('Eligible');
+    await selectOption('2nd dan');
+  });
+
+  it('asks for the date of that dan', () => {
+    expect(screen.getByText(/^When did you gain 2nd dan\?/)).toBeOnTheScreen();
+  });
+
+  it('restores the stored date with the stored dan', async () => {
+    await selectOption('3rd dan');
+    expect(screen.getByLabelText('Date gained, Jun 1, 2023')).toBeOnTheScreen();
+  });
+
+  it('says that the date is missing after a save without one', async () => {
+    await pressButton('Save');
+    expect(
+      screen.getByLabelText('Set your current rank, The date of your 2nd dan is missing'),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('says what shodan needs', async () => {
+  await renderApp({ settings: { rank: { currentDan: 0, danDate: null, updatedAt: 1 } } });
+  await openTab('Stats');
+  expect(screen.getByText('Shodan needs 1st kyu, and federations may add a wait')).toBeOnTheScreen();
 });

@@ -6,13 +6,14 @@ import { EditorScreen } from '@/components/common/EditorScreen';
 import { Footnote } from '@/components/common/Footnote';
 import { FallbackScreen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionHeader';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { ResultField } from '@/components/fields/ResultField';
 import { BOUT_RESULT_TONES } from '@/components/matches/BoutCard';
 import { PointsEditor } from '@/components/matches/PointsEditor';
 import { PersonField } from '@/components/registry/PersonField';
 import { useRecordId } from '@/hooks/common/useRecord';
 import { useBoutEditor, useBoutEditorData } from '@/hooks/matches/useMatches';
 import { BOUT_RESULTS, TEAM_POSITIONS } from '@/lib/schemas/entities';
+import { suggestBoutResult } from '@/lib/suggestBoutResult';
 import type { BoutEditorData } from '@/services/matches/bouts';
 
 const POSITION_OPTIONS = ['individual', ...TEAM_POSITIONS] as const;
@@ -29,6 +30,9 @@ function BoutForm({ boutId, matchId, data }: { boutId: string; matchId: string; 
   const { t } = useTranslation();
   const editor = useBoutEditor(boutId, matchId, data);
   const { personId, scored, conceded, result, teamPosition } = editor.values;
+  const suggestedResult = suggestBoutResult({ scored, conceded });
+  // Without points, any result is plausible: a decision, a walkover, or points that were not recorded.
+  const hasResultHint = scored.length + conceded.length > 0 && suggestedResult !== result;
 
   return (
     <EditorScreen title={t('bout.title')} editor={editor}>
@@ -38,19 +42,20 @@ function BoutForm({ boutId, matchId, data }: { boutId: string; matchId: string; 
         personId={personId}
         onChange={(id) => editor.setField('personId', id)}
       />
-      <PointsEditor side="scored" points={scored} onChange={(points) => editor.setPoints('scored', points)} />
+      <PointsEditor side="scored" points={scored} onChange={(points) => editor.setField('scored', points)} />
       <PointsEditor
         side="conceded"
         points={conceded}
-        onChange={(points) => editor.setPoints('conceded', points)}
+        onChange={(points) => editor.setField('conceded', points)}
       />
-      <SegmentedControl
+      <ResultField
         label={t('bout.result')}
         options={BOUT_RESULTS}
         getOptionLabel={(option) => t(`bout.results.${option}`)}
         value={result}
         selectedTone={BOUT_RESULT_TONES[result]}
-        onChange={editor.setResult}
+        hint={hasResultHint ? t(`bout.resultHints.${suggestedResult}`) : undefined}
+        onChange={(option) => editor.setField('result', option)}
       />
       <SectionLabel text={t('bout.teamPosition')} />
       <ChipGroup

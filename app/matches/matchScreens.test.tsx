@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPerson } from '@/test/builders';
+import { listLiveRecords } from '@/test/createTestContext';
 import { openTab, pressButton, renderApp, selectOption, typeText } from '@/test/renderApp';
 
 let app;
@@ -24,6 +25,11 @@ describe('a match', () => {
     expect(
       screen.getByLabelText('Sat, Jan 9, Renseikai, Match practice · 1 win, 3rd place'),
     ).toBeOnTheScreen();
+  });
+
+  it('leaves no record after Add bout, Back and Back', async () => {
+    for (const name of ['Add bout', 'Back', 'Back']) await pressButton(name);
+    expect(await listLiveRecords(app.context, 'matches')).toEqual([]);
   });
 
   it('saves when dated tomorrow', async () => {
@@ -62,6 +68,25 @@ describe('a bout', () => {
   it('keeps an overridden result when the points change', async () => {
     await selectOption('Win');
     await pressButton('Scored: add Men');
+    await pressButton('Conceded: add Do');
+    expect(screen.getByRole('radio', { name: 'Win' })).toBeChecked();
+  });
+
+  it('shows a hint when the result contradicts the points', async () => {
+    await selectOption('Win');
+    for (const technique of ['Men', 'Do']) await pressButton(`Conceded: add ${technique}`);
+    expect(screen.getByText('The points suggest a loss.')).toBeOnTheScreen();
+  });
+
+  it('shows no hint for a win without points', async () => {
+    await selectOption('Win');
+    expect(screen.queryByText(/^The points suggest/)).toBeNull();
+  });
+
+  it('keeps a stored overridden result when the points change', async () => {
+    await selectOption('Win');
+    await pressButton('Save');
+    await pressButton('Win');
     await pressButton('Conceded: add Do');
     expect(screen.getByRole('radio', { name: 'Win' })).toBeChecked();
   });

@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import type { SingleSelectProps } from './SingleSelectProps';
 import { Touchable } from './Touchable';
 
-type SegmentedControlProps<Value> = SingleSelectProps<Value> & { selectedTone?: Tone };
+export type SegmentedControlProps<Value> = SingleSelectProps<Value> & { selectedTone?: Tone };
 
 export function SegmentedControl<Value extends string>({
   label,

@@ -13,9 +13,13 @@ export function AttemptHero({ grading, savedGradings }: AttemptHeroProps) {
   const { t } = useTranslation();
   const { formatDan, formatYearsAndMonths } = useFormatters();
   const { attemptNumber, durationSinceFirst } = calculateAttempt(grading, savedGradings);
-  const detail = durationSinceFirst
-    ? t('grading.sinceFirst', { duration: formatYearsAndMonths(durationSinceFirst) })
-    : t('grading.firstAttempt');
+
+  function formatDetail(): string {
+    if (!durationSinceFirst) return t('grading.firstAttempt');
+    if (durationSinceFirst.years + durationSinceFirst.months === 0) return t('grading.underMonthSinceFirst');
+    return t('grading.sinceFirst', { duration: formatYearsAndMonths(durationSinceFirst) });
+  }
+
   return (
     <HeroCard
       watermark={
@@ -27,7 +31,7 @@ export function AttemptHero({ grading, savedGradings }: AttemptHeroProps) {
       <HeroHeading
         caption={formatDan(grading.dan)}
         title={t('grading.attempt', { number: attemptNumber })}
-        detail={detail}
+        detail={formatDetail()}
       />
     </HeroCard>
   );

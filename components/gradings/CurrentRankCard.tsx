@@ -10,10 +10,9 @@ export function CurrentRankCard() {
   const { formatDan, formatDate } = useFormatters();
   const { currentDan, danDate } = useRank();
   if (currentDan === null) return <RankEditorLink description={null} />;
-  const detailWithoutDate = currentDan === 0 ? t('rank.shodanDetail') : t('rank.addDate');
+  const dan = formatDan(currentDan);
+  const detailWithoutDate = currentDan === 0 ? t('rank.shodanDetail') : t('rank.dateMissing', { dan });
   const detail = danDate === null ? detailWithoutDate : t('rank.since', { date: formatDate(danDate) });
   const ring = { dan: currentDan, fraction: 1 };
-  return (
-    <RankEditorLink description={{ caption: t('rank.title'), value: formatDan(currentDan), detail, ring }} />
-  );
+  return <RankEditorLink description={{ caption: t('rank.title'), value: dan, detail, ring }} />;
 }

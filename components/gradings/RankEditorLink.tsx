@@ -6,15 +6,17 @@ import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Touchable } from '@/components/common/Touchable';
 import { useFormatters } from '@/hooks/common/useLocalization';
+import { useRank } from '@/hooks/gradings/useRank';
 
 import { RankCard } from './RankCard';
 import type { RankDescription } from './useCountdownDescription';
 
-/** Opens the rank editor. Without a `description`, it asks the user to set the rank. */
+/** Opens the rank editor. Without a `description`, it asks the user to set the rank or its date. */
 export function RankEditorLink({ description }: { description: RankDescription | null }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { joinList } = useFormatters();
+  const { formatDan, joinList } = useFormatters();
+  const { currentDan } = useRank();
   const openEditor = () => navigation.navigate('RankEditor');
   if (!description) {
     return (
@@ -22,7 +24,11 @@ export function RankEditorLink({ description }: { description: RankDescription |
         <ListRow
           icon="workspace-premium"
           title={t('rank.unsetTitle')}
-          subtitle={t('rank.unsetDetail')}
+          subtitle={
+            currentDan === null
+              ? t('rank.unsetDetail')
+              : t('rank.dateMissing', { dan: formatDan(currentDan) })
+          }
           onPress={openEditor}
         />
       </Card>

@@ -5,8 +5,9 @@ import { AppText } from '@/components/common/AppText';
 import { LAYOUT } from '@/components/theme/layout';
 import { RADIUS } from '@/components/theme/metrics';
 import { usePalette } from '@/components/theme/usePalette';
-import type { BoutSide } from '@/hooks/matches/useMatches';
 import type { Technique } from '@/lib/schemas/entities';
+
+export type BoutSide = 'scored' | 'conceded';
 
 export const BOUT_SIDES: BoutSide[] = ['scored', 'conceded'];
 const SIDE_TONES = { scored: 'accent', conceded: 'danger' } as const;

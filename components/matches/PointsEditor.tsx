@@ -7,10 +7,9 @@ import { ChipGroup } from '@/components/common/ChipGroup';
 import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
-import type { BoutSide } from '@/hooks/matches/useMatches';
 import { TECHNIQUES, type Technique } from '@/lib/schemas/entities';
 
-import { PointMark } from './PointMark';
+import { PointMark, type BoutSide } from './PointMark';
 
 type PointsEditorProps = { side: BoutSide; points: Technique[]; onChange(points: Technique[]): void };
 

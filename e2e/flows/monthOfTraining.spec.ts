@@ -93,7 +93,7 @@ for (const locale of ['en-GB', 'ja-JP']) {
       await test.step('fail a grading, then pass it', async () => {
         await addGrading(app, '2027-01-17', 'failed');
         await addGrading(app, '2027-02-07', 'passed');
-        await app.closeOverlay(t('grading.promotionConfirm'));
+        await app.closeOverlay(t('rank.offerConfirm'));
       });
 
       await test.step('export, start afresh and restore', async () => {

@@ -4,7 +4,9 @@ import { useInitialDate, useToday } from '@/hooks/common/useLocalization';
 import { useRecordEditor } from '@/hooks/common/useRecordEditor';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
 import { useDeletePrompts } from '@/hooks/log/useDeletePrompts';
+import { suggestGradingResult } from '@/lib/grading';
 import { MAX_DAN } from '@/lib/limits';
+import { findRankOffer } from '@/lib/rankOffer';
 import { EXAM_PART_NAMES } from '@/lib/schemas/entities';
 import { createGradingFormSchema } from '@/lib/schemas/forms';
 import {
@@ -15,20 +17,21 @@ import {
   type GradingEditorData,
 } from '@/services/gradings/gradings';
 
-import { usePromotionOffer, useRank } from './useRank';
+import { useRank } from './useRank';
+import { useRankOffer } from './useRankOffer';
 
 export function useGradingEditorData(id: string) {
   return useServiceQuery(['gradingEditor', id], (context) => getGradingEditorData(context, id));
 }
 
-export function useGradingEditor(id: string, { grading }: GradingEditorData) {
+export function useGradingEditor(id: string, { grading, otherGradings }: GradingEditorData) {
   const today = useToday();
   const schema = useMemo(() => createGradingFormSchema(today), [today]);
   const initialDate = useInitialDate();
-  const { currentDan } = useRank();
-  const offerPromotion = usePromotionOffer();
+  const rank = useRank();
+  const { showOfferDialog } = useRankOffer();
   const storedValues = {
-    dan: grading?.dan ?? Math.min((currentDan ?? 0) + 1, MAX_DAN),
+    dan: grading?.dan ?? Math.min((rank.currentDan ?? 0) + 1, MAX_DAN),
     date: grading?.date ?? initialDate,
     venue: grading?.venue ?? '',
     parts: EXAM_PART_NAMES.map(
@@ -37,18 +40,22 @@ export function useGradingEditor(id: string, { grading }: GradingEditorData) {
     result: grading?.result ?? 'pending',
     reflection: grading?.reflection ?? '',
   };
+  const isStoredResultSuggested = storedValues.result === suggestGradingResult(storedValues);
   return useRecordEditor({
     tableName: 'gradings',
     id,
     isSaved: grading !== null,
     schema,
     storedValues,
+    getSuggestedValues: (values) => (isStoredResultSuggested ? { result: suggestGradingResult(values) } : {}),
     createRecord: createGrading,
     updateRecord: updateGrading,
     deleteRecord: deleteGrading,
     deletePrompt: useDeletePrompts().getGradingPrompt(storedValues),
     async onSaved({ values, changes }) {
-      if (changes.result || changes.dan) await offerPromotion(values);
+      if (!changes.dan && !changes.date && !changes.result) return;
+      const offer = findRankOffer({ grading: values, previousGrading: grading, otherGradings, rank });
+      if (offer) await showOfferDialog(offer);
     },
   });
 }

@@ -1,12 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInitialDate, useToday } from '@/hooks/common/useLocalization';
 import { useRecordEditor } from '@/hooks/common/useRecordEditor';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
 import { useDeletePrompts } from '@/hooks/log/useDeletePrompts';
-import type { Bout, Technique } from '@/lib/schemas/entities';
 import { boutFormSchema, createMatchFormSchema } from '@/lib/schemas/forms';
+import { suggestBoutResult } from '@/lib/suggestBoutResult';
 import {
   createBout,
   deleteBout,
@@ -21,8 +21,6 @@ import {
   updateMatch,
   type MatchEditorData,
 } from '@/services/matches/matches';
-
-export type BoutSide = 'scored' | 'conceded';
 
 export function useMatchEditorData(id: string) {
   return useServiceQuery(['matchEditor', id], (context) => getMatchEditorData(context, id));
@@ -55,41 +53,20 @@ export function useBoutEditorData(id: string, matchId: string) {
   return useServiceQuery(['boutEditor', id, matchId], (context) => getBoutEditorData(context, id, matchId));
 }
 
-function suggestBoutResult({ scored, conceded }: Pick<Bout, 'scored' | 'conceded'>): Bout['result'] {
-  if (scored.length === conceded.length) return 'draw';
-  return scored.length > conceded.length ? 'win' : 'loss';
-}
-
 export function useBoutEditor(id: string, matchId: string, { bout, defaults }: BoutEditorData) {
   const { t } = useTranslation();
   const { personId, result, scored, conceded, teamPosition } = bout ?? defaults;
-  const editor = useRecordEditor({
+  const isStoredResultSuggested = result === suggestBoutResult({ scored, conceded });
+  return useRecordEditor({
     tableName: 'bouts',
     id,
     isSaved: bout !== null,
     schema: boutFormSchema,
     storedValues: { personId: bout?.deletedPersonId ?? personId, result, scored, conceded, teamPosition },
+    getSuggestedValues: (values) => (isStoredResultSuggested ? { result: suggestBoutResult(values) } : {}),
     createRecord: (context, newId, values) => createBout(context, newId, { ...values, matchId }),
     updateRecord: updateBout,
     deleteRecord: deleteBout,
     deletePrompt: { title: t('bout.deleteTitle'), message: t('bout.deleteMessage') },
   });
-
-  const [isResultOverridden, setIsResultOverridden] = useState(
-    result !== suggestBoutResult({ scored, conceded }),
-  );
-
-  /** The result follows the points until the user overrides the suggested one. */
-  function setPoints(side: BoutSide, points: Technique[]) {
-    editor.setField(side, points);
-    if (!isResultOverridden)
-      editor.setField('result', suggestBoutResult({ ...editor.values, [side]: points }));
-  }
-
-  function setResult(nextResult: Bout['result']) {
-    editor.setField('result', nextResult);
-    setIsResultOverridden(nextResult !== suggestBoutResult(editor.values));
-  }
-
-  return { ...editor, setPoints, setResult };
 }

@@ -30,6 +30,11 @@ export const bout = {
   hint: 'Tap a point to remove it. Hansoku under Scored is a point from your opponent’s fouls.',
   result: 'Result',
   results: { win: 'Win', loss: 'Loss', draw: 'Draw' },
+  resultHints: {
+    win: 'The points suggest a win.',
+    loss: 'The points suggest a loss.',
+    draw: 'The points suggest a draw.',
+  },
   teamPosition: 'Team position',
   positions: {
     individual: 'Individual',

@@ -2,7 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { findRecord } from '@/database/reads';
 import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
-import { calculateAttempt, type GradingAttempt } from '@/lib/grading';
+import { calculateAttempt } from '@/lib/grading';
 import type { GradingInput } from '@/lib/schemas/forms';
 import { assertDateNotAfterTomorrow, type ServiceContext } from '@/services/ServiceContext';
 
@@ -10,7 +10,7 @@ export type GradingSummary = Awaited<ReturnType<typeof listGradingSummaries>>[nu
 export type GradingEditorData = Awaited<ReturnType<typeof getGradingEditorData>>;
 
 function selectAttempts({ database }: ServiceContext) {
-  return database.selectFrom('gradings').select(['id', 'dan', 'date', 'createdAt']);
+  return database.selectFrom('gradings').select(['id', 'dan', 'date', 'result', 'createdAt']);
 }
 
 /** Returns the live gradings that satisfy every condition, newest first, with what a list row shows. */
@@ -21,7 +21,7 @@ export async function listGradingSummaries(
 ) {
   const attempts = await selectAttempts(context).execute();
   const gradings = await selectAttempts(context)
-    .select(['venue', 'result'])
+    .select('venue')
     .where(({ and }) => and(conditions))
     .orderBy(sql`date desc, createdAt desc, id desc`)
     .limit(limit)
@@ -35,8 +35,8 @@ export async function listGradingSummaries(
 
 /** `grading` is null for an unsaved `id`. */
 export async function getGradingEditorData(context: ServiceContext, id: string) {
-  const attempts: GradingAttempt[] = await selectAttempts(context).execute();
-  return { grading: await findRecord(context, 'gradings', id), attempts };
+  const otherGradings = await selectAttempts(context).where('id', '!=', id).execute();
+  return { grading: await findRecord(context, 'gradings', id), otherGradings };
 }
 
 export async function createGrading(context: ServiceContext, id: string, input: GradingInput): Promise<void> {

@@ -24,7 +24,7 @@ it('acceptance 6: a 3rd dan gained on 2023-06-01 has one year remaining on 2025-
     settings: { rank: { currentDan: 3, danDate: '2023-06-01', updatedAt: 1 } },
   });
 
-  expect(screen.getByRole('button', { name: '4th dan in, 1 year' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '4th dan exam in, 1 year' })).toBeOnTheScreen();
 });
 
 it('acceptance 9: the technique table shows men 2, kote 1 and conceded do 1', async () => {
