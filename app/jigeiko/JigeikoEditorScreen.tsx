@@ -1,46 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
-import { Card } from '@/components/common/Card';
+import { Card, RowGroup } from '@/components/common/Card';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { EditorScreen } from '@/components/common/EditorScreen';
+import { ListRow } from '@/components/common/ListRow';
 import { FallbackScreen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionHeader';
 import { TextField } from '@/components/fields/TextField';
+import { JigeikoText } from '@/components/jigeiko/JigeikoText';
 import { CreateThemeButton } from '@/components/longTermThemes/CreateThemeButton';
-import { PersonField } from '@/components/registry/PersonField';
+import { PersonRow } from '@/components/registry/PersonField';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import { useRecordId } from '@/hooks/common/useRecord';
-import { useJigeikoEditor, useJigeikoEditorData, usePartnerHistory } from '@/hooks/jigeiko/useJigeiko';
+import { useJigeikoEditor, useJigeikoEditorData } from '@/hooks/jigeiko/useJigeiko';
+import { getPracticeRouteName } from '@/hooks/practices/practiceNavigation';
 import { STANCES } from '@/lib/schemas/entities';
 import type { JigeikoEditorData } from '@/services/jigeiko/jigeikoQueries';
 
 export function JigeikoEditorScreen({ route }: ScreenProps<'JigeikoEditor'>) {
   const { t } = useTranslation();
-  const jigeikoId = useRecordId(route.params.jigeikoId);
-  const query = useJigeikoEditorData(jigeikoId, route.params.practiceId, route.params.personId ?? null);
+  const query = useJigeikoEditorData(route.params.jigeikoId);
   if (!query.data) return <FallbackScreen title={t('jigeiko.title')} query={query} />;
-  return <JigeikoForm jigeikoId={jigeikoId} data={query.data} />;
+  return <JigeikoForm data={query.data} />;
 }
 
-function JigeikoForm({ jigeikoId, data }: { jigeikoId: string; data: JigeikoEditorData }) {
+function JigeikoForm({ data }: { data: JigeikoEditorData }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
-  const { formatDate, joinDetails } = useFormatters();
-  const editor = useJigeikoEditor(jigeikoId, data);
+  const { formatDate, formatDay, formatReference, joinDetails } = useFormatters();
+  const { editor, partnerHistory, changePartner } = useJigeikoEditor(data);
+  const { entry, practice } = data;
   const { personId, stance, advice } = editor.values;
-  const { reunionYears = null, previousAdvice = null } =
-    usePartnerHistory(personId, data.practice.date).data ?? {};
+  const { reunionYears = null, previousAdvice = null } = partnerHistory ?? {};
+  // With `pop`, a practice screen below this one is returned to instead of opened twice.
+  const openPractice = () =>
+    navigation.navigate(getPracticeRouteName(practice), { practiceId: practice.id }, { pop: true });
 
   return (
     <EditorScreen title={t('jigeiko.title')} editor={editor}>
-      <PersonField
-        label={t('jigeiko.partner')}
-        personId={personId}
-        onChange={(id) => editor.setField('personId', id)}
-      />
+      <RowGroup>
+        <PersonRow label={t('jigeiko.partner')} personId={personId} onChange={changePartner} />
+        <ListRow
+          icon="event"
+          title={formatDay(practice.date)}
+          subtitle={joinDetails([
+            t('practice.title'),
+            formatReference(practice.dojoName, practice.deletedDojoId),
+          ])}
+          onPress={() => editor.saveForm(openPractice)}
+        />
+      </RowGroup>
       {reunionYears !== null && (
         <Banner icon="history" message={t('jigeiko.reunion', { count: reunionYears })} />
       )}
@@ -66,13 +79,13 @@ function JigeikoForm({ jigeikoId, data }: { jigeikoId: string; data: JigeikoEdit
         label={t('jigeiko.advice')}
         placeholder={t('jigeiko.advicePlaceholder')}
       />
-      <CreateThemeButton source="jigeiko" sourceId={jigeikoId} text={advice} saveForm={editor.saveForm} />
+      <CreateThemeButton source="jigeiko" sourceId={entry.id} text={advice} saveForm={editor.saveForm} />
       {previousAdvice && (
         <Card style={LAYOUT.tightStack}>
           <AppText variant="caption" color="secondary">
             {joinDetails([t('jigeiko.previousAdvice'), formatDate(previousAdvice.date)])}
           </AppText>
-          <AppText>{previousAdvice.advice}</AppText>
+          <JigeikoText advice={previousAdvice.advice} />
         </Card>
       )}
     </EditorScreen>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryFallback } from '@/components/common/QueryFallback';
@@ -10,15 +12,16 @@ import { ScreenList } from '@/components/common/ScreenList';
 import { AddPartnersSheet } from '@/components/jigeiko/AddPartnersSheet';
 import { JigeikoCard } from '@/components/jigeiko/JigeikoCard';
 import { LAYOUT } from '@/components/theme/layout';
+import { useFormatters } from '@/hooks/common/useLocalization';
 import { useOverlay } from '@/hooks/common/useOverlay';
-import { usePracticeJigeiko } from '@/hooks/jigeiko/useJigeiko';
+import { useJigeikoListData } from '@/hooks/jigeiko/useJigeiko';
+import type { JigeikoListData } from '@/services/jigeiko/jigeikoQueries';
 
 export function JigeikoListScreen({ route }: ScreenProps<'JigeikoList'>) {
   const { t } = useTranslation();
   const { practiceId } = route.params;
-  const query = usePracticeJigeiko(practiceId);
+  const query = useJigeikoListData(practiceId);
   const sheet = useOverlay();
-  const entries = query.data ?? [];
   const emptyState = (
     <EmptyState icon="people-alt" title={t('jigeiko.emptyTitle')} message={t('jigeiko.emptyMessage')} />
   );
@@ -37,11 +40,29 @@ export function JigeikoListScreen({ route }: ScreenProps<'JigeikoList'>) {
       }
     >
       <ScreenList
-        data={entries}
+        data={query.data?.entries}
         renderItem={({ item }) => <JigeikoCard entry={item} />}
+        ListHeaderComponent={
+          query.data?.practice.partnerCount ? <ListHeading {...query.data.practice} /> : null
+        }
         ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
       />
       <AddPartnersSheet practiceId={practiceId} control={sheet} />
     </Screen>
+  );
+}
+
+function ListHeading({ date, dojoName, deletedDojoId, partnerCount }: JigeikoListData['practice']) {
+  const { t } = useTranslation();
+  const { formatDay, formatReference, joinDetails } = useFormatters();
+  return (
+    <View>
+      <AppText role="heading" variant="display">
+        {t('units.partners', { count: partnerCount })}
+      </AppText>
+      <AppText color="secondary">
+        {joinDetails([t('jigeiko.explanation'), formatDay(date), formatReference(dojoName, deletedDojoId)])}
+      </AppText>
+    </View>
   );
 }

@@ -5,7 +5,7 @@ import type { IsoDate } from '@/lib/dates';
 
 export type TabParamList = Record<'Home' | 'Log' | 'Stats' | 'Registry' | 'Settings', undefined>;
 
-/** An editor without the id of its record creates a new one. */
+/** An editor without the id of a stored record creates a new one. */
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PracticeEditor: { practiceId?: string; date?: IsoDate };
@@ -14,7 +14,7 @@ export type StackParamList = {
   /** Quick suburi when `practiceId` is absent. */
   Suburi: { practiceId?: string };
   JigeikoList: { practiceId: string };
-  JigeikoEditor: { practiceId: string; jigeikoId?: string; personId?: string };
+  JigeikoEditor: { practiceId: string; jigeikoId: string };
   /** Links the chosen workout to `practiceId` when it is present. */
   WorkoutImport: { practiceId?: string };
   LongTermThemes: undefined;
@@ -23,9 +23,9 @@ export type StackParamList = {
   BoutEditor: { matchId: string; boutId?: string };
   GradingEditor: { gradingId?: string };
   PersonDetail: { personId: string };
-  PersonEditor: { personId?: string };
+  PersonEditor: { personId: string; initialName?: string };
   DojoDetail: { dojoId: string };
-  DojoEditor: { dojoId?: string };
+  DojoEditor: { dojoId: string; initialName?: string };
   RankEditor: undefined;
   WorkoutTypes: undefined;
   SuburiTypes: undefined;

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { FallbackScreen, Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { IconTile, InitialTile } from '@/components/common/Tile';
+import { InitialTile } from '@/components/common/Tile';
 import { PagedEntryList } from '@/components/log/PagedEntryList';
 import { ProfileCard } from '@/components/registry/ProfileCard';
 import { useDateMetric } from '@/components/registry/useDateMetric';
@@ -54,7 +54,6 @@ function DojoProfile({ dojo, members }: DojoDetail) {
   return (
     <>
       <ProfileCard
-        tile={<IconTile icon="place" size="lg" />}
         name={dojo.name}
         badges={[{ icon: 'map', label: dojo.area }]}
         memo={dojo.memo}

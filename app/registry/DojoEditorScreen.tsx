@@ -4,21 +4,23 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { EditorScreen } from '@/components/common/EditorScreen';
 import { FallbackScreen } from '@/components/common/Screen';
 import { TextField } from '@/components/fields/TextField';
-import { useRecord, useRecordId } from '@/hooks/common/useRecord';
+import { useRecord } from '@/hooks/common/useRecord';
 import { useDojoEditor } from '@/hooks/registry/useDojos';
 import type { Dojo } from '@/lib/schemas/entities';
 
 export function DojoEditorScreen({ route }: ScreenProps<'DojoEditor'>) {
   const { t } = useTranslation();
-  const dojoId = useRecordId(route.params.dojoId);
+  const { dojoId, initialName = '' } = route.params;
   const query = useRecord('dojos', dojoId);
   if (query.data === undefined) return <FallbackScreen title={t('dojo.title')} query={query} />;
-  return <DojoForm dojoId={dojoId} dojo={query.data} />;
+  return <DojoForm dojoId={dojoId} dojo={query.data} initialName={initialName} />;
 }
 
-function DojoForm({ dojoId, dojo }: { dojoId: string; dojo: Dojo | null }) {
+type DojoFormProps = { dojoId: string; dojo: Dojo | null; initialName: string };
+
+function DojoForm({ dojoId, dojo, initialName }: DojoFormProps) {
   const { t } = useTranslation();
-  const editor = useDojoEditor(dojoId, dojo);
+  const editor = useDojoEditor(dojoId, dojo, initialName);
   return (
     <EditorScreen title={dojo ? t('dojo.editTitle') : t('dojo.newTitle')} editor={editor}>
       <TextField

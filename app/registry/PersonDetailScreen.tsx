@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -8,19 +9,25 @@ import { FallbackScreen, Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
 import { ScreenList } from '@/components/common/ScreenList';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { InitialTile } from '@/components/common/Tile';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { PersonHistoryCard } from '@/components/registry/PersonHistoryCard';
 import { ProfileCard } from '@/components/registry/ProfileCard';
 import { useDateMetric } from '@/components/registry/useDateMetric';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { usePersonDetail } from '@/hooks/registry/usePersons';
-import type { PersonDetail } from '@/services/registry/findPersonDetail';
+import type { PersonDetail, PersonHistoryEntry } from '@/services/registry/findPersonDetail';
+
+const HISTORY_FILTERS = ['all', 'advice'] as const;
+
+const hasAdvice = (entry: PersonHistoryEntry) => entry.recordType === 'jigeiko' && entry.advice !== '';
 
 export function PersonDetailScreen({ navigation, route }: ScreenProps<'PersonDetail'>) {
   const { t } = useTranslation();
   const query = usePersonDetail(route.params.personId);
+  const [historyFilter, setHistoryFilter] = useState<(typeof HISTORY_FILTERS)[number]>('all');
   if (!query.data) return <FallbackScreen title={t('person.title')} query={query} />;
 
+  const { history } = query.data;
   const editButton = (
     <IconButton
       icon="edit"
@@ -31,12 +38,26 @@ export function PersonDetailScreen({ navigation, route }: ScreenProps<'PersonDet
   return (
     <Screen hasList header={<StackHeader title={t('person.title')} action={editButton} />}>
       <ScreenList
-        data={query.data.history}
+        data={historyFilter === 'advice' ? history.filter(hasAdvice) : history}
         renderItem={({ item }) => <PersonHistoryCard entry={item} />}
-        ListHeaderComponent={<PersonProfile {...query.data} />}
+        ListHeaderComponent={
+          <>
+            <PersonProfile {...query.data} />
+            <SectionHeader title={t('person.history')} />
+            {history.length > 0 && (
+              <SegmentedControl
+                label={t('person.history')}
+                options={HISTORY_FILTERS}
+                getOptionLabel={(option) => t(`person.historyFilters.${option}`)}
+                value={historyFilter}
+                onChange={setHistoryFilter}
+              />
+            )}
+          </>
+        }
         ListEmptyComponent={
           <Card>
-            <EmptyHint icon="forum" message={t('person.noHistory')} />
+            <EmptyHint icon="forum" message={t(`person.noHistory.${historyFilter}`)} />
           </Card>
         }
       />
@@ -49,23 +70,19 @@ function PersonProfile({ person, jigeikoCount, boutCount, lastMetDate }: PersonD
   const { formatReference } = useFormatters();
   const lastMetMetric = useDateMetric(t('person.lastMet'), lastMetDate);
   return (
-    <>
-      <ProfileCard
-        tile={<InitialTile text={person.name} size="lg" />}
-        name={person.name}
-        phoneticName={person.phoneticName}
-        badges={[
-          { icon: 'workspace-premium', label: person.rank },
-          { icon: 'place', label: formatReference(person.dojoName, person.deletedDojoId) },
-        ]}
-        memo={person.memo}
-        metrics={[
-          { value: jigeikoCount, label: t('person.jigeikoCount') },
-          { value: boutCount, label: t('person.boutCount', { count: boutCount }) },
-          lastMetMetric,
-        ]}
-      />
-      <SectionHeader title={t('person.history')} />
-    </>
+    <ProfileCard
+      name={person.name}
+      phoneticName={person.phoneticName}
+      badges={[
+        { icon: 'workspace-premium', label: person.rank },
+        { icon: 'place', label: formatReference(person.dojoName, person.deletedDojoId) },
+      ]}
+      memo={person.memo}
+      metrics={[
+        { value: jigeikoCount, label: t('person.jigeikoCount') },
+        { value: boutCount, label: t('person.boutCount', { count: boutCount }) },
+        lastMetMetric,
+      ]}
+    />
   );
 }

@@ -7,21 +7,23 @@ import { FallbackScreen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionHeader';
 import { TextField } from '@/components/fields/TextField';
 import { DojoField } from '@/components/registry/DojoField';
-import { useRecord, useRecordId } from '@/hooks/common/useRecord';
+import { useRecord } from '@/hooks/common/useRecord';
 import { usePersonEditor } from '@/hooks/registry/usePersons';
 import type { Person } from '@/lib/schemas/entities';
 
 export function PersonEditorScreen({ route }: ScreenProps<'PersonEditor'>) {
   const { t } = useTranslation();
-  const personId = useRecordId(route.params.personId);
+  const { personId, initialName = '' } = route.params;
   const query = useRecord('persons', personId);
   if (query.data === undefined) return <FallbackScreen title={t('person.title')} query={query} />;
-  return <PersonForm personId={personId} person={query.data} />;
+  return <PersonForm personId={personId} person={query.data} initialName={initialName} />;
 }
 
-function PersonForm({ personId, person }: { personId: string; person: Person | null }) {
+type PersonFormProps = { personId: string; person: Person | null; initialName: string };
+
+function PersonForm({ personId, person, initialName }: PersonFormProps) {
   const { t } = useTranslation();
-  const editor = usePersonEditor(personId, person);
+  const editor = usePersonEditor(personId, person, initialName);
   const { dojoId } = editor.values;
   return (
     <EditorScreen title={person ? t('person.editTitle') : t('person.newTitle')} editor={editor}>

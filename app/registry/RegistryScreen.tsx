@@ -9,20 +9,31 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SearchField } from '@/components/fields/SearchField';
 import { DojoList, PersonList } from '@/components/registry/RegistryLists';
 import { SyncPausedLine } from '@/components/sync/SyncPausedLine';
+import { useAdapters } from '@/hooks/common/useRuntime';
 
 const SECTION_NAMES = ['persons', 'dojos'] as const;
-const SECTIONS = {
-  persons: { List: PersonList, editorRouteName: 'PersonEditor' },
-  dojos: { List: DojoList, editorRouteName: 'DojoEditor' },
-} as const;
 
 export function RegistryScreen() {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const [sectionName, setSectionName] = useState<keyof typeof SECTIONS>('persons');
+  const { generateId } = useAdapters();
+  const [sectionName, setSectionName] = useState<(typeof SECTION_NAMES)[number]>('persons');
   const [searchText, setSearchText] = useState('');
-  const { List, editorRouteName } = SECTIONS[sectionName];
-  const openNewEditor = () => navigation.navigate(editorRouteName, {});
+  const [newRecordId, setNewRecordId] = useState<string | null>(null);
+  const List = sectionName === 'persons' ? PersonList : DojoList;
+
+  function changeSearchText(text: string) {
+    setSearchText(text);
+    setNewRecordId(null);
+  }
+
+  function openNewEditor() {
+    const id = generateId();
+    const initialName = searchText.trim();
+    setNewRecordId(id);
+    if (sectionName === 'persons') navigation.navigate('PersonEditor', { personId: id, initialName });
+    else navigation.navigate('DojoEditor', { dojoId: id, initialName });
+  }
 
   return (
     <Screen
@@ -34,7 +45,7 @@ export function RegistryScreen() {
             action={<Button size="sm" icon="add" label={t('common.add')} onPress={openNewEditor} />}
           />
           <SyncPausedLine />
-          <SearchField label={t('registry.search')} searchText={searchText} onChangeText={setSearchText} />
+          <SearchField label={t('registry.search')} searchText={searchText} onChangeText={changeSearchText} />
           <SegmentedControl
             label={t('tabs.Registry')}
             options={SECTION_NAMES}
@@ -45,7 +56,12 @@ export function RegistryScreen() {
         </>
       }
     >
-      <List searchText={searchText} onClearSearch={() => setSearchText('')} onAdd={openNewEditor} />
+      <List
+        searchText={searchText}
+        newRecordId={newRecordId}
+        onClearSearch={() => changeSearchText('')}
+        onAdd={openNewEditor}
+      />
     </Screen>
   );
 }

@@ -8,13 +8,15 @@ import { usePalette } from '@/components/theme/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
+const MAX_LINE_COUNT = 3;
+
 export type BadgeProps = { label: string; tone?: Tone; icon?: IconName };
 
 export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
   return (
     <View style={[LAYOUT.row, styles.badge, { backgroundColor: usePalette().tint[tone] }]}>
       {icon && <Icon name={icon} size="xs" color={tone} />}
-      <AppText variant="badge" color={tone} style={LAYOUT.shrink}>
+      <AppText variant="badge" color={tone} numberOfLines={MAX_LINE_COUNT} style={LAYOUT.shrink}>
         {label}
       </AppText>
     </View>

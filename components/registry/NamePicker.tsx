@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Card, Divider } from '@/components/common/Card';
+import { Dialog } from '@/components/common/Dialog';
 import { EmptyHint } from '@/components/common/EmptyState';
 import { ListRow } from '@/components/common/ListRow';
 import { QueryFallback, type QueryState } from '@/components/common/QueryFallback';
@@ -13,9 +14,11 @@ import { SearchField } from '@/components/fields/SearchField';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
 import { useExclusiveAction } from '@/hooks/common/useExclusiveAction';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { useAdapters } from '@/hooks/common/useRuntime';
+import { useNamesakePrompt } from '@/hooks/registry/useNamesakeGuard';
 import { MAX_NAME_LENGTH } from '@/lib/limits';
-import { filterByName } from '@/lib/nameSearch';
+import { filterByName, listNamesakes } from '@/lib/nameSearch';
 import { nameField } from '@/lib/schemas/formFields';
 
 type NamePickerProps<Item> = {
@@ -25,7 +28,7 @@ type NamePickerProps<Item> = {
   onCreated(id: string): void;
 };
 
-/** The content of a picker sheet: a search field, the matching records, then a row that creates one. */
+/** The content of a picker sheet: a search field, the matches with exact ones first, then a row that creates one. */
 export function NamePicker<Item extends { id: string; name: string }>({
   query,
   renderRow,
@@ -38,7 +41,9 @@ export function NamePicker<Item extends { id: string; name: string }>({
   const [searchText, setSearchText] = useState('');
   const [hasCreateFailed, setHasCreateFailed] = useState(false);
   const { data: newName, error: nameError } = nameField.safeParse(searchText);
-  const items = filterByName(query.data ?? [], searchText);
+  const allItems = query.data ?? [];
+  const namesakes = listNamesakes(allItems, searchText);
+  const items = [...new Set([...namesakes, ...filterByName(allItems, searchText)])];
   const clearSearch = () => setSearchText('');
 
   async function createNamedItem(name: string) {
@@ -50,18 +55,18 @@ export function NamePicker<Item extends { id: string; name: string }>({
     onCreated(id);
   }
 
-  const createRow = newName ? (
-    <View>
-      {items.length > 0 && <Divider />}
-      <ListRow
-        leading={<IconTile icon="add" isSolid />}
-        title={t('registry.create', { name: newName })}
-        titleColor="accent"
-        trailing={null}
-        onPress={() => runExclusively(() => createNamedItem(newName))}
-      />
-    </View>
-  ) : null;
+  // Without the records, a namesake could not be detected.
+  const createRow =
+    newName && query.data ? (
+      <View>
+        {items.length > 0 && <Divider />}
+        <CreateRow
+          name={newName}
+          hasNamesake={namesakes.length > 0}
+          onCreate={() => runExclusively(() => createNamedItem(newName))}
+        />
+      </View>
+    ) : null;
 
   return (
     <View style={[LAYOUT.fill, LAYOUT.stack]}>
@@ -93,6 +98,30 @@ export function NamePicker<Item extends { id: string; name: string }>({
         </Card>
       )}
     </View>
+  );
+}
+
+type CreateRowProps = { name: string; hasNamesake: boolean; onCreate(): void };
+
+function CreateRow({ name, hasNamesake, onCreate }: CreateRowProps) {
+  const { t } = useTranslation();
+  const dialog = useOverlay();
+  const namesakePrompt = useNamesakePrompt(name);
+  return (
+    <>
+      <ListRow
+        leading={hasNamesake ? <IconTile icon="add" tone="neutral" /> : <IconTile icon="add" isSolid />}
+        title={t(hasNamesake ? 'registry.createAnother' : 'registry.create', { name })}
+        titleColor={hasNamesake ? 'secondary' : 'accent'}
+        trailing={null}
+        onPress={hasNamesake ? dialog.openOverlay : onCreate}
+      />
+      <Dialog
+        {...namesakePrompt}
+        control={dialog}
+        onChoice={(choice) => choice === 'confirm' && onCreate()}
+      />
+    </>
   );
 }
 

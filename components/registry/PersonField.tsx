@@ -19,8 +19,16 @@ type PersonFieldProps = {
   onChange(personId: string | null): void;
 };
 
-/** A card that shows the chosen person and opens the person picker. */
-export function PersonField({ label, personId, isOptional, onChange }: PersonFieldProps) {
+export function PersonField(props: PersonFieldProps) {
+  return (
+    <Card variant="rows">
+      <PersonRow {...props} />
+    </Card>
+  );
+}
+
+/** A row that shows the chosen person and opens the person picker. */
+export function PersonRow({ label, personId, isOptional, onChange }: PersonFieldProps) {
   const { t } = useTranslation();
   const { formatAffiliation, joinList } = useFormatters();
   const sheet = useOverlay();
@@ -33,13 +41,13 @@ export function PersonField({ label, personId, isOptional, onChange }: PersonFie
   }
 
   return (
-    <Card variant="rows">
+    <>
       <ListRow
         label={joinList([label, title])}
-        leading={person ? <InitialTile text={person.name} size="md" /> : <IconTile icon="person" size="md" />}
+        leading={person ? <InitialTile text={person.name} /> : <IconTile icon="person" />}
         title={title}
         subtitle={person ? formatAffiliation(person) : label}
-        trailing={<Icon name="expand-more" color="primary" />}
+        trailing={<Icon name="expand-more" />}
         onPress={sheet.openOverlay}
       />
       <BottomSheet isFullHeight title={label} control={sheet}>
@@ -48,6 +56,6 @@ export function PersonField({ label, personId, isOptional, onChange }: PersonFie
           <Button variant="neutral" label={t('person.none')} onPress={() => selectPerson(null)} />
         )}
       </BottomSheet>
-    </Card>
+    </>
   );
 }

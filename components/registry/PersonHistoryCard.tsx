@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
 import { IconTile } from '@/components/common/Tile';
-import { Touchable } from '@/components/common/Touchable';
+import { JigeikoText } from '@/components/jigeiko/JigeikoText';
 import { BoutResultBadge } from '@/components/matches/BoutCard';
 import { PointMarks } from '@/components/matches/PointMark';
 import { LAYOUT } from '@/components/theme/layout';
@@ -15,72 +14,59 @@ import { useFormatters } from '@/hooks/common/useLocalization';
 import type { PersonHistoryEntry } from '@/services/registry/findPersonDetail';
 
 export function PersonHistoryCard({ entry }: { entry: PersonHistoryEntry }) {
-  const navigation = useNavigation();
-  const { t } = useTranslation();
-  const { formatDate, formatMatchName, formatReference, joinDetails, joinList } = useFormatters();
-
-  if (entry.recordType === 'bout') {
-    const caption = joinDetails([formatDate(entry.date), formatMatchName(entry)]);
-    return (
-      <Touchable
-        label={joinList([caption, t(`bout.results.${entry.result}`)])}
-        onPress={() => navigation.navigate('MatchEditor', { matchId: entry.matchId })}
-      >
-        <HistoryCardLayout tile={<IconTile icon="emoji-events" tone="info" />} caption={caption}>
-          <View style={LAYOUT.wrappingRow}>
-            <BoutResultBadge result={entry.result} />
-            <PointMarks side="scored" points={entry.scored} />
-            <PointMarks side="conceded" points={entry.conceded} />
-          </View>
-        </HistoryCardLayout>
-      </Touchable>
-    );
-  }
-
-  const dojoName = formatReference(entry.dojoName, entry.deletedDojoId);
-  const caption = joinDetails([formatDate(entry.date), dojoName, t(`jigeiko.stances.${entry.stance}`)]);
-  const hasAdvice = entry.advice !== '';
-  const text = entry.advice || entry.notes;
   return (
-    <Touchable
-      label={joinList([caption, text])}
-      onPress={() =>
-        navigation.navigate('JigeikoEditor', { practiceId: entry.practiceId, jigeikoId: entry.id })
-      }
-    >
-      <HistoryCardLayout
-        tile={hasAdvice ? <IconTile icon="forum" /> : <IconTile icon="people-alt" tone="neutral" />}
-        caption={caption}
-      >
-        {text !== '' && <AppText numberOfLines={8}>{text}</AppText>}
-      </HistoryCardLayout>
-    </Touchable>
-  );
-}
-
-function HistoryCardLayout({
-  tile,
-  caption,
-  children,
-}: {
-  tile: ReactNode;
-  caption: string;
-  children: ReactNode;
-}) {
-  return (
-    <Card style={styles.card}>
-      {tile}
-      <View style={[LAYOUT.fill, LAYOUT.tightStack, styles.content]}>
-        <AppText variant="caption" color="secondary">
-          {caption}
-        </AppText>
-        {children}
-      </View>
+    <Card variant="rows">
+      {entry.recordType === 'bout' ? <BoutRow bout={entry} /> : <JigeikoRow entry={entry} />}
     </Card>
   );
 }
 
+function BoutRow({ bout }: { bout: Extract<PersonHistoryEntry, { recordType: 'bout' }> }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { formatDay, formatMatchName, joinList } = useFormatters();
+  const title = formatDay(bout.date);
+  const subtitle = formatMatchName(bout);
+  return (
+    <ListRow
+      label={joinList([title, subtitle, t(`bout.results.${bout.result}`)])}
+      leading={<IconTile icon="emoji-events" tone="info" />}
+      title={title}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate('MatchEditor', { matchId: bout.matchId })}
+    >
+      <View style={[LAYOUT.wrappingRow, styles.score]}>
+        <BoutResultBadge result={bout.result} />
+        <PointMarks side="scored" points={bout.scored} />
+        <PointMarks side="conceded" points={bout.conceded} />
+      </View>
+    </ListRow>
+  );
+}
+
+function JigeikoRow({ entry }: { entry: Extract<PersonHistoryEntry, { recordType: 'jigeiko' }> }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { formatDay, formatReference, joinDetails, joinList } = useFormatters();
+  const { id: jigeikoId, practiceId, advice, notes } = entry;
+  const title = formatDay(entry.date);
+  const subtitle = joinDetails([
+    formatReference(entry.dojoName, entry.deletedDojoId),
+    t(`jigeiko.stances.${entry.stance}`),
+  ]);
+  return (
+    <ListRow
+      label={joinList([title, subtitle, advice, notes])}
+      leading={advice === '' ? <IconTile icon="people-alt" tone="neutral" /> : <IconTile icon="forum" />}
+      title={title}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate('JigeikoEditor', { practiceId, jigeikoId })}
+    >
+      <JigeikoText advice={advice} notes={notes} maxLineCount={8} />
+    </ListRow>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingVertical: SPACING.md },
-  content: { justifyContent: 'center' },
+  score: { marginTop: SPACING.xs },
 });

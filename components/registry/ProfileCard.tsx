@@ -1,17 +1,15 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
-import { Card, Divider } from '@/components/common/Card';
-import { Footnote } from '@/components/common/Footnote';
+import { HeroCard, HeroDivider } from '@/components/common/HeroCard';
 import type { IconName } from '@/components/common/Icon';
 import { MetricRow, type Metric } from '@/components/common/MetricRow';
 import { LAYOUT } from '@/components/theme/layout';
-import { RADIUS, SPACING } from '@/components/theme/metrics';
+
+import { MemoCard } from './MemoCard';
 
 type ProfileCardProps = {
-  tile: ReactNode;
   name: string;
   phoneticName?: string | null;
   /** A badge with a null label is omitted. */
@@ -21,30 +19,31 @@ type ProfileCardProps = {
 };
 
 /** The head of a person's or a dojo's screen. */
-export function ProfileCard({ tile, name, phoneticName, badges, memo, metrics }: ProfileCardProps) {
+export function ProfileCard({ name, phoneticName, badges, memo, metrics }: ProfileCardProps) {
   return (
-    <Card style={styles.card}>
-      <View style={LAYOUT.center}>{tile}</View>
-      <View style={LAYOUT.tightStack}>
-        {phoneticName ? <Footnote text={phoneticName} /> : null}
-        <AppText isCentered role="heading" variant="title">
-          {name}
-        </AppText>
-        <View style={[LAYOUT.wrappingRow, LAYOUT.center]}>
-          {badges.map(({ icon, label }) => label !== null && <Badge key={icon} icon={icon} label={label} />)}
+    <>
+      <HeroCard watermark={false}>
+        <View>
+          {phoneticName ? (
+            <AppText variant="captionStrong" color="heroAccent">
+              {phoneticName}
+            </AppText>
+          ) : null}
+          <AppText role="heading" variant="title" color="hero">
+            {name}
+          </AppText>
         </View>
-      </View>
-      {memo !== '' && (
-        <AppText isCentered color="secondary">
-          {memo}
-        </AppText>
-      )}
-      <Divider />
-      <MetricRow isCentered metrics={metrics} />
-    </Card>
+        {badges.some(({ label }) => label !== null) && (
+          <View style={LAYOUT.wrappingRow}>
+            {badges.map(
+              ({ icon, label }) => label !== null && <Badge key={icon} isOnHero icon={icon} label={label} />,
+            )}
+          </View>
+        )}
+        <HeroDivider />
+        <MetricRow isOnHero metrics={metrics} />
+      </HeroCard>
+      {memo !== '' && <MemoCard memo={memo} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: SPACING.xl, borderRadius: RADIUS.listCard },
-});

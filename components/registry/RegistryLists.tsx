@@ -2,18 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { EmptyState, NoResultsState } from '@/components/common/EmptyState';
-import { ListRow } from '@/components/common/ListRow';
+import { ListRow, type ListRowProps } from '@/components/common/ListRow';
 import { QueryFallback, type QueryState } from '@/components/common/QueryFallback';
 import { ScreenList } from '@/components/common/ScreenList';
-import { IconTile, InitialTile } from '@/components/common/Tile';
+import { InitialTile } from '@/components/common/Tile';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useDojos } from '@/hooks/registry/useDojos';
 import { usePersons } from '@/hooks/registry/usePersons';
 import { filterByName, sortByName } from '@/lib/nameSearch';
 
-type ListProps = { searchText: string; onClearSearch(): void; onAdd(): void };
+type ListProps = {
+  searchText: string;
+  /** Once this record is saved it is listed first, so that neither the search nor a long list hides it. */
+  newRecordId: string | null;
+  onClearSearch(): void;
+  onAdd(): void;
+};
 
 export function PersonList({ onAdd, ...searchProps }: ListProps) {
   const navigation = useNavigation();
@@ -31,15 +38,13 @@ export function PersonList({ onAdd, ...searchProps }: ListProps) {
           action={{ label: t('person.add'), onPress: onAdd }}
         />
       }
-      renderRow={(person) => (
-        <ListRow
-          leading={<InitialTile text={person.name} />}
-          title={person.name}
-          subtitle={formatAffiliation(person)}
-          detail={person.lastMetDate && t('person.lastMetOn', { date: formatShortDate(person.lastMetDate) })}
-          onPress={() => navigation.navigate('PersonDetail', { personId: person.id })}
-        />
-      )}
+      getRowProps={(person) => ({
+        leading: <InitialTile text={person.name} />,
+        title: person.name,
+        subtitle: formatAffiliation(person),
+        detail: person.lastMetDate && t('person.lastMetOn', { date: formatShortDate(person.lastMetDate) }),
+        onPress: () => navigation.navigate('PersonDetail', { personId: person.id }),
+      })}
     />
   );
 }
@@ -60,14 +65,12 @@ export function DojoList({ onAdd, ...searchProps }: ListProps) {
           action={{ label: t('dojo.add'), onPress: onAdd }}
         />
       }
-      renderRow={(dojo) => (
-        <ListRow
-          leading={<IconTile icon="place" />}
-          title={dojo.name}
-          subtitle={joinDetails([dojo.area, t('units.practices', { count: dojo.visitCount })])}
-          onPress={() => navigation.navigate('DojoDetail', { dojoId: dojo.id })}
-        />
-      )}
+      getRowProps={(dojo) => ({
+        icon: 'place',
+        title: dojo.name,
+        subtitle: joinDetails([dojo.area, t('units.practices', { count: dojo.visitCount })]),
+        onPress: () => navigation.navigate('DojoDetail', { dojoId: dojo.id }),
+      })}
     />
   );
 }
@@ -75,24 +78,34 @@ export function DojoList({ onAdd, ...searchProps }: ListProps) {
 type SearchableListProps<Item> = Omit<ListProps, 'onAdd'> & {
   query: QueryState & { data: Item[] | undefined };
   emptyState: ReactElement;
-  renderRow(item: Item): ReactElement;
+  getRowProps(item: Item): ListRowProps;
 };
 
 function SearchableList<Item extends { id: string; name: string }>({
   query,
   searchText,
+  newRecordId,
   onClearSearch,
   emptyState,
-  renderRow,
+  getRowProps,
 }: SearchableListProps<Item>) {
+  const { t } = useTranslation();
   const sortedItems = useMemo(() => sortByName(query.data ?? []), [query.data]);
+  const newItems = sortedItems.filter(({ id }) => id === newRecordId);
   const loadedEmptyState =
     sortedItems.length === 0 ? emptyState : <NoResultsState onClearSearch={onClearSearch} />;
   return (
     <ScreenList
-      data={filterByName(sortedItems, searchText)}
-      filterKey={searchText}
-      renderItem={({ item }) => <Card variant="rows">{renderRow(item)}</Card>}
+      data={[...new Set([...newItems, ...filterByName(sortedItems, searchText)])]}
+      filterKey={newItems[0]?.id ?? searchText}
+      renderItem={({ item }) => (
+        <Card variant="rows">
+          <ListRow
+            {...getRowProps(item)}
+            accessory={item.id === newRecordId && <Badge label={t('registry.new')} />}
+          />
+        </Card>
+      )}
       ListEmptyComponent={query.data ? loadedEmptyState : <QueryFallback query={query} />}
     />
   );

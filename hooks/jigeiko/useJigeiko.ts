@@ -1,55 +1,63 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordEditor } from '@/hooks/common/useRecordEditor';
+import { useConfirmedDelete } from '@/hooks/common/useConfirmedDelete';
+import { useEditor } from '@/hooks/common/useEditor';
 import { useServiceMutation } from '@/hooks/common/useServiceMutation';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
 import { usePerson } from '@/hooks/registry/usePersons';
-import type { IsoDate } from '@/lib/dates';
 import { jigeikoFormSchema } from '@/lib/schemas/forms';
-import { addPartners, createJigeiko, deleteJigeiko, updateJigeiko } from '@/services/jigeiko/jigeiko';
+import { addPartners, deleteJigeiko, updateJigeiko } from '@/services/jigeiko/jigeiko';
 import {
-  getJigeikoEditorData,
+  findJigeikoEditorData,
+  findJigeikoListData,
   getPartnerHistory,
-  listPracticeJigeiko,
   type JigeikoEditorData,
 } from '@/services/jigeiko/jigeikoQueries';
 
-export function usePracticeJigeiko(practiceId: string) {
-  return useServiceQuery(['practiceJigeiko', practiceId], (context) =>
-    listPracticeJigeiko(context, practiceId),
-  );
+export function useJigeikoListData(practiceId: string) {
+  return useServiceQuery(['jigeikoList', practiceId], (context) => findJigeikoListData(context, practiceId));
 }
 
 export function useAddPartners() {
   return useServiceMutation(addPartners);
 }
 
-export function usePartnerHistory(personId: string | null, practiceDate: IsoDate) {
-  return useServiceQuery(['partnerHistory', personId, practiceDate], (context) =>
-    getPartnerHistory(context, personId, practiceDate),
-  );
+export function useJigeikoEditorData(id: string) {
+  return useServiceQuery(['jigeikoEditor', id], (context) => findJigeikoEditorData(context, id));
 }
 
-export function useJigeikoEditorData(id: string, practiceId: string, personId: string | null) {
-  return useServiceQuery(['jigeikoEditor', id, practiceId, personId], (context) =>
-    getJigeikoEditorData(context, id, practiceId, personId),
-  );
-}
-
-export function useJigeikoEditor(id: string, { entry, practice, defaults }: JigeikoEditorData) {
+export function useJigeikoEditor({ entry, practice, hasDefaultStance }: JigeikoEditorData) {
   const { t } = useTranslation();
-  const { personId, stance, notes, advice } = entry ?? defaults;
+  const { id, personId, deletedPersonId, stance, notes, advice } = entry;
   const name = usePerson(personId).data?.name ?? t('common.deleted');
-  return useRecordEditor({
-    tableName: 'jigeiko',
-    id,
-    isSaved: entry !== null,
+  const confirmAndDelete = useConfirmedDelete(deleteJigeiko);
+
+  // The form's suggested stance comes from this query, so the query cannot read its key from the form.
+  const [chosenPersonId, setChosenPersonId] = useState<string | null>(null);
+  const partnerId = chosenPersonId ?? personId;
+  const { data: partnerHistory } = useServiceQuery(
+    ['partnerHistory', partnerId, id, practice.date],
+    (context) => getPartnerHistory(context, partnerId, id, practice.date),
+  );
+
+  const editor = useEditor({
     schema: jigeikoFormSchema,
-    storedValues: { personId: entry?.deletedPersonId ?? personId, stance, notes, advice },
-    createRecord: (context, newId, values) =>
-      createJigeiko(context, newId, { ...values, practiceId: practice.id }),
-    updateRecord: updateJigeiko,
-    deleteRecord: deleteJigeiko,
-    deletePrompt: { title: t('jigeiko.deleteTitle'), message: t('jigeiko.deleteMessage', { name }) },
+    storedValues: { personId: deletedPersonId ?? personId, stance, notes, advice },
+    getSuggestedValues: () =>
+      hasDefaultStance && partnerHistory ? { stance: partnerHistory.defaultStance } : {},
+    writeRecord: (context, { changes }) => updateJigeiko(context, id, changes),
   });
+
+  function changePartner(newPersonId: string | null) {
+    editor.setField('personId', newPersonId);
+    setChosenPersonId(newPersonId);
+  }
+
+  async function deleteAndClose() {
+    const prompt = { title: t('jigeiko.deleteTitle'), message: t('jigeiko.deleteMessage', { name }) };
+    if (await confirmAndDelete(id, prompt)) editor.closeScreens();
+  }
+
+  return { editor: { ...editor, deleteAndClose }, partnerHistory, changePartner };
 }

@@ -7,6 +7,8 @@ import type { Dojo } from '@/lib/schemas/entities';
 import { dojoFormSchema } from '@/lib/schemas/forms';
 import { createDojo, deleteDojo, findDojoDetail, listDojos, updateDojo } from '@/services/registry/dojos';
 
+import { useNamesakeGuard } from './useNamesakeGuard';
+
 export function useDojos() {
   return useServiceQuery(['dojoList'], listDojos);
 }
@@ -19,10 +21,10 @@ export function useCreateDojo() {
   return useServiceMutation(createDojo);
 }
 
-export function useDojoEditor(id: string, dojo: Dojo | null) {
+export function useDojoEditor(id: string, dojo: Dojo | null, initialName: string) {
   const { t } = useTranslation();
-  const name = dojo?.name ?? '';
-  return useRecordEditor({
+  const name = dojo?.name ?? initialName;
+  const editor = useRecordEditor({
     tableName: 'dojos',
     id,
     isSaved: dojo !== null,
@@ -34,4 +36,5 @@ export function useDojoEditor(id: string, dojo: Dojo | null) {
     deletePrompt: { title: t('dojo.deleteTitle'), message: t('dojo.deleteMessage', { name }) },
     hasDetailScreen: true,
   });
+  return useNamesakeGuard(editor, id, useDojos().data);
 }

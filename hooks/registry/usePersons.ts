@@ -14,6 +14,8 @@ import {
   updatePerson,
 } from '@/services/registry/persons';
 
+import { useNamesakeGuard } from './useNamesakeGuard';
+
 export function usePersons() {
   return useServiceQuery(['personList'], listPersons);
 }
@@ -30,10 +32,10 @@ export function useCreatePerson() {
   return useServiceMutation(createPerson);
 }
 
-export function usePersonEditor(id: string, person: Person | null) {
+export function usePersonEditor(id: string, person: Person | null, initialName: string) {
   const { t } = useTranslation();
-  const name = person?.name ?? '';
-  return useRecordEditor({
+  const name = person?.name ?? initialName;
+  const editor = useRecordEditor({
     tableName: 'persons',
     id,
     isSaved: person !== null,
@@ -51,4 +53,5 @@ export function usePersonEditor(id: string, person: Person | null) {
     deletePrompt: { title: t('person.deleteTitle'), message: t('person.deleteMessage', { name }) },
     hasDetailScreen: true,
   });
+  return useNamesakeGuard(editor, id, usePersons().data);
 }

@@ -4,6 +4,13 @@ export const registry = {
   search: 'Search by name',
   searchOrCreate: 'Search, or type a new name',
   create: 'Create “{{name}}”',
+  createAnother: 'Create another “{{name}}”',
+  namesakeTitle: 'Use the same name?',
+  namesakeMessage: '“{{name}}” is already in your registry. Each of the two will have its own history.',
+  keepBoth: 'Keep both',
+  new: 'New',
+  showMore: 'Show more',
+  showLess: 'Show less',
   typeToCreate: 'Type a name above to add the first one.',
 };
 
@@ -28,7 +35,11 @@ export const person = {
   lastMetOn: 'Last met {{date}}',
   timeAgo: '{{duration}} ago',
   history: 'History',
-  noHistory: 'Jigeiko and bouts with this person will appear here.',
+  historyFilters: { all: 'All', advice: 'Advice' },
+  noHistory: {
+    all: 'Jigeiko and bouts with this person will appear here.',
+    advice: 'Advice that you write in a jigeiko with this person will appear here.',
+  },
   deleteTitle: 'Delete this person?',
   deleteMessage: 'Your jigeiko and bouts with {{name}} stay in the log and show “(deleted)”.',
 };

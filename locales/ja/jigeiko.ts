@@ -6,6 +6,7 @@ export const jigeiko = {
   partnersHint: 'お相手とご指導を記録',
   addPartners: 'お相手を追加',
   addSelected: '{{count}}人を追加',
+  removeSelected: '「{{name}}」の選択を解除',
   alreadyAdded: '追加済み',
   emptyTitle: '地稽古の記録はありません',
   emptyMessage: '稽古したお相手と、いただいたご指導を残しましょう。',
@@ -19,5 +20,5 @@ export const jigeiko = {
   reunion_other: '{{count}}年ぶりの稽古です',
   previousAdvice: '前回のご指導・気づき',
   deleteTitle: 'この地稽古を削除しますか？',
-  deleteMessage: '{{name}}との地稽古と、そのメモ・ご指導を削除します。',
+  deleteMessage: '地稽古（{{name}}）と、そのメモ・ご指導を削除します。',
 };

@@ -4,6 +4,13 @@ export const registry = {
   search: '名前で検索',
   searchOrCreate: '検索、または新しい名前を入力',
   create: '「{{name}}」を登録',
+  createAnother: '別の「{{name}}」を登録',
+  namesakeTitle: '同じ名前で登録しますか？',
+  namesakeMessage: '「{{name}}」はすでに名簿にあります。登録すると、記録は別々に残ります。',
+  keepBoth: '登録する',
+  new: '新規',
+  showMore: '続きを読む',
+  showLess: '折りたたむ',
   typeToCreate: '上の欄に名前を入力すると登録できます。',
 };
 
@@ -12,7 +19,7 @@ export const person = {
   newTitle: '剣友・先生を追加',
   editTitle: '剣友・先生を編集',
   choose: '名簿から選ぶ',
-  none: '名前なし',
+  none: '指定しない',
   add: '剣友・先生を追加',
   emptyTitle: 'まだ登録がありません',
   emptyMessage: '剣を交えた方々と、教わったことを残しましょう。',
@@ -28,9 +35,13 @@ export const person = {
   lastMetOn: '前回 {{date}}',
   timeAgo: '{{duration}}前',
   history: 'これまでの記録',
-  noHistory: 'この方との地稽古や対戦がここに表示されます。',
+  historyFilters: { all: 'すべて', advice: 'ご指導・気づき' },
+  noHistory: {
+    all: 'この方との地稽古や対戦がここに表示されます。',
+    advice: 'この方との地稽古に書いたご指導・気づきがここに表示されます。',
+  },
   deleteTitle: '名簿から削除しますか？',
-  deleteMessage: '{{name}}との地稽古や対戦は記録に残り、「（削除済み）」と表示されます。',
+  deleteMessage: '「{{name}}」を削除しても地稽古や対戦は記録に残り、「（削除済み）」と表示されます。',
 };
 
 export const dojo = {
@@ -38,7 +49,7 @@ export const dojo = {
   newTitle: '道場を追加',
   editTitle: '道場を編集',
   choose: '道場を選ぶ',
-  none: '道場なし',
+  none: '指定しない',
   add: '道場を追加',
   emptyTitle: '道場はまだありません',
   emptyMessage: '所属する道場や出稽古先を登録しましょう。',

@@ -6,23 +6,16 @@ import type { ServiceContext } from '@/services/ServiceContext';
 
 import { getDefaultStance, selectPracticeJigeiko } from './jigeikoQueries';
 
-export async function createJigeiko(
-  context: ServiceContext,
-  id: string,
-  input: JigeikoInput & { practiceId: string },
-): Promise<void> {
-  const order = getNextOrder(await selectPracticeJigeiko(context, input.practiceId).execute());
-  await insertRecord(context, 'jigeiko', { ...input, order }, id);
-}
-
 /** Appends one entry per person, each with that person's default stance, and returns the entries' ids. */
 export const addPartners = defineTransaction(
   async (context: ServiceContext, practiceId: string, personIds: string[]) => {
+    const firstOrder = getNextOrder(await selectPracticeJigeiko(context, practiceId).execute());
     const entryIds: string[] = [];
-    for (const personId of personIds) {
+    for (const [index, personId] of personIds.entries()) {
       const id = context.generateId();
-      const stance = await getDefaultStance(context, personId);
-      await createJigeiko(context, id, { practiceId, personId, stance, notes: '', advice: '' });
+      const stance = await getDefaultStance(context, personId, id);
+      const fields = { practiceId, personId, stance, notes: '', advice: '', order: firstOrder + index };
+      await insertRecord(context, 'jigeiko', fields, id);
       entryIds.push(id);
     }
     return entryIds;

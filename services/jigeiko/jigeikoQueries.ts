@@ -1,11 +1,14 @@
-import { findRecord, getRecord } from '@/database/reads';
+import { getRecord } from '@/database/reads';
 import type { IsoDate } from '@/lib/dates';
 import { calculateReunionYears } from '@/lib/reunion';
 import type { Stance } from '@/lib/schemas/entities';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-export type JigeikoSummary = Awaited<ReturnType<typeof listPracticeJigeiko>>[number];
-export type JigeikoEditorData = Awaited<ReturnType<typeof getJigeikoEditorData>>;
+import { buildPartnerCountExpression } from './partnerCount';
+
+export type JigeikoListData = NonNullable<Awaited<ReturnType<typeof findJigeikoListData>>>;
+export type JigeikoSummary = JigeikoListData['entries'][number];
+export type JigeikoEditorData = NonNullable<Awaited<ReturnType<typeof findJigeikoEditorData>>>;
 
 export function selectPracticeJigeiko({ database }: ServiceContext, practiceId: string) {
   return database
@@ -37,30 +40,51 @@ async function getReunionYears(context: ServiceContext, personId: string | null,
   return calculateReunionYears(previousEntry?.date ?? null, practiceDate);
 }
 
-export async function listPracticeJigeiko(context: ServiceContext, practiceId: string) {
-  const { date } = await getRecord(context, 'practices', practiceId);
-  const entries = await selectPracticeJigeiko(context, practiceId)
+function findPracticeHeading({ database }: ServiceContext, practiceId: string) {
+  return database
+    .selectFrom('practices')
+    .leftJoin('dojos', 'dojos.id', 'practices.dojoId')
+    .select(['practices.id', 'date', 'status', 'dojos.name as dojoName', 'deletedDojoId'])
+    .select(buildPartnerCountExpression(practiceId).as('partnerCount'))
+    .where('practices.id', '=', practiceId)
+    .executeTakeFirst();
+}
+
+/** Returns null when the practice is deleted. */
+export async function findJigeikoListData(context: ServiceContext, practiceId: string) {
+  const practice = await findPracticeHeading(context, practiceId);
+  if (!practice) return null;
+  const rows = await selectPracticeJigeiko(context, practiceId)
     .leftJoin('persons', 'persons.id', 'jigeiko.personId')
     .select(['persons.name as personName', 'persons.rank as personRank'])
     .execute();
-  return Promise.all(
-    entries.map(async (entry) => ({
-      ...entry,
-      reunionYears: await getReunionYears(context, entry.personId, date),
+  const entries = await Promise.all(
+    rows.map(async (row) => ({
+      ...row,
+      reunionYears: await getReunionYears(context, row.personId, practice.date),
     })),
   );
+  return { practice, entries };
 }
 
-/** Returns the person's last recorded stance, or chudan. */
-export async function getDefaultStance(context: ServiceContext, personId: string | null): Promise<Stance> {
-  const latestEntry = await selectPersonJigeiko(context, personId).limit(1).executeTakeFirst();
+/** Returns the stance of the person's latest entry other than `excludedEntryId`, or chudan. */
+export async function getDefaultStance(
+  context: ServiceContext,
+  personId: string | null,
+  excludedEntryId: string,
+): Promise<Stance> {
+  const latestEntry = await selectPersonJigeiko(context, personId)
+    .where('jigeiko.id', '!=', excludedEntryId)
+    .limit(1)
+    .executeTakeFirst();
   return latestEntry?.stance ?? 'chudan';
 }
 
-/** Returns what the entry screen shows about a partner's jigeiko before `practiceDate`. */
+/** Returns what the editor of the entry `entryId` takes from the other jigeiko with `personId`. */
 export async function getPartnerHistory(
   context: ServiceContext,
   personId: string | null,
+  entryId: string,
   practiceDate: IsoDate,
 ) {
   const previousAdvice = await selectPreviousJigeiko(context, personId, practiceDate)
@@ -69,19 +93,15 @@ export async function getPartnerHistory(
   return {
     reunionYears: await getReunionYears(context, personId, practiceDate),
     previousAdvice: previousAdvice ?? null,
+    defaultStance: await getDefaultStance(context, personId, entryId),
   };
 }
 
-/** `entry` is null for an unsaved `id`; `personId` is then the partner that the entry starts with. */
-export async function getJigeikoEditorData(
-  context: ServiceContext,
-  id: string,
-  practiceId: string,
-  personId: string | null,
-) {
-  return {
-    entry: await findRecord(context, 'jigeiko', id),
-    practice: await getRecord(context, 'practices', practiceId),
-    defaults: { personId, stance: await getDefaultStance(context, personId), notes: '', advice: '' },
-  };
+/** Returns null when the practice is deleted. */
+export async function findJigeikoEditorData(context: ServiceContext, entryId: string) {
+  const entry = await getRecord(context, 'jigeiko', entryId);
+  const practice = await findPracticeHeading(context, entry.practiceId);
+  if (!practice) return null;
+  const hasDefaultStance = entry.stance === (await getDefaultStance(context, entry.personId, entryId));
+  return { entry, practice, hasDefaultStance };
 }
