@@ -2,9 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { buildJigeiko, buildPerson, buildPractice, buildReviewedPractice } from '@/test/builders';
 import { listLiveRecords } from '@/test/createTestContext';
-import { pressButton, pressControl, pressElement, renderApp, selectOption, typeText } from '@/test/renderApp';
+import {
+  advanceTimers,
+  pressButton,
+  pressControl,
+  pressElement,
+  renderApp,
+  selectOption,
+  typeText,
+} from '@/test/renderApp';
 
-const persons = [buildPerson({ id: 'person', name: '佐藤', phoneticName: 'さとう' })];
+const persons = [
+  buildPerson({ id: 'person', name: '佐藤', phoneticName: 'さとう' }),
+  buildPerson({ name: 'Weber' }),
+];
 
 async function openJigeikoList(records = {}) {
   const practices = [
@@ -15,6 +26,21 @@ async function openJigeikoList(records = {}) {
   await pressButton('Next practice');
   await pressButton('Jigeiko');
   return app;
+}
+
+async function searchPartners(searchText) {
+  await pressButton('Add partners');
+  await typeText('Search, or type a new name', searchText);
+}
+
+async function selectPartner(name) {
+  await pressButton('Add partners');
+  await pressControl('checkbox', name);
+}
+
+async function changePartner(name) {
+  await pressButton(/^Partner, /);
+  await selectOption(name);
 }
 
 describe('the partner picker', () => {
@@ -28,25 +54,64 @@ describe('the partner picker', () => {
 
   it('offers an existing match before Create', async () => {
     await openJigeikoList();
-    await pressButton('Add partners');
-    await typeText('Search, or type a new name', 'ｻﾄｳ');
+    await searchPartners('ｻﾄｳ');
     const rows = screen.getAllByLabelText(/^(佐藤|Create)/);
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual(['佐藤', 'Create “ｻﾄｳ”']);
   });
 
-  it('creates and selects a namesake', async () => {
+  it('lists an exact match before a partial one', async () => {
+    await openJigeikoList({ persons: [buildPerson({ name: 'Amori' }), buildPerson({ name: 'Mori' })] });
+    await searchPartners('mori');
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Mori');
+  });
+
+  it.each([
+    ['Keep both', 2],
+    ['Cancel', 1],
+  ])('asks before creating a namesake; %s leaves %i persons', async (choice, expectedCount) => {
+    const { context } = await openJigeikoList();
+    await searchPartners('佐 藤');
+    await pressButton('Create another “佐 藤”');
+    await pressButton(choice);
+    expect(await listLiveRecords(context, 'persons')).toHaveLength(expectedCount);
+  });
+
+  it('shows a created person as a chip', async () => {
     await openJigeikoList();
-    await pressButton('Add partners');
-    await typeText('Search, or type a new name', '佐藤');
-    await pressButton('Create “佐藤”');
-    expect(screen.getAllByRole('checkbox', { name: '佐藤' })).toHaveLength(2);
-    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(1);
+    await searchPartners('Newcomer');
+    await pressButton('Create “Newcomer”');
+    expect(screen.getByLabelText('Remove Newcomer')).toBeOnTheScreen();
+  });
+
+  it('deselects the person of a pressed chip', async () => {
+    await openJigeikoList();
+    await selectPartner('佐藤');
+    await pressButton('Remove 佐藤');
+    expect(screen.getByRole('checkbox', { name: '佐藤' })).not.toBeChecked();
+  });
+
+  it('selects one person for a double tap on a search result', async () => {
+    const tapFirstRow = () => pressElement(screen.getAllByRole('checkbox')[0], { pageX: 200, pageY: 200 });
+    await openJigeikoList({ persons: [buildPerson({ name: 'Ito' }), buildPerson({ name: 'Mori' })] });
+    await searchPartners('mori');
+    await tapFirstRow();
+    await advanceTimers(200);
+    await tapFirstRow();
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Mori');
+  });
+
+  it('keeps the selection after a failed write', async () => {
+    const { failStatements } = await openJigeikoList();
+    await selectPartner('佐藤');
+    failStatements(/^insert/);
+    await pressButton('Next');
+    expect(screen.getByText('Could not save. Please try again.')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: '佐藤' })).toBeChecked();
   });
 
   it('shows a failed Create inside the sheet', async () => {
     const { failStatements } = await openJigeikoList();
-    await pressButton('Add partners');
-    await typeText('Search, or type a new name', 'Mori');
+    await searchPartners('Mori');
     failStatements(/^insert/);
     await pressButton('Create “Mori”');
     expect(screen.getByText('Could not save. Please try again.')).toBeOnTheScreen();
@@ -58,8 +123,7 @@ describe('a new entry', () => {
     const app = await openJigeikoList({
       jigeiko: [buildJigeiko({ practiceId: 'earlier', stance: 'jodan', advice: 'Hips first' })],
     });
-    await pressButton('Add partners');
-    await pressControl('checkbox', '佐藤');
+    await selectPartner('佐藤');
     await pressButton('Next');
     return app;
   }
@@ -67,6 +131,26 @@ describe('a new entry', () => {
   it("starts with the partner's last stance", async () => {
     await openNewEntry();
     expect(screen.getByRole('radio', { name: 'Jodan' })).toBeChecked();
+  });
+
+  it('is recorded without Save', async () => {
+    await openNewEntry();
+    await pressButton('Back');
+    expect(screen.getByText('1 partner')).toBeOnTheScreen();
+  });
+
+  it("saves the new partner's stance when the stance is untouched", async () => {
+    await openNewEntry();
+    await changePartner('Weber');
+    await pressButton('Save');
+    expect(screen.getByLabelText('Weber, Chudan')).toBeOnTheScreen();
+  });
+
+  it('keeps a selected stance when the partner changes', async () => {
+    await openNewEntry();
+    await selectOption('Nito');
+    await changePartner('Weber');
+    expect(screen.getByRole('radio', { name: 'Nito' })).toBeChecked();
   });
 
   it("shows the partner's previous advice", async () => {

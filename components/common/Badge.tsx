@@ -10,13 +10,16 @@ import { Icon, type IconName } from './Icon';
 
 const MAX_LINE_COUNT = 3;
 
-export type BadgeProps = { label: string; tone?: Tone; icon?: IconName };
+export type BadgeProps = { label: string; tone?: Tone; icon?: IconName; isOnHero?: boolean };
 
-export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
+export function Badge({ label, tone = 'accent', icon, isOnHero }: BadgeProps) {
+  const palette = usePalette();
+  const backgroundColor = isOnHero ? palette.heroOverlay : palette.tint[tone];
+  const color = isOnHero ? 'heroAccent' : tone;
   return (
-    <View style={[LAYOUT.row, styles.badge, { backgroundColor: usePalette().tint[tone] }]}>
-      {icon && <Icon name={icon} size="xs" color={tone} />}
-      <AppText variant="badge" color={tone} numberOfLines={MAX_LINE_COUNT} style={LAYOUT.shrink}>
+    <View style={[LAYOUT.row, styles.badge, { backgroundColor }]}>
+      {icon && <Icon name={icon} size="xs" color={color} />}
+      <AppText variant="badge" color={color} numberOfLines={MAX_LINE_COUNT} style={LAYOUT.shrink}>
         {label}
       </AppText>
     </View>

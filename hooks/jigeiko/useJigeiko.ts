@@ -40,12 +40,13 @@ export function useJigeikoEditor({ entry, practice, hasDefaultStance }: JigeikoE
     ['partnerHistory', partnerId, id, practice.date],
     (context) => getPartnerHistory(context, partnerId, id, practice.date),
   );
+  const isStanceSuggested = hasDefaultStance && partnerId !== personId;
 
   const editor = useEditor({
     schema: jigeikoFormSchema,
     storedValues: { personId: deletedPersonId ?? personId, stance, notes, advice },
     getSuggestedValues: () =>
-      hasDefaultStance && partnerHistory ? { stance: partnerHistory.defaultStance } : {},
+      isStanceSuggested && partnerHistory ? { stance: partnerHistory.defaultStance } : {},
     writeRecord: (context, { changes }) => updateJigeiko(context, id, changes),
   });
 

@@ -2,7 +2,8 @@ import { buildJigeiko, buildPractice } from '@/test/builders';
 import { createTestContext } from '@/test/createTestContext';
 
 import { addPartners } from './jigeiko';
-import { getPartnerHistory, listPracticeJigeiko } from './jigeikoQueries';
+import { findJigeikoEditorData, findJigeikoListData, getPartnerHistory } from './jigeikoQueries';
+import { countPartners } from './partnerCount';
 
 /** Creates one unreviewed practice for each of `jigeikoEntries`, plus the empty practice `today`. */
 function createContextWithJigeiko(jigeikoEntries) {
@@ -10,7 +11,7 @@ function createContextWithJigeiko(jigeikoEntries) {
     buildPractice({ id: `${index}`, date, deletedAt }),
   );
   const jigeiko = jigeikoEntries.map(({ stance = 'chudan', advice = '' }, index) =>
-    buildJigeiko({ practiceId: `${index}`, stance, advice }),
+    buildJigeiko({ id: `entry-${index}`, practiceId: `${index}`, stance, advice }),
   );
   return createTestContext({
     records: { practices: [...practices, buildPractice({ id: 'today' })], jigeiko },
@@ -18,7 +19,7 @@ function createContextWithJigeiko(jigeikoEntries) {
 }
 
 const loadHistory = async (jigeikoEntries) =>
-  getPartnerHistory(await createContextWithJigeiko(jigeikoEntries), 'person', '2027-01-09');
+  getPartnerHistory(await createContextWithJigeiko(jigeikoEntries), 'person', 'entry', '2027-01-09');
 
 describe('addPartners', () => {
   it('appends the partners in order with their last stance, else chudan', async () => {
@@ -27,18 +28,18 @@ describe('addPartners', () => {
       { date: '2026-11-01', stance: 'nito' },
     ]);
     await addPartners(context, 'today', ['new-person', 'person']);
-    expect(await listPracticeJigeiko(context, 'today')).toMatchObject([
+    expect((await findJigeikoListData(context, 'today')).entries).toMatchObject([
       { personId: 'new-person', stance: 'chudan' },
       { personId: 'person', stance: 'jodan' },
     ]);
   });
 });
 
-describe('listPracticeJigeiko', () => {
+describe('findJigeikoListData', () => {
   it('shows the reunion on both entries of a person who is added twice in one day', async () => {
     const context = await createContextWithJigeiko([{ date: '2024-12-01' }]);
     await addPartners(context, 'today', ['person', 'person']);
-    expect(await listPracticeJigeiko(context, 'today')).toMatchObject([
+    expect((await findJigeikoListData(context, 'today')).entries).toMatchObject([
       { reunionYears: 2 },
       { reunionYears: 2 },
     ]);
@@ -66,5 +67,39 @@ describe('getPartnerHistory', () => {
       { date: '2026-12-01' },
     ]);
     expect(previousAdvice).toMatchObject({ date: '2026-11-01', advice: 'B' });
+  });
+});
+
+describe('findJigeikoEditorData', () => {
+  it.each([
+    ['jodan', true],
+    ['nito', false],
+  ])('reports stance %s after a jodan entry as hasDefaultStance %s', async (stance, expected) => {
+    const context = await createContextWithJigeiko([
+      { date: '2026-12-01', stance },
+      { date: '2026-11-01', stance: 'jodan' },
+    ]);
+    expect((await findJigeikoEditorData(context, 'entry-0')).hasDefaultStance).toBe(expected);
+  });
+
+  it('returns null when the practice is deleted', async () => {
+    const context = await createContextWithJigeiko([{ date: '2026-12-01', deletedAt: 1 }]);
+    expect(await findJigeikoEditorData(context, 'entry-0')).toBeNull();
+  });
+});
+
+describe('countPartners', () => {
+  const buildDeletedPartner = (deletedPersonId) => ({ personId: null, deletedPersonId });
+
+  it.each([
+    ['one person', [{ personId: 'a' }, { personId: 'a' }], 1],
+    ['two persons', [{ personId: 'a' }, { personId: 'b' }], 2],
+    ['one deleted person', [buildDeletedPartner('a'), buildDeletedPartner('a')], 1],
+    ['two deleted persons', [buildDeletedPartner('a'), buildDeletedPartner('b')], 2],
+  ])('counts the partners of two jigeiko with %s', async (_title, partners, expectedCount) => {
+    const context = await createTestContext({
+      records: { jigeiko: partners.map((partner) => buildJigeiko(partner)) },
+    });
+    expect(await countPartners(context, 'practice')).toBe(expectedCount);
   });
 });
