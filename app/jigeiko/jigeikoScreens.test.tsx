@@ -66,14 +66,14 @@ describe('the partner picker', () => {
   });
 
   it.each([
-    ['Keep both', 2],
-    ['Cancel', 1],
-  ])('asks before creating a namesake; %s leaves %i persons', async (choice, expectedCount) => {
+    ['Keep both', 1],
+    ['Cancel', 0],
+  ])('asks before creating a namesake; %s adds %i', async (choice, addedCount) => {
     const { context } = await openJigeikoList();
     await searchPartners('佐 藤');
     await pressButton('Create another “佐 藤”');
     await pressButton(choice);
-    expect(await listLiveRecords(context, 'persons')).toHaveLength(expectedCount);
+    expect(await listLiveRecords(context, 'persons')).toHaveLength(persons.length + addedCount);
   });
 
   it('shows a created person as a chip', async () => {

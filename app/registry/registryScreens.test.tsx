@@ -121,8 +121,8 @@ describe('persons', () => {
     await deleteOpenRecord();
     await openTab('Log');
     await pressButton('Meirinkan');
-    await pressButton('Jigeiko');
-    expect(screen.getByText('(deleted)')).toBeOnTheScreen();
+    await pressButton('See all');
+    expect(screen.getAllByText('(deleted)')).toHaveLength(2);
   });
 });
 

@@ -36,7 +36,7 @@ export function SelectedPartnerChips({ personIds, onRemove }: SelectedPartnerChi
           key={id}
           text={name}
           label={t('jigeiko.removeSelected', { name })}
-          trailingIcon="remove-circle-outline"
+          icon="remove-circle-outline"
           onPress={() => onRemove(id)}
           style={styles.chip}
         />

@@ -21,9 +21,11 @@ export function selectPracticeJigeiko({ database }: ServiceContext, practiceId: 
 
 /** Selects the live jigeiko with one person in live practices, newest first. */
 export function selectPersonJigeiko({ database }: ServiceContext, personId: string | null) {
+  // `cross join` makes practices the outer loop, in date index order, so a limit ends the scan early.
   return database
-    .selectFrom('jigeiko')
-    .innerJoin('practices', 'practices.id', 'jigeiko.practiceId')
+    .selectFrom('practices')
+    .crossJoin('jigeiko')
+    .whereRef('jigeiko.practiceId', '=', 'practices.id')
     .select(['practices.date', 'jigeiko.stance', 'jigeiko.advice'])
     .where('jigeiko.personId', '=', personId)
     .orderBy('practices.date', 'desc')
