@@ -31,6 +31,21 @@ const TRANSACTION_RESTRICTIONS = [
   },
 ];
 
+// The `lib` of tsconfig.json excludes most of what Hermes lacks. These pass the type check.
+const HERMES_RESTRICTIONS = [
+  { property: 'toSorted', message: 'Hermes lacks it. Use [...items].sort().' },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+    message: 'Hermes lacks the rest of Intl.',
+  },
+  ...['modifyEnd', 'forUpdate'].map((property) => ({
+    property,
+    message: 'Kysely compiles it with toSorted, which Hermes lacks.',
+  })),
+  { property: 'throwIfAborted', message: "React Native's AbortSignal lacks it. Test signal.aborted." },
+];
+
 function createLayerConfig(layer, layerIndex) {
   const upwardPatterns = LAYERS.slice(0, layerIndex).map((upperLayer) => ({
     regex: `^@/${upperLayer}/`,
@@ -44,6 +59,7 @@ function createLayerConfig(layer, layerIndex) {
     rules: {
       'no-restricted-imports': ['error', { patterns, paths: ['@expo/vector-icons', 'date-fns'] }],
       'no-restricted-syntax': ['error', ...TRANSACTION_RESTRICTIONS],
+      'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'navigator', 'localStorage'],
     },
   };
