@@ -2,7 +2,6 @@ import type { Adapters } from '@/adapters/Adapters';
 import { createCommonAdapters } from '@/adapters/createCommonAdapters';
 import { appSystemSettings } from '@/adapters/workouts/appSystemSettings';
 import { App } from '@/app/App';
-import { getToday } from '@/services/ServiceContext';
 import { createFakeCloudFileStore } from '@/test/fakes/fakeCloudFileStore';
 import { createFakeSyncFileNameStorage } from '@/test/fakes/fakeSyncFileNameStorage';
 import { registerRootComponent } from 'expo';
@@ -20,7 +19,7 @@ const isAndroid = Platform.OS === 'android';
 const { dataset, workoutScenario, cloudScenario } = readOptions(isBrowser ? window.location.search : '');
 
 const commonAdapters = createCommonAdapters(`dev-${dataset}`);
-const workouts = buildFixedWorkouts(getToday(commonAdapters));
+const workouts = buildFixedWorkouts(commonAdapters.getCurrentTime());
 const cloudFileStore = createFakeCloudFileStore();
 cloudFileStore.setFault(cloudScenario === 'online' ? null : cloudScenario);
 

@@ -5,6 +5,7 @@ function buildRawWorkout(overrides) {
     id: 'workout-1',
     type: 'fencing',
     startDate: new Date('2026-03-01T21:30:00Z'),
+    endDate: new Date('2026-03-01T23:00:00Z'),
     utcOffsetMin: 540,
     durationMs: 5_400_000,
     avgHr: 142,
@@ -41,6 +42,11 @@ describe('normalizeWorkout', () => {
     [108_000_000, 1440],
   ])('converts durationMs %d to durationMin %d', (durationMs, expected) => {
     expect(normalizeWorkout(buildRawWorkout({ durationMs })).durationMin).toBe(expected);
+  });
+
+  it('returns the elapsed time beyond durationMs as pausedMin', () => {
+    const rawWorkout = buildRawWorkout({ endDate: new Date('2026-03-01T23:30:00Z') });
+    expect(normalizeWorkout(rawWorkout)).toMatchObject({ durationMin: 90, pausedMin: 30 });
   });
 
   it('rounds the metrics to integers', () => {

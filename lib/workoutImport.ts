@@ -21,6 +21,10 @@ export function getWorkoutStart({ start }: Pick<Workout, 'start'>): { date: IsoD
   return { date: start.slice(0, 10), startTime: start.slice(11, 16) };
 }
 
+export function isWorkoutOnDate(workout: Workout, date: IsoDate): boolean {
+  return getWorkoutStart(workout).date === date;
+}
+
 function getWorkoutInterval({ start, durationMin, pausedMin }: Workout): Interval {
   return { startMs: Date.parse(start), durationMs: (durationMin + pausedMin) * millisecondsInMinute };
 }
@@ -85,7 +89,7 @@ export function listCandidatePractices<Candidate extends TimedPractice>(
   practices: Candidate[],
 ): Candidate[] {
   return practices
-    .filter(({ date, workoutId }) => date === getWorkoutStart(workout).date && workoutId === null)
+    .filter(({ date, workoutId }) => isWorkoutOnDate(workout, date) && workoutId === null)
     .sort((left, right) => getStartDistanceMinutes(workout, left) - getStartDistanceMinutes(workout, right));
 }
 
@@ -95,7 +99,7 @@ export function findNearestWorkout(
   practice: Pick<Practice, 'date' | 'startTime'>,
 ): Workout | null {
   const [nearestWorkout] = workouts
-    .filter((workout) => getWorkoutStart(workout).date === practice.date)
+    .filter((workout) => isWorkoutOnDate(workout, practice.date))
     .sort(
       (left, right) =>
         getStartDistanceMinutes(left, practice) - getStartDistanceMinutes(right, practice) ||

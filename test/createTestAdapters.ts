@@ -1,5 +1,4 @@
 import { buildFixedWorkouts, createFakeWorkoutSource } from '@/dev/fakes/fakeWorkoutSource';
-import { getToday } from '@/services/ServiceContext';
 
 import { createFakeCloudFileStore } from './fakes/fakeCloudFileStore';
 import { createFakeDateTimePicker } from './fakes/fakeDateTimePicker';
@@ -18,7 +17,7 @@ export function createTestAdapters(context) {
     getCurrentTime: context.getCurrentTime,
     setColorScheme: jest.fn(),
     dateTimePicker: createFakeDateTimePicker(),
-    workoutSource: createFakeWorkoutSource('fixed', buildFixedWorkouts(getToday(context))),
+    workoutSource: createFakeWorkoutSource('fixed', buildFixedWorkouts(context.getCurrentTime())),
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     cloudFileStore: createFakeCloudFileStore(),
     connectivity: { isOnline: jest.fn(async () => true) },

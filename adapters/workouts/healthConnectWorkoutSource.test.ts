@@ -9,7 +9,7 @@ jest.mock('react-native-health-connect', () =>
   jest.requireActual('@/test/fakes/fakeHealthConnectModule').createFakeHealthConnectModule(),
 );
 
-const { aggregateRecord, getGrantedPermissions, getSdkStatus, readRecords, requestPermission } =
+const { aggregateRecord, getGrantedPermissions, getSdkStatus, initialize, readRecords, requestPermission } =
   HealthConnect;
 let source;
 
@@ -77,11 +77,59 @@ describe('requestAccess', () => {
     expect(requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  it('prompts again after a rejected request', async () => {
+    grantPermissions([]);
+    requestPermission.mockRejectedValueOnce(new Error('The client is not initialized'));
+    await expect(source.requestAccess()).rejects.toThrow('The client is not initialized');
+
+    requestPermission.mockImplementation(async () => grantPermissions(['ExerciseSession']));
+    expect(await source.requestAccess()).toBe('granted');
+  });
+
   it('detects a permission granted in the system settings after a denial', async () => {
     grantPermissions([]);
     await source.requestAccess();
     grantPermissions(['ExerciseSession']);
     expect(await source.requestAccess()).toBe('granted');
+  });
+});
+
+describe('hasAccess', () => {
+  it.each([
+    [['ExerciseSession'], true],
+    [['HeartRate'], false],
+    [[], false],
+  ])('maps the granted record types %j to %p without a prompt', async (recordTypes, expected) => {
+    grantPermissions(recordTypes);
+    expect(await source.hasAccess()).toBe(expected);
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
+
+  it.each([1, 2])('returns false for SDK status %d', async (status) => {
+    getSdkStatus.mockResolvedValue(status);
+    expect(await source.hasAccess()).toBe(false);
+  });
+
+  it('works as the first call after a launch', async () => {
+    getGrantedPermissions.mockRejectedValue(new Error('The client is not initialized'));
+    initialize.mockImplementation(async () => grantPermissions(['ExerciseSession']));
+    expect(await source.hasAccess()).toBe(true);
+  });
+});
+
+describe('listInRange', () => {
+  it('reads the records between startDate and endDate', async () => {
+    readRecords.mockResolvedValue({ records: [buildExerciseRecord()], pageToken: null });
+    const range = { startDate: new Date('2026-03-01T00:00:00Z'), endDate: new Date('2026-03-04T00:00:00Z') };
+
+    expect(await source.listInRange(['fencing'], range)).toMatchObject([{ id: 'workout-1' }]);
+    expect(readRecords).toHaveBeenCalledWith('ExerciseSession', {
+      timeRangeFilter: {
+        operator: 'between',
+        startTime: '2026-03-01T00:00:00.000Z',
+        endTime: '2026-03-04T00:00:00.000Z',
+      },
+    });
   });
 });
 
@@ -93,6 +141,7 @@ describe('listRecent', () => {
       type: 'fencing',
       start: '2026-03-02T06:30:00+09:00',
       durationMin: 90,
+      pausedMin: 0,
       avgHr: 142,
       maxHr: 181,
       kcal: 620,

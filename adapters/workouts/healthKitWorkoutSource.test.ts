@@ -1,4 +1,5 @@
 import {
+  getRequestStatusForAuthorization,
   isHealthDataAvailable,
   queryStatisticsForQuantity,
   queryWorkoutSamples,
@@ -12,6 +13,7 @@ import { createHealthKitWorkoutSource } from './healthKitWorkoutSource';
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
+  getRequestStatusForAuthorization: jest.fn(),
   isHealthDataAvailable: jest.fn(),
   queryStatisticsForQuantity: jest.fn(),
   queryWorkoutSamples: jest.fn(),
@@ -84,6 +86,54 @@ describe('requestAccess', () => {
   });
 });
 
+describe('hasAccess', () => {
+  it.each([
+    [0, false],
+    [1, false],
+    [2, true],
+  ])('maps the request status %d to %p without a prompt', async (status, expected) => {
+    getRequestStatusForAuthorization.mockResolvedValue(status);
+    expect(await source.hasAccess()).toBe(expected);
+    expect(requestAuthorization).not.toHaveBeenCalled();
+  });
+
+  it('returns false when the device has no health store', async () => {
+    getRequestStatusForAuthorization.mockResolvedValue(2);
+    isHealthDataAvailable.mockReturnValue(false);
+    expect(await source.hasAccess()).toBe(false);
+  });
+});
+
+describe('findMetrics', () => {
+  beforeEach(() => {
+    const samples = [buildSample({ uuid: 'workout-2', totalEnergyBurned: undefined }), buildSample()];
+    queryWorkoutSamples.mockImplementation(async ({ filter }) =>
+      samples.filter(({ uuid }) => filter.uuids.includes(uuid)),
+    );
+  });
+
+  it('returns the metrics of the workout with that id', async () => {
+    expect(await source.findMetrics('workout-1')).toEqual({ avgHr: 142, maxHr: 181, kcal: 620 });
+  });
+
+  it('returns null for an id that the store lacks', async () => {
+    expect(await source.findMetrics('unknown')).toBeNull();
+  });
+});
+
+describe('listInRange', () => {
+  it('queries the workouts that started between startDate and endDate', async () => {
+    queryWorkoutSamples.mockResolvedValue([buildSample()]);
+    const range = { startDate: new Date('2026-03-01T00:00:00Z'), endDate: new Date('2026-03-04T00:00:00Z') };
+
+    expect(await source.listInRange(['fencing'], range)).toMatchObject([{ id: 'workout-1' }]);
+    expect(queryWorkoutSamples).toHaveBeenCalledWith({
+      limit: 0,
+      filter: { date: { ...range, strictStartDate: true } },
+    });
+  });
+});
+
 describe('listRecent', () => {
   it('queries every workout that started in the last 30 days', async () => {
     await source.listRecent(['fencing']);
@@ -99,6 +149,7 @@ describe('listRecent', () => {
       type: 'fencing',
       start: '2026-03-02T06:30:00+09:00',
       durationMin: 90,
+      pausedMin: 0,
       avgHr: 142,
       maxHr: 181,
       kcal: 620,

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { createFakeWorkoutSource } from '@/dev/fakes/fakeWorkoutSource';
+import { shiftDate } from '@/lib/dates';
 import { buildPractice, buildWorkout } from '@/test/builders';
 import { listLiveRecords } from '@/test/createTestContext';
 import {
@@ -12,6 +13,7 @@ import {
   pressControl,
   renderApp,
 } from '@/test/renderApp';
+import { WORKOUT_DATE } from '@/test/workoutBuilders';
 
 async function openImport({
   scenario = 'fixed',
@@ -96,7 +98,14 @@ describe('the states without a list', () => {
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
+  it('logs the cause of a failed read', async () => {
+    const logWarning = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await openImport({ scenario: 'error' });
+    expect(logWarning).toHaveBeenLastCalledWith(new Error('Injected health store failure'));
+  });
+
   it('offers Retry after a timeout', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const { adapters } = await openImport({ scenario: 'timeout' });
     await advanceTimers(15_000);
     adapters.workoutSource.listRecent = async () => [buildWorkout()];
@@ -114,49 +123,74 @@ describe('the states without a list', () => {
   });
 });
 
-describe('a workout on the date of a plan', () => {
-  const records = { practices: [buildPractice({ id: 'plan', date: '2027-01-08', durationMin: 120 })] };
-
-  it('links to the plan that is chosen in the sheet', async () => {
-    const { context } = await openImport({ records });
-    await pressButton('Matches your plan');
-    await pressButton(/Practice, 120 min/);
-    expect(await listLiveRecords(context, 'practices')).toMatchObject([{ id: 'plan', workoutId: 'workout' }]);
+describe('a tap on a workout', () => {
+  const buildRecords = (overrides) => ({
+    practices: [buildPractice({ id: 'practice', date: WORKOUT_DATE, durationMin: 120, ...overrides })],
   });
 
-  it('can become a separate practice', async () => {
-    const { context } = await openImport({ records });
+  it('opens the page of a new practice that has nothing to rate', async () => {
+    await openImport();
+    await pressButton(/Fencing, 90 min/);
+    expect(screen.getByText('Reviewed')).toBeOnTheScreen();
+  });
+
+  it('links the matching plan and opens its Review', async () => {
+    const { context } = await openImport({ records: buildRecords({ startTime: '19:00' }) });
     await pressButton('Matches your plan');
+    expect(await listLiveRecords(context, 'practices')).toMatchObject([
+      { id: 'practice', workoutId: 'workout' },
+    ]);
+    expect(screen.getByRole('button', { name: 'Finish review' })).toBeOnTheScreen();
+  });
+
+  it('links the practice that is chosen in the sheet', async () => {
+    const { context } = await openImport({ records: buildRecords({ startTime: '10:00' }) });
+    await pressButton('Which practice?');
+    await pressButton(/120 min/);
+    expect(await listLiveRecords(context, 'practices')).toMatchObject([
+      { id: 'practice', workoutId: 'workout' },
+    ]);
+  });
+
+  it('creates a separate practice from the sheet', async () => {
+    const { context } = await openImport({ records: buildRecords({ startTime: '10:00' }) });
+    await pressButton('Which practice?');
     await pressButton('New practice');
     expect(await listLiveRecords(context, 'practices')).toMatchObject([
       { workoutId: null },
       { workoutId: 'workout' },
     ]);
   });
+
+  it('keeps the workout in the list when the write fails', async () => {
+    const { failStatements } = await openImport();
+    failStatements(/^insert/);
+    await pressButton(/Fencing, 90 min/);
+    expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+    expect(screen.getByText('19:02 · Fencing')).toBeOnTheScreen();
+  });
 });
 
-describe('the practice editor', () => {
-  async function linkFromEditor() {
-    const app = await renderApp({ records: { practices: [buildPractice({ durationMin: 120 })] } });
-    await pressButton('Next practice');
-    await pressButton('Link a workout');
-    await pressButton(/Fencing, 75 min/);
-    return app;
-  }
-
-  it('shows the values of a linked workout', async () => {
-    await linkFromEditor();
-    expect(screen.getByLabelText('Duration (min)')).toHaveDisplayValue('75');
-    expect(screen.getByText('518')).toBeOnTheScreen();
+describe('Import all', () => {
+  it('imports a month of workouts in 2 taps from Home, with nothing to review', async () => {
+    const dates = Array.from({ length: 13 }, (_, index) => shiftDate(WORKOUT_DATE, -2 * index));
+    const workouts = dates.map((date) => buildWorkout({ id: date, start: `${date}T19:02:00+09:00` }));
+    const { context } = await openImport({ workouts });
+    await pressButton('Import all');
+    expect(await listLiveRecords(context, 'practices')).toMatchObject(
+      dates.map((date) => ({ date, status: 'reviewed' })),
+    );
+    expect(screen.getByText('13 workouts imported')).toBeOnTheScreen();
   });
 
-  it('unlinks after a confirmation and keeps the duration', async () => {
-    const { context } = await linkFromEditor();
-    await pressButton('Unlink');
-    await pressButton('Unlink');
-    expect(await listLiveRecords(context, 'practices')).toMatchObject([
-      { workoutId: null, kcal: null, durationMin: 75 },
-    ]);
+  it('is absent once only the workouts that need a choice are left', async () => {
+    await openImport({
+      workouts: [buildWorkout(), buildWorkout({ id: 'earlier', start: '2027-01-05T19:00:00+09:00' })],
+      records: { practices: [buildPractice({ date: WORKOUT_DATE, startTime: '10:00' })] },
+    });
+    await pressButton('Import all');
+    expect(screen.getByText('Which practice?')).toBeOnTheScreen();
+    expect(screen.queryByText('Import all')).toBeNull();
   });
 });
 
@@ -166,8 +200,7 @@ it('keeps the copied values when the workout leaves the health store', async () 
   await pressButton(/Fencing, 90 min/);
   workouts.pop();
   await restartApp();
-  await pressButton('Import workout');
-  await pressButton('Back');
   await openTab('Log');
-  expect(screen.getByText('19:02 · 90 min · 138 bpm · 642 kcal')).toBeOnTheScreen();
+  await pressButton(/90 min/);
+  expect(screen.getByText('642')).toBeOnTheScreen();
 });

@@ -3,23 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
+import { LAYOUT } from '@/components/theme/layout';
 import { usePalette } from '@/components/theme/usePalette';
 import { WorkoutImportContent } from '@/components/workouts/WorkoutImportContent';
-import { useRecentWorkouts } from '@/hooks/workouts/useRecentWorkouts';
+import { useImportableWorkouts } from '@/hooks/workouts/useImportableWorkouts';
+import { useImportAllWorkouts } from '@/hooks/workouts/useWorkoutImport';
 
 export function WorkoutImportScreen({ navigation, route }: ScreenProps<'WorkoutImport'>) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { practiceId } = route.params;
-  const query = useRecentWorkouts();
+  const { workouts, healthQuery, listQuery } = useImportableWorkouts();
+  const importAllWorkouts = useImportAllWorkouts();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const canImportAll =
+    !practiceId && healthQuery.isSuccess && listQuery.data?.some(({ action }) => action.type !== 'choose');
 
   async function refreshWorkouts() {
     setIsRefreshing(true);
-    await query.refetch();
+    await healthQuery.refetch();
     setIsRefreshing(false);
   }
 
@@ -37,6 +43,16 @@ export function WorkoutImportScreen({ navigation, route }: ScreenProps<'WorkoutI
           }
         />
       }
+      footer={
+        canImportAll && (
+          <Button
+            icon="done-all"
+            label={t('workout.importAll')}
+            onPress={() => importAllWorkouts(workouts)}
+            style={LAYOUT.grow}
+          />
+        )
+      }
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -47,7 +63,7 @@ export function WorkoutImportScreen({ navigation, route }: ScreenProps<'WorkoutI
         />
       }
     >
-      <WorkoutImportContent query={query} practiceId={practiceId} />
+      <WorkoutImportContent healthQuery={healthQuery} listQuery={listQuery} practiceId={practiceId} />
     </Screen>
   );
 }

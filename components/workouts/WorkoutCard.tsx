@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/common/Badge';
+import { Badge, type BadgeProps } from '@/components/common/Badge';
 import { RowGroup } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
@@ -37,9 +37,9 @@ function MetricsCard({ values, children }: MetricsCardProps) {
   );
 }
 
-type WorkoutCardProps = { workout: Workout; badgeLabel: string | null; onPress(): void };
+type WorkoutCardProps = { workout: Workout; badge?: BadgeProps; onPress(): void };
 
-export function WorkoutCard({ workout, badgeLabel, onPress }: WorkoutCardProps) {
+export function WorkoutCard({ workout, badge, onPress }: WorkoutCardProps) {
   const { t } = useTranslation();
   const { formatDay, formatTime, joinDetails, joinList } = useFormatters();
   const { date, startTime } = getWorkoutStart(workout);
@@ -48,13 +48,13 @@ export function WorkoutCard({ workout, badgeLabel, onPress }: WorkoutCardProps) 
     (name) => workout[name] !== null && `${workout[name]} ${t(`workout.metrics.${name}`)}`,
   );
   return (
-    <Touchable label={joinList([formatDay(date), subtitle, badgeLabel, ...metricLabels])} onPress={onPress}>
+    <Touchable label={joinList([formatDay(date), subtitle, badge?.label, ...metricLabels])} onPress={onPress}>
       <MetricsCard values={workout}>
         <ListRow
           icon="watch"
           title={formatDay(date)}
           subtitle={subtitle}
-          accessory={badgeLabel !== null && <Badge label={badgeLabel} />}
+          accessory={badge && <Badge {...badge} />}
           trailing={<Icon name="chevron-right" />}
         />
       </MetricsCard>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -11,36 +12,35 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { IconTile } from '@/components/common/Tile';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useAdapters } from '@/hooks/common/useRuntime';
-import type { useRecentWorkouts } from '@/hooks/workouts/useRecentWorkouts';
-import { useImportableWorkouts } from '@/hooks/workouts/useWorkoutImport';
+import type { ImportQueries } from '@/hooks/workouts/useImportableWorkouts';
 import { TimeoutError } from '@/lib/withTimeout';
-import type { Workout } from '@/lib/workout';
 import { useSettingsStore } from '@/store/settingsStore';
 
 import { AccessHelp } from './AccessHelp';
-import { WorkoutList } from './WorkoutList';
+import { WorkoutImportList } from './WorkoutImportList';
+import { WorkoutLinkList } from './WorkoutLinkList';
 
-type WorkoutImportContentProps = { query: ReturnType<typeof useRecentWorkouts>; practiceId?: string };
+type WorkoutImportContentProps = Pick<ImportQueries, 'healthQuery' | 'listQuery'> & { practiceId?: string };
 
 /** Chooses the state of the import screen from the result of the health store read. */
-export function WorkoutImportContent({ query, practiceId }: WorkoutImportContentProps) {
+export function WorkoutImportContent(props: WorkoutImportContentProps) {
   const { t } = useTranslation();
   const { provider } = useAdapters().workoutSource;
-  const reloadAction = { label: t('workout.checkAgain'), onPress: query.refetch };
+  const { data, error, isFetching, refetch } = props.healthQuery;
 
-  if (query.isError && !query.isFetching) return <ReadErrorRow error={query.error} onRetry={query.refetch} />;
-  if (!query.data) return <Skeleton />;
-  if (query.data.access === 'unavailable') {
+  if (error) return isFetching ? <Skeleton /> : <ReadErrorState error={error} onRetry={refetch} />;
+  if (!data) return <Skeleton />;
+  if (data.access === 'unavailable') {
     return (
       <EmptyState
         icon="watch-off"
         title={t(`workout.${provider}.unavailableTitle`)}
         message={t(`workout.${provider}.unavailableMessage`)}
-        action={reloadAction}
+        action={{ label: t('workout.checkAgain'), onPress: refetch }}
       />
     );
   }
-  if (query.data.access === 'denied') {
+  if (data.access === 'denied') {
     return (
       <>
         <EmptyState
@@ -53,10 +53,7 @@ export function WorkoutImportContent({ query, practiceId }: WorkoutImportContent
       </>
     );
   }
-  if (query.data.workouts.length === 0) return <NoWorkoutsState />;
-  return (
-    <UnlinkedWorkouts workouts={query.data.workouts} practiceId={practiceId} reloadAction={reloadAction} />
-  );
+  return data.workouts.length === 0 ? <NoWorkoutsState /> : <UnlinkedWorkouts {...props} />;
 }
 
 function useSelectedTypeNames(): string {
@@ -65,18 +62,18 @@ function useSelectedTypeNames(): string {
   return useFormatters().joinList(workoutTypes.map((type) => t(`workout.types.${type}`)));
 }
 
-function ReadErrorRow({ error, onRetry }: { error: Error; onRetry(): void }) {
+function ReadErrorState({ error, onRetry }: { error: Error; onRetry(): void }) {
   const { t } = useTranslation();
   return (
     <>
       <Card variant="rows">
         <ListRow
           leading={<IconTile icon="error-outline" tone="danger" />}
-          title={error instanceof TimeoutError ? t('workout.readTimedOut') : t('workout.readFailed')}
-          subtitle={t('workout.nothingSaved')}
-          trailing={<Button size="sm" variant="secondary" label={t('common.retry')} onPress={onRetry} />}
+          title={t('workout.readFailed')}
+          subtitle={error instanceof TimeoutError ? t('workout.readTimedOut') : t('workout.readRejected')}
         />
       </Card>
+      <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
       <SectionLabel text={t('workout.accessHelp')} />
       <AccessHelp />
     </>
@@ -103,28 +100,31 @@ function NoWorkoutsState() {
   );
 }
 
-type UnlinkedWorkoutsProps = {
-  workouts: Workout[];
-  practiceId?: string;
-  reloadAction: { label: string; onPress(): void };
-};
-
-function UnlinkedWorkouts({ workouts, practiceId, reloadAction }: UnlinkedWorkoutsProps) {
+function UnlinkedWorkouts({ healthQuery, listQuery, practiceId }: WorkoutImportContentProps) {
   const { t } = useTranslation();
   const types = useSelectedTypeNames();
-  const query = useImportableWorkouts(workouts);
-  if (!query.data) return <QueryFallback query={query} />;
-  if (query.data.length === 0) {
+  const items = listQuery.data;
+  if (!items) return <QueryFallback query={listQuery} />;
+  // Empty placeholder data is the result from before the health store answered.
+  if (items.length === 0 && listQuery.isPlaceholderData) return <Skeleton />;
+  if (items.length === 0) {
     return (
       <EmptyState
         icon="done-all"
         title={t('workout.allImportedTitle')}
         message={t('workout.allImportedMessage', { types })}
-        action={reloadAction}
+        action={{ label: t('workout.checkAgain'), variant: 'secondary', onPress: healthQuery.refetch }}
       />
     );
   }
   return (
-    <WorkoutList caption={t('workout.listCaption', { types })} items={query.data} practiceId={practiceId} />
+    <>
+      <AppText color="secondary">{t('workout.listCaption', { types })}</AppText>
+      {practiceId ? (
+        <WorkoutLinkList workouts={items.map(({ workout }) => workout)} practiceId={practiceId} />
+      ) : (
+        <WorkoutImportList items={items} />
+      )}
+    </>
   );
 }

@@ -79,7 +79,7 @@ it('acceptance 8: an imported 90-minute fencing workout becomes a practice and l
 
   await pressButton('Import workout');
   await pressButton(/Fencing, 90 min/);
-  expect(screen.getByLabelText('Duration (min)')).toHaveDisplayValue('90');
+  expect(screen.getByText('642')).toBeOnTheScreen();
   expect(await listLiveRecords(context, 'practices')).toMatchObject([
     { durationMin: 90, avgHr: 138, maxHr: 181, kcal: 642 },
   ]);

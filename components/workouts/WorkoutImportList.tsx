@@ -2,60 +2,57 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import type { BadgeProps } from '@/components/common/Badge';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { SheetEntryList } from '@/components/log/SheetEntryList';
+import { useFormatters } from '@/hooks/common/useLocalization';
 import { useOverlay } from '@/hooks/common/useOverlay';
 import { useWorkoutImport } from '@/hooks/workouts/useWorkoutImport';
+import type { Workout } from '@/lib/workout';
+import { getWorkoutStart } from '@/lib/workoutImport';
 import type { ImportableWorkout } from '@/services/workouts/importableWorkouts';
 
 import { WorkoutCard } from './WorkoutCard';
 
-type WorkoutListProps = {
-  caption: string;
-  items: ImportableWorkout[];
-  /** When set, a tap links the workout to this practice. */
-  practiceId?: string;
-};
-
-export function WorkoutList({ caption, items, practiceId }: WorkoutListProps) {
+/** A tap on a workout creates a practice, links the matching one, or opens a sheet with that day's practices. */
+export function WorkoutImportList({ items }: { items: ImportableWorkout[] }) {
   const { t } = useTranslation();
   const { importAsNewPractice, linkToPractice } = useWorkoutImport();
   const [selectedItem, setSelectedItem] = useState<ImportableWorkout | null>(null);
   const sheet = useOverlay();
 
-  function getBadgeLabel({ candidatePractices }: ImportableWorkout): string | null {
-    const practices = candidatePractices.filter(({ id }) => practiceId === undefined || id === practiceId);
-    if (practices.length === 0) return null;
-    return practices.some(({ status }) => status === 'planned')
-      ? t('workout.matchesPlan')
-      : t('workout.sameDay');
+  function getBadge({ action }: ImportableWorkout): BadgeProps | undefined {
+    if (action.type === 'create') return undefined;
+    if (action.type === 'choose') return { label: t('workout.needsChoice'), tone: 'warning' };
+    return { label: t(`workout.matches.${action.practice.status}`) };
   }
 
   function selectWorkout(item: ImportableWorkout) {
-    if (practiceId) return linkToPractice(item.workout, practiceId);
-    if (item.candidatePractices.length === 0) return importAsNewPractice(item.workout);
+    const { workout, action } = item;
+    if (action.type === 'create') return importAsNewPractice(workout);
+    if (action.type === 'link') return linkToPractice(action.practice.id, workout);
     setSelectedItem(item);
     sheet.openOverlay();
   }
 
   return (
     <>
-      <AppText color="secondary">{caption}</AppText>
       {items.map((item) => (
         <WorkoutCard
           key={item.workout.id}
           workout={item.workout}
-          badgeLabel={getBadgeLabel(item)}
+          badge={getBadge(item)}
           onPress={() => selectWorkout(item)}
         />
       ))}
       {selectedItem && (
         <BottomSheet title={t('workout.choosePractice')} control={sheet}>
+          <WorkoutSummary workout={selectedItem.workout} />
           <SheetEntryList
             entries={selectedItem.candidatePractices}
-            onPressEntry={({ id }) => sheet.closeOverlay(() => linkToPractice(selectedItem.workout, id))}
+            onPressEntry={({ id }) => sheet.closeOverlay(() => linkToPractice(id, selectedItem.workout))}
           />
           <Card variant="rows">
             <ListRow
@@ -68,5 +65,19 @@ export function WorkoutList({ caption, items, practiceId }: WorkoutListProps) {
         </BottomSheet>
       )}
     </>
+  );
+}
+
+function WorkoutSummary({ workout }: { workout: Workout }) {
+  const { t } = useTranslation();
+  const { formatQuantity, formatTime, joinDetails } = useFormatters();
+  return (
+    <AppText isCompact color="secondary">
+      {joinDetails([
+        formatTime(getWorkoutStart(workout).startTime),
+        t(`workout.types.${workout.type}`),
+        formatQuantity(workout.durationMin, 'minutes'),
+      ])}
+    </AppText>
   );
 }
