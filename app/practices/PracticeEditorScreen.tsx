@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -17,28 +18,27 @@ import { PracticeSections } from '@/components/practices/PracticeSections';
 import { ThemeListEditor } from '@/components/practices/ThemeListEditor';
 import { DojoField } from '@/components/registry/DojoField';
 import { LinkedWorkoutCard } from '@/components/workouts/WorkoutCard';
-import { useInitialDate } from '@/hooks/common/useLocalization';
 import { useRecordId } from '@/hooks/common/useRecord';
 import { usePracticeEditor, usePracticeEditorData } from '@/hooks/practices/usePracticeEditor';
-import type { IsoDate } from '@/lib/dates';
 import type { PracticeEditorData } from '@/services/practices/getPracticeEditorData';
 
-export function PracticeEditorScreen({ route }: ScreenProps<'PracticeEditor'>) {
+export function PracticeEditorScreen({ navigation, route }: ScreenProps<'PracticeEditor'>) {
   const { t } = useTranslation();
-  const initialDate = useInitialDate();
+  const { date } = route.params;
   const practiceId = useRecordId(route.params.practiceId);
-  const newPlanDate = route.params.date ?? initialDate;
-  const query = usePracticeEditorData(practiceId, newPlanDate);
+  const query = usePracticeEditorData(practiceId, { date });
+  // usePracticeScreenCount finds the screens of a practice by this parameter, which a new practice lacks.
+  useEffect(() => navigation.setParams({ practiceId }), [navigation, practiceId]);
   if (!query.data) return <FallbackScreen title={t('practice.title')} query={query} />;
-  return <PracticeForm practiceId={practiceId} data={query.data} newPlanDate={newPlanDate} />;
+  return <PracticeForm practiceId={practiceId} data={query.data} />;
 }
 
-type PracticeFormProps = { practiceId: string; data: PracticeEditorData; newPlanDate: IsoDate };
+type PracticeFormProps = { practiceId: string; data: PracticeEditorData; themeText?: string };
 
-function PracticeForm({ practiceId, data, newPlanDate }: PracticeFormProps) {
+function PracticeForm({ practiceId, data, themeText }: PracticeFormProps) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const editor = usePracticeEditor(practiceId, data, newPlanDate);
+  const editor = usePracticeEditor(practiceId, data, themeText);
   const { date, dojoId, isVisiting } = editor.values;
   const saveAndReview = () => editor.saveForm(() => navigation.navigate('Review', { practiceId }));
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LAYOUT } from '@/components/theme/layout';
@@ -12,21 +13,39 @@ import { Touchable, type TouchableProps } from './Touchable';
 type ChipProps = Partial<TouchableProps> & {
   text: string;
   icon?: IconName;
+  /** Rendered before the text when there is no `icon`. */
+  leading?: ReactNode;
+  trailingIcon?: IconName;
   /** When set, the chip is a radio button. */
   isSelected?: boolean;
 };
 
-export function Chip({ text, icon, isSelected, label = text, style, ...touchableProps }: ChipProps) {
+export function Chip({
+  text,
+  icon,
+  leading,
+  trailingIcon,
+  isSelected,
+  label = text,
+  style,
+  ...touchableProps
+}: ChipProps) {
   const styles = useStyles(createStyles);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       label={label}
-      style={[LAYOUT.center, styles.chip, isSelected && styles.selectedChip, style]}
+      style={[
+        LAYOUT.center,
+        styles.chip,
+        trailingIcon && styles.chipWithTrailingIcon,
+        isSelected && styles.selectedChip,
+        style,
+      ]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} size="xs" color="primary" />}
+      {icon ? <Icon name={icon} size="xs" color="primary" /> : leading}
       <AppText
         variant="bodyStrong"
         color={isSelected ? 'onFill' : 'primary'}
@@ -35,6 +54,7 @@ export function Chip({ text, icon, isSelected, label = text, style, ...touchable
       >
         {text}
       </AppText>
+      {trailingIcon && <Icon name={trailingIcon} color={isSelected ? 'onFill' : 'accent'} />}
     </Touchable>
   );
 }
@@ -44,6 +64,7 @@ const createStyles = (palette: Palette) =>
     chip: {
       flexDirection: 'row',
       gap: SPACING.xs,
+      maxWidth: '100%',
       minHeight: MIN_TOUCH_SIZE,
       paddingHorizontal: SPACING.lg,
       borderWidth: 1,
@@ -51,5 +72,6 @@ const createStyles = (palette: Palette) =>
       borderRadius: RADIUS.pill,
       backgroundColor: palette.cardBackground,
     },
+    chipWithTrailingIcon: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
     selectedChip: { borderColor: palette.fill.accent, backgroundColor: palette.fill.accent },
   });

@@ -19,8 +19,8 @@ type ThemeListEditorProps = { editor: PracticeEditor; data: PracticeEditorData }
 export function ThemeListEditor({ editor, data }: ThemeListEditorProps) {
   const { t } = useTranslation();
   const fontScale = useFontScale();
-  const suggestions = deduplicateBy(data.suggestions, ({ text }) => text).filter(
-    ({ text }) => !editor.hasTheme(text),
+  const suggestions = deduplicateBy(data.suggestions, ({ text }) => text).filter(({ text }) =>
+    editor.themes.every((theme) => theme.text !== text),
   );
 
   return (

@@ -19,6 +19,8 @@ type RecordEditorOptions<Values, Output> = Omit<EditorOptions<Values, Output>, '
   deletePrompt: DeletePrompt;
   /** Set when the record's detail screen is below the editor; a delete closes both. */
   hasDetailScreen?: boolean;
+  /** The number of the record's open screens, the editor included. A delete closes all of them. */
+  screenCount?: number;
 };
 
 /** An editor of one database record: the first save creates it, and later saves write the changed fields. */
@@ -45,7 +47,7 @@ export function useRecordEditor<Values extends FormValues, Output extends FormVa
 
   async function deleteAndClose() {
     if (await confirmAndDelete(id, options.deletePrompt))
-      editor.closeScreens(options.hasDetailScreen ? 2 : 1);
+      editor.closeScreens(options.hasDetailScreen ? 2 : options.screenCount);
   }
 
   return { ...editor, deleteAndClose: options.isSaved ? deleteAndClose : null };

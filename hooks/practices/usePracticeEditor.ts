@@ -1,55 +1,92 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/hooks/common/useLocalization';
 import { useRecordEditor } from '@/hooks/common/useRecordEditor';
+import { useAdapters } from '@/hooks/common/useRuntime';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
 import { useDeletePrompts } from '@/hooks/log/useDeletePrompts';
-import type { IsoDate } from '@/lib/dates';
+import { MAX_THEME_LENGTH } from '@/lib/limits';
 import { getPracticeDefaults } from '@/lib/practiceDefaults';
 import { createPracticeFormSchema, type PracticeFormValues } from '@/lib/schemas/forms';
-import { getPracticeEditorData, type PracticeEditorData } from '@/services/practices/getPracticeEditorData';
+import { truncateText } from '@/lib/text';
+import {
+  getPracticeEditorData,
+  type NewPlanOptions,
+  type PracticeEditorData,
+} from '@/services/practices/getPracticeEditorData';
 import { createPractice, deletePractice, updatePractice } from '@/services/practices/practices';
+import { showToast } from '@/store/toastStore';
 
+import { usePracticeScreenCount } from './usePracticeScreenCount';
 import { useThemeEdits } from './useThemeEdits';
 
 export type PracticeEditor = ReturnType<typeof usePracticeEditor>;
 
-export function usePracticeEditorData(practiceId: string, newPlanDate: IsoDate) {
-  return useServiceQuery(['practiceEditor', practiceId, newPlanDate], (context) =>
-    getPracticeEditorData(context, practiceId, newPlanDate),
+type NewPlan = Pick<PracticeFormValues, 'date' | 'themeEdits'>;
+
+export function usePracticeEditorData(practiceId: string, newPlanOptions: NewPlanOptions) {
+  return useServiceQuery(['practiceEditor', practiceId, newPlanOptions], (context) =>
+    getPracticeEditorData(context, practiceId, newPlanOptions),
   );
 }
 
-/** Returns the values of the saved practice, or those of a new plan on `newPlanDate`. */
-function toFormValues({ practice, templates }: PracticeEditorData, newPlanDate: IsoDate): PracticeFormValues {
-  const { startTime, durationMin, dojoId } = practice ?? getPracticeDefaults(templates, newPlanDate);
+/** Returns the values of the saved practice, or those of `newPlan`. */
+function toFormValues({ practice, templates }: PracticeEditorData, newPlan: NewPlan): PracticeFormValues {
+  const { startTime, durationMin, dojoId } = practice ?? getPracticeDefaults(templates, newPlan.date);
   return {
-    date: practice?.date ?? newPlanDate,
+    date: (practice ?? newPlan).date,
     startTime,
     durationMin: String(durationMin),
     dojoId: practice?.deletedDojoId ?? dojoId,
     isVisiting: practice?.isVisiting ?? false,
-    themeEdits: [],
+    themeEdits: practice ? [] : newPlan.themeEdits,
     newThemeText: '',
   };
 }
 
-export function usePracticeEditor(practiceId: string, data: PracticeEditorData, newPlanDate: IsoDate) {
+/** A new plan starts with the theme `themeText`, if present. */
+export function usePracticeEditor(practiceId: string, data: PracticeEditorData, themeText?: string) {
+  const { t } = useTranslation();
+  const { generateId } = useAdapters();
   const today = useToday();
+  const screenCount = usePracticeScreenCount(practiceId);
+  // Fixed at mount, so that neither midnight nor a sync changes the date of an open form.
+  const [newPlan] = useState<NewPlan>(() => ({
+    date: data.date,
+    themeEdits: themeText
+      ? [{ id: generateId(), text: truncateText(themeText, MAX_THEME_LENGTH), isAddition: true }]
+      : [],
+  }));
   const status = data.practice?.status ?? 'planned';
   const schema = useMemo(() => createPracticeFormSchema(status, today), [status, today]);
-  const storedValues = toFormValues(data, newPlanDate);
+  const storedValues = toFormValues(data, newPlan);
   const editor = useRecordEditor({
     tableName: 'practices',
     id: practiceId,
     isSaved: data.practice !== null,
     schema,
     storedValues,
-    getSuggestedValues: ({ date }) => toFormValues(data, date),
+    getSuggestedValues: (values) => toFormValues(data, values),
     createRecord: createPractice,
     updateRecord: updatePractice,
     deleteRecord: deletePractice,
     deletePrompt: useDeletePrompts().getPracticePrompt(storedValues),
+    screenCount,
   });
-  return { ...editor, ...useThemeEdits(editor, { id: practiceId, status }, data.themes) };
+  const themeEditor = useThemeEdits(editor, { id: practiceId, status }, data.themes);
+
+  // The schema cannot detect a duplicate, because the form's values do not contain the stored themes.
+  const hasDuplicate =
+    themeEditor.isNewThemeDuplicate || themeEditor.themes.some((theme) => theme.isDuplicate);
+  const reportDuplicate = async () => showToast('error', t('validation.themeDuplicate'));
+
+  return {
+    ...editor,
+    ...themeEditor,
+    saveForm: hasDuplicate ? reportDuplicate : editor.saveForm,
+    saveAndClose: hasDuplicate ? reportDuplicate : editor.saveAndClose,
+    /** False when Review or the practice page opened the form. */
+    isFirstScreen: screenCount === 1,
+  };
 }

@@ -5,6 +5,7 @@ import type { PracticeTheme } from '@/lib/carryOver';
 import type { Practice } from '@/lib/schemas/entities';
 import { themeField } from '@/lib/schemas/formFields';
 import type { PracticeFormValues } from '@/lib/schemas/forms';
+import { applyThemeAddition, applyThemeText, listFormThemes } from '@/lib/themeEdits';
 import { toThemeKey } from '@/lib/themeKey';
 import { listThemes } from '@/services/practices/carryOver';
 
@@ -21,29 +22,26 @@ export function useThemeEdits(
     (context) => listThemes(context, { ...practice, date }),
   );
 
-  const textsById = new Map([...storedThemes, ...themeEdits].map(({ id, text }) => [id, text]));
-  const themes = [...textsById].flatMap(([id, text]) =>
-    text === null ? [] : { id, text, storedTheme: storedThemes.find((theme) => theme.id === id) },
-  );
-  const hasTheme = (text: string) => themes.some((theme) => toThemeKey(theme.text) === toThemeKey(text));
+  const form = { storedThemes, edits: themeEdits };
+  const themes = listFormThemes(form);
+  const newThemeKey = toThemeKey(newThemeText);
+  const isNewThemeDuplicate = newThemeKey !== '' && themes.some(({ themeKey }) => themeKey === newThemeKey);
 
   /** A null `text` removes the theme. */
-  function setThemeText(id: string, text: string | null) {
-    const editsById = new Map([...themeEdits, { id, text }].map((edit) => [edit.id, edit]));
-    setField('themeEdits', [...editsById.values()]);
-  }
+  const setThemeText = (id: string, text: string | null) =>
+    setField('themeEdits', applyThemeText(form, id, text));
 
+  /** Adds `text` to the list and empties the add field. */
   function addTheme(text: string) {
-    if (!hasTheme(text)) setThemeText(generateId(), text);
-  }
-
-  /** Moves the text of the add field into the list. Text over the limit stays in the field. */
-  function commitNewTheme() {
-    const { data: text } = themeField.safeParse(newThemeText);
-    if (text === undefined) return;
-    if (text !== '') addTheme(text);
+    setField('themeEdits', applyThemeAddition(form, generateId(), text));
     setField('newThemeText', '');
   }
 
-  return { themes, hasTheme, setThemeText, addTheme, commitNewTheme };
+  /** Moves the text of the add field into the list. A duplicate or text over the limit stays in the field. */
+  function commitNewTheme() {
+    const { data: text } = themeField.safeParse(newThemeText);
+    if (text && !isNewThemeDuplicate) addTheme(text);
+  }
+
+  return { themes, isNewThemeDuplicate, setThemeText, addTheme, commitNewTheme };
 }

@@ -16,7 +16,12 @@ import {
 import { rankSchema } from './settings';
 
 /** The new text of the theme `id`, which may be a new theme. A null or empty text removes the theme. */
-const themeEditSchema = z.object({ id: z.string(), text: themeField.nullable() });
+const themeEditSchema = z.object({
+  id: z.string(),
+  text: themeField.nullable(),
+  /** Set on a theme that was added in the form and not reworded since. */
+  isAddition: z.boolean().optional(),
+});
 
 export function createPracticeFormSchema(status: Practice['status'], today: IsoDate) {
   return ENTITY_SCHEMAS.practices.pick({ startTime: true, dojoId: true, isVisiting: true }).extend({

@@ -55,6 +55,7 @@ export const validation = {
   summary: 'Check the highlighted field.',
   nameRequired: 'Enter a name.',
   themeRequired: 'Enter a theme.',
+  themeDuplicate: 'This practice already has this theme.',
   danRequired: 'Choose your rank.',
   themeTooLong: 'Use 200 characters or fewer.',
   nameTooLong: 'Use 100 characters or fewer.',

@@ -14,6 +14,13 @@ export const practice = {
   carried: 'carried',
   carriedTimes: 'carried ×{{count}}',
   status: { planned: 'Planned', pendingReview: 'To review', reviewed: 'Reviewed' },
+  skipped: {
+    title: 'Could not make it?',
+    detail: 'Move this plan to another day, or delete it',
+    move: 'Move to {{date}}',
+    delete: 'Delete this plan',
+    movedToast: 'Moved to {{date}}',
+  },
   deleteTitle: 'Delete this practice?',
   deleteMessage: 'The practice on {{date}} will be deleted with its themes, suburi and jigeiko.',
 };

@@ -54,6 +54,7 @@ export const validation = {
   summary: '入力内容を確認してください。',
   nameRequired: '名前を入力してください。',
   themeRequired: '課題を入力してください。',
+  themeDuplicate: '同じ課題がすでにあります。',
   danRequired: '段位を選んでください。',
   themeTooLong: '200文字以内で入力してください。',
   nameTooLong: '100文字以内で入力してください。',

@@ -12,8 +12,15 @@ export const practice = {
   addSuggestion: '「{{text}}」を追加',
   removeTheme: '「{{text}}」を削除',
   carried: '持ち越し',
-  carriedTimes: '持ち越し ×{{count}}',
+  carriedTimes: '持ち越し{{count}}回目',
   status: { planned: '予定', pendingReview: '振り返り待ち', reviewed: '振り返り済み' },
+  skipped: {
+    title: '稽古に行けなかったときは',
+    detail: '予定を移すか、削除できます',
+    move: '{{date}}に移す',
+    delete: 'この予定を削除',
+    movedToast: '予定を{{date}}に移しました',
+  },
   deleteTitle: 'この稽古を削除しますか？',
   deleteMessage: '{{date}}の稽古と、その課題・素振り・地稽古を削除します。',
 };
