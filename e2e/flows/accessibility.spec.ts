@@ -10,6 +10,8 @@ const SCREENS = [
   ['Review', 'Home', ['Review'], 'How did it go?'],
   ['Quick suburi', 'Home', ['Quick suburi'], 'Sayu-men'],
   ['the workout import', 'Home', ['Import workout'], 'avg bpm'],
+  ['the workout sheet', 'Home', ['Import workout', /Which practice/], 'Which practice was this?'],
+  ['the workout link', 'Home', ['New practice', 'Link a workout'], 'Other days'],
   [
     'the partner picker',
     'Home',

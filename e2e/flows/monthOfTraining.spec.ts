@@ -64,6 +64,7 @@ for (const locale of ['en-GB', 'ja-JP']) {
       await test.step('import a visit and add a partner', async () => {
         await app.tapControl(t('home.importWorkout'));
         await app.tapLocator(app.findText('642'));
+        await app.tapControl(t('review.editPractice'));
         await app.tapControl(t('dojo.title'));
         await createInPicker(app, '明倫館');
         await app.tapControl(t('practice.visitingToggle'), 'switch');
@@ -77,6 +78,8 @@ for (const locale of ['en-GB', 'ja-JP']) {
         await app.goBack();
         await app.goBack();
         await app.saveForm();
+        await expect(app.findControl(t('review.finish'))).toBeVisible();
+        await app.goBack();
       });
 
       await test.step('record a tournament', async () => {

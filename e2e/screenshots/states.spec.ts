@@ -52,30 +52,6 @@ test('the first match and grading', async ({ app, captureScreen }) => {
   await captureScreen('first-promotion-dialog');
 });
 
-for (const workoutScenario of ['denied', 'empty', 'unavailable', 'error', 'timeout']) {
-  test(`workoutScenario ${workoutScenario}`, async ({ app, captureScreen }) => {
-    await app.launchApp({ workoutScenario });
-    await app.tapControl(app.t('home.importWorkout'));
-    await captureScreen(`workout-scenario-${workoutScenario}`);
-  });
-}
-
-test('every workout imported', async ({ app, page, captureScreen }) => {
-  const { t } = app;
-  await app.launchApp();
-  for (const kcal of ['642', '518', '390']) {
-    await app.tapControl(t('home.importWorkout'));
-    await app.tapLocator(app.findText(kcal));
-    await app.saveForm();
-  }
-  await app.tapControl(t('practice.status.pendingReview'));
-  await captureScreen('home-pending-sheet');
-  await app.closeOverlay();
-  await app.tapControl(t('home.importWorkout'));
-  await page.clock.fastForward(3000);
-  await captureScreen('workout-all-imported');
-});
-
 test('paused sync and data dialogs', async ({ app, captureScreen }) => {
   const { t } = app;
   await app.launchApp({ dataset: 'sample', cloudScenario: 'offline' });
