@@ -15,9 +15,9 @@ function createTestFormatters(language, overrides = {}) {
 }
 
 it.each([
-  ['en', { years: 1, months: 0, days: 0 }, '1 year'],
-  ['en', { years: 1, months: 2, days: 5 }, '1 year 2 months'],
-  ['en', { years: 0, months: 0, days: 12 }, '12 days'],
+  ['en', { years: 1, months: 0, days: 0 }, '1\u00a0year'],
+  ['en', { years: 1, months: 2, days: 5 }, '1\u00a0year 2\u00a0months'],
+  ['en', { years: 0, months: 0, days: 12 }, '12\u00a0days'],
   ['ja', { years: 1, months: 6, days: 0 }, '1年6か月'],
 ])('formats a duration in %s: %j', (language, duration, expected) => {
   expect(createTestFormatters(language).formatDuration(duration)).toBe(expected);

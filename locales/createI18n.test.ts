@@ -10,8 +10,8 @@ describe('without Intl.PluralRules, as in Hermes', () => {
   afterEach(() => void Object.assign(Intl, { PluralRules }));
 
   it.each([
-    ['en', 1, '1 year'],
-    ['en', 2, '2 years'],
+    ['en', 1, '1\u00a0year'],
+    ['en', 2, '2\u00a0years'],
     ['ja', 1, '1年'],
   ])('pluralizes in %s for count %i', (language, count, expected) => {
     expect(createI18n(language).t('units.years', { count })).toBe(expected);

@@ -54,6 +54,7 @@ export const errors = {
 export const validation = {
   summary: 'Check the highlighted field.',
   nameRequired: 'Enter a name.',
+  suburiTypeExists: 'There is already a type with this name.',
   themeRequired: 'Enter a theme.',
   themeDuplicate: 'This practice already has this theme.',
   danRequired: 'Choose your rank.',
@@ -66,25 +67,26 @@ export const validation = {
   futureDate: 'Choose a date no later than tomorrow.',
 };
 
+// A no-break space (U+00A0) keeps each number on one line with its unit.
 export const units = {
-  minutes: '{{value}} min',
-  hours: '{{value}} h',
-  heartRate: '{{value}} bpm',
-  calories: '{{value}} kcal',
+  minutes: '{{value}}\u00a0min',
+  hours: '{{value}}\u00a0h',
+  heartRate: '{{value}}\u00a0bpm',
+  calories: '{{value}}\u00a0kcal',
   swings: '{{value}}',
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
-  months_one: '{{count}} month',
-  months_other: '{{count}} months',
-  years_one: '{{count}} year',
-  years_other: '{{count}} years',
+  days_one: '{{count}}\u00a0day',
+  days_other: '{{count}}\u00a0days',
+  months_one: '{{count}}\u00a0month',
+  months_other: '{{count}}\u00a0months',
+  years_one: '{{count}}\u00a0year',
+  years_other: '{{count}}\u00a0years',
   yearsAndMonths: '{{years}} {{months}}',
-  themes_one: '{{count}} theme',
-  themes_other: '{{count}} themes',
-  partners_one: '{{count}} partner',
-  partners_other: '{{count}} partners',
-  practices_one: '{{count}} practice',
-  practices_other: '{{count}} practices',
+  themes_one: '{{count}}\u00a0theme',
+  themes_other: '{{count}}\u00a0themes',
+  partners_one: '{{count}}\u00a0partner',
+  partners_other: '{{count}}\u00a0partners',
+  practices_one: '{{count}}\u00a0practice',
+  practices_other: '{{count}}\u00a0practices',
 };
 
 export const tabs = { Home: 'Home', Log: 'Log', Stats: 'Stats', Registry: 'Registry', Settings: 'Settings' };

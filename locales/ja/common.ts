@@ -53,6 +53,7 @@ export const errors = {
 export const validation = {
   summary: '入力内容を確認してください。',
   nameRequired: '名前を入力してください。',
+  suburiTypeExists: '同じ名前の種類がすでにあります。',
   themeRequired: '課題を入力してください。',
   themeDuplicate: '同じ課題がすでにあります。',
   danRequired: '段位を選んでください。',
