@@ -10,6 +10,8 @@ const KATAKANA_PATTERN = /[ァ-ヶヽヾ]/g;
 const VARIANT_PATTERN = new RegExp(`[${[...STANDARD_FORM_BY_VARIANT.keys()].join('')}]`, 'gu');
 const SPACES_AFTER_JAPANESE_PATTERN = /([\u3001-\u9fff]) +/g;
 
+const proseKeysByText = new Map<string, string>();
+
 /**
  * Folds width, diacritics, case, kana script and character variants, and drops invisible characters.
  * Spaces stay, so that `seme` is not found in "close men". Japanese does not separate words, so there they go.
@@ -26,6 +28,15 @@ export function toProseKey(text: string): string {
     )
     .replace(VARIANT_PATTERN, (variant) => STANDARD_FORM_BY_VARIANT.get(variant) ?? variant)
     .replace(SPACES_AFTER_JAPANESE_PATTERN, '$1');
+}
+
+/** `toProseKey` for texts that recur on every keystroke and are few: single characters and themes. */
+export function toCachedProseKey(text: string): string {
+  const cachedKey = proseKeysByText.get(text);
+  if (cachedKey !== undefined) return cachedKey;
+  const proseKey = toProseKey(text);
+  proseKeysByText.set(text, proseKey);
+  return proseKey;
 }
 
 /** The key that matches, compares and sorts names: `toProseKey` without any whitespace. */

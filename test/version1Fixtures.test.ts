@@ -2,6 +2,7 @@
 import Libsql from 'libsql';
 
 import { openDatabase } from '@/database/openDatabase';
+import { getLogPage } from '@/services/log/logEntries';
 import { readSettings } from '@/services/settings/settings';
 
 import { createTestContext } from './createTestContext';
@@ -21,14 +22,23 @@ const EXPECTED_RECORDS = {
 };
 const EXPECTED_RANK = { currentDan: 3, danDate: '2023-06-01', updatedAt: 1_799_400_000_000 };
 
-it('opens a version 1 database', async () => {
+async function openVersion1Context() {
   const filePath = createTemporaryDatabasePath();
   const connection = new Libsql(filePath);
   connection.exec(readFixture('version1/database.sql').toString());
   connection.close();
   const database = await openDatabase(openNodeSqlDriver(filePath));
-  const { records } = await exportDocument({ ...(await createTestContext()), database });
+  return { ...(await createTestContext()), database };
+}
+
+it('opens a version 1 database', async () => {
+  const { records } = await exportDocument(await openVersion1Context());
   expect(records).toMatchObject(EXPECTED_RECORDS);
+});
+
+it('searches the text of a version 1 database', async () => {
+  const { entries } = await getLogPage(await openVersion1Context(), { searchText: '吉田 出小手' }, null);
+  expect(entries.map(({ id }) => id)).toEqual(['practice-1']);
 });
 
 it('reads version 1 settings', async () => {

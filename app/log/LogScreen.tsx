@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { EmptyState, NoResultsState } from '@/components/common/EmptyState';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/ScreenHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -11,6 +11,7 @@ import { AddRecordSheet, RECORD_TYPE_APPEARANCE } from '@/components/log/AddReco
 import { PagedEntryList } from '@/components/log/PagedEntryList';
 import { SyncPausedLine } from '@/components/sync/SyncPausedLine';
 import { useOverlay } from '@/hooks/common/useOverlay';
+import { useHiddenEntryListener } from '@/hooks/log/useHiddenEntryListener';
 import { useOpenLogEditor } from '@/hooks/log/useLog';
 import { LOG_RECORD_TYPES } from '@/services/log/logFilter';
 
@@ -23,6 +24,27 @@ export function LogScreen() {
   const [searchText, setSearchText] = useState('');
   const addSheet = useOverlay();
   const recordType = filterOption === 'all' ? undefined : filterOption;
+  const filter = { recordType, searchText: searchText.trim() };
+
+  function clearFilter() {
+    setFilterOption('all');
+    setSearchText('');
+  }
+  useHiddenEntryListener(filter, clearFilter);
+
+  const noResultsState = (
+    <EmptyState
+      isInline
+      icon="search-off"
+      title={t('common.noResultsTitle')}
+      message={t(`log.noResultsMessage.${filterOption}`)}
+      action={
+        recordType
+          ? { label: t('log.searchAll'), onPress: () => setFilterOption('all') }
+          : { label: t('common.showAll'), onPress: clearFilter }
+      }
+    />
+  );
 
   const emptyState = (
     <EmptyState
@@ -47,7 +69,12 @@ export function LogScreen() {
             action={<Button size="sm" icon="add" label={t('common.add')} onPress={addSheet.openOverlay} />}
           />
           <SyncPausedLine />
-          <SearchField label={t('log.search')} searchText={searchText} onChangeText={setSearchText} />
+          <SearchField
+            autoCapitalize="none"
+            label={t('log.search')}
+            searchText={searchText}
+            onChangeText={setSearchText}
+          />
           <SegmentedControl
             label={t('log.filter')}
             options={FILTER_OPTIONS}
@@ -58,12 +85,7 @@ export function LogScreen() {
         </>
       }
     >
-      <PagedEntryList
-        filter={{ recordType, searchText }}
-        emptyState={
-          searchText.trim() ? <NoResultsState onClearSearch={() => setSearchText('')} /> : emptyState
-        }
-      />
+      <PagedEntryList filter={filter} emptyState={filter.searchText ? noResultsState : emptyState} />
       <AddRecordSheet control={addSheet} />
     </Screen>
   );

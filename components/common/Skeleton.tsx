@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { LAYOUT } from '@/components/theme/layout';
 import { RADIUS } from '@/components/theme/metrics';
@@ -12,7 +12,7 @@ import { Card } from './Card';
 // Most reads finish sooner, and a skeleton that flashes looks slower than none.
 const SKELETON_DELAY_MS = 150;
 
-export function Skeleton({ cardCount = 3 }: { cardCount?: number }) {
+export function Skeleton({ cardCount = 3, style }: { cardCount?: number; style?: ViewStyle }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [isVisible, setIsVisible] = useState(false);
@@ -24,7 +24,7 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }) {
 
   if (!isVisible) return null;
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={LAYOUT.stack}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={[LAYOUT.stack, style]}>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} style={LAYOUT.row}>
           <View style={[styles.block, styles.tile]} />

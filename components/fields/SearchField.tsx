@@ -13,10 +13,12 @@ import { FreeTextInput } from './FreeTextInput';
 type SearchFieldProps = {
   label: string;
   searchText: string;
+  /** The default suits a search for names, whose text can become a new name. */
+  autoCapitalize?: 'words' | 'none';
   onChangeText(searchText: string): void;
 };
 
-export function SearchField({ label, searchText, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, searchText, autoCapitalize = 'words', onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -30,7 +32,7 @@ export function SearchField({ label, searchText, onChangeText }: SearchFieldProp
         label={label}
         placeholder={label}
         autoCorrect={false}
-        autoCapitalize="words"
+        autoCapitalize={autoCapitalize}
         returnKeyType="search"
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
@@ -40,7 +42,7 @@ export function SearchField({ label, searchText, onChangeText }: SearchFieldProp
       {searchText !== '' && (
         <IconButton
           variant="plain"
-          icon="close"
+          icon="cancel"
           label={t('common.clearSearch')}
           onPress={() => onChangeText('')}
         />

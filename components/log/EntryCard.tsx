@@ -4,30 +4,30 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { RatingMarks } from '@/components/practices/RatingMark';
 import { LAYOUT } from '@/components/theme/layout';
-import { RADIUS, SPACING } from '@/components/theme/metrics';
+import { RADIUS } from '@/components/theme/metrics';
 import { usePalette } from '@/components/theme/usePalette';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { LogEntry } from '@/services/log/logEntries';
 
+import { EntryLine } from './EntryLine';
+import { HighlightedText } from './HighlightedText';
 import { useEntryDescription, type EntryDescription } from './useEntryDescription';
 
 /** A practice, match or grading in a list. */
 export const EntryCard = memo(function EntryCard({
   date,
-  title,
+  titleSegments,
   details,
   tone,
-  ratings,
+  lines,
   badges,
 }: EntryDescription) {
   const { formatDate } = useFormatters();
   const dateColor = tone === 'neutral' ? 'primary' : tone;
   return (
-    <Card variant="listItem" style={LAYOUT.row}>
+    <Card variant="listItem" style={styles.card}>
       <View style={[LAYOUT.center, styles.dateTile, { backgroundColor: usePalette().tint[tone] }]}>
         <AppText isCompact variant="caption" color={dateColor}>
           {formatDate(date, 'weekday')}
@@ -36,21 +36,26 @@ export const EntryCard = memo(function EntryCard({
           {formatDate(date, 'dayOfMonth')}
         </AppText>
       </View>
-      <View style={LAYOUT.fill}>
-        <AppText variant="label">{title}</AppText>
-        {details !== '' && (
-          <AppText variant="caption" color="secondary">
-            {details}
-          </AppText>
-        )}
-        <View style={[LAYOUT.wrappingRow, styles.badges]}>
-          {ratings.length > 0 && <RatingMarks ratings={ratings} />}
-          {badges.map((badge) => (
-            <Badge key={badge.icon} {...badge} />
-          ))}
+      <View style={[LAYOUT.fill, LAYOUT.tightStack]}>
+        <View>
+          <HighlightedText variant="label" segments={titleSegments} />
+          {details !== '' && (
+            <AppText variant="caption" color="secondary">
+              {details}
+            </AppText>
+          )}
         </View>
+        {lines.map((line, index) => (
+          <EntryLine key={index} line={line} />
+        ))}
+        {badges.length > 0 && (
+          <View style={LAYOUT.wrappingRow}>
+            {badges.map((badge) => (
+              <Badge key={badge.icon} {...badge} />
+            ))}
+          </View>
+        )}
       </View>
-      <Icon name="chevron-right" />
     </Card>
   );
 });
@@ -65,6 +70,6 @@ export function PressableEntryCard({ entry, onPress }: { entry: LogEntry; onPres
 }
 
 const styles = StyleSheet.create({
+  card: { ...LAYOUT.row, alignItems: 'flex-start' },
   dateTile: { minWidth: 48, minHeight: 54, borderRadius: RADIUS.control },
-  badges: { marginTop: SPACING.xs },
 });

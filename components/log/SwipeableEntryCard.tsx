@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
@@ -6,8 +6,9 @@ import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
-import { MOTION_DURATION_MS, OPACITY, RADIUS, SPACING } from '@/components/theme/metrics';
+import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
 import { useDeleteLogEntry, useOpenLogEditor } from '@/hooks/log/useLog';
@@ -16,8 +17,15 @@ import type { LogEntry } from '@/services/log/logEntries';
 import { EntryCard } from './EntryCard';
 import { useEntryDescription } from './useEntryDescription';
 
-/** Opens its editor on a tap and reveals Delete on a swipe. Screen readers get a `delete` action instead. */
-export const SwipeableEntryCard = memo(function SwipeableEntryCard({ entry }: { entry: LogEntry }) {
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
+type SwipeableEntryCardProps = { entry: LogEntry; onSwipeStart(swipeableRef: SwipeableRef): void };
+
+/** Opens the entry on a tap and reveals Delete on a swipe. Screen readers get a `delete` action instead. */
+export const SwipeableEntryCard = memo(function SwipeableEntryCard({
+  entry,
+  onSwipeStart,
+}: SwipeableEntryCardProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const description = useEntryDescription(entry);
@@ -25,6 +33,11 @@ export const SwipeableEntryCard = memo(function SwipeableEntryCard({ entry }: { 
   const confirmAndDelete = useDeleteLogEntry();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
+
+  function startSwipe() {
+    onSwipeStart(swipeableRef);
+    setIsSwiped(true);
+  }
 
   // The delay keeps a repeated tap from landing on the dialog's Delete button, which can open at the same position.
   function closeRowAndDelete() {
@@ -56,20 +69,18 @@ export const SwipeableEntryCard = memo(function SwipeableEntryCard({ entry }: { 
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={startSwipe}
       onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={styles.container}
     >
-      <Pressable
-        accessibilityRole="button"
-        accessibilityLabel={description.accessibilityLabel}
+      <Touchable
+        label={description.accessibilityLabel}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => confirmAndDelete(entry)}
-        onPress={() => !isSwiped && openEditor(entry)}
-        style={({ pressed }) => pressed && !isSwiped && styles.pressed}
+        onPress={isSwiped ? undefined : () => openEditor(entry)}
       >
         <EntryCard {...description} />
-      </Pressable>
+      </Touchable>
     </ReanimatedSwipeable>
   );
 });
@@ -77,7 +88,6 @@ export const SwipeableEntryCard = memo(function SwipeableEntryCard({ entry }: { 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     container: { overflow: 'visible' },
-    pressed: { opacity: OPACITY.pressed },
     actionSlot: { width: 88, paddingLeft: SPACING.sm },
     deleteButton: {
       ...LAYOUT.center,

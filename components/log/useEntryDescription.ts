@@ -8,11 +8,18 @@ import type { Tone } from '@/components/theme/palette';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { IsoDate } from '@/lib/dates';
 import type { Formatters } from '@/lib/formatters';
-import type { Rating } from '@/lib/schemas/entities';
+import { toPlainSegments, type TextSegment } from '@/lib/searchHighlight';
 import type { GradingSummary } from '@/services/gradings/gradings';
 import type { LogEntry } from '@/services/log/logEntries';
 import type { MatchSummary } from '@/services/matches/matches';
 import type { PracticeSummary } from '@/services/practices/practiceSummaries';
+
+import {
+  describePracticeLines,
+  describeSearchLines,
+  listSpokenTexts,
+  type LineDescription,
+} from './describeLines';
 
 const PRACTICE_STATUS_APPEARANCE = {
   planned: { icon: 'event', tone: 'neutral' },
@@ -20,19 +27,29 @@ const PRACTICE_STATUS_APPEARANCE = {
   reviewed: { icon: 'check', tone: 'accent' },
 } as const;
 
-type EntryContent = { title: string; details: string; tone: Tone; ratings: Rating[]; badges: BadgeProps[] };
+type EntryContent = {
+  title: string;
+  details: string;
+  tone: Tone;
+  lines: LineDescription[];
+  badges: BadgeProps[];
+};
 type TextContext = Formatters & { t: TFunction };
 
-export type EntryDescription = EntryContent & { date: IsoDate; accessibilityLabel: string };
+export type EntryDescription = EntryContent & {
+  date: IsoDate;
+  titleSegments: TextSegment[];
+  accessibilityLabel: string;
+};
 
 function describePractice(practice: PracticeSummary, context: TextContext): EntryContent {
   const { t, formatQuantity, formatReference, formatTime, joinDetails } = context;
-  const { startTime, avgHr, kcal, partnerCount } = practice;
-  const ratings = practice.themes.map((theme) => theme.rating);
+  const { startTime, partnerCount } = practice;
+  const themeCount = practice.themes.length;
   const status = practice.isPendingReview ? 'pendingReview' : practice.status;
-  const showsRatings = status === 'reviewed' && ratings.length > 0;
+  const lines = describePracticeLines(practice, t);
   const badges: BadgeProps[] = [];
-  if (!showsRatings)
+  if (status !== 'reviewed' || lines.length === 0)
     badges.push({ label: t(`practice.status.${status}`), ...PRACTICE_STATUS_APPEARANCE[status] });
   if (practice.isVisiting) badges.push({ label: t('practice.visiting'), icon: 'luggage', tone: 'info' });
   return {
@@ -40,13 +57,11 @@ function describePractice(practice: PracticeSummary, context: TextContext): Entr
     details: joinDetails([
       startTime && formatTime(startTime),
       formatQuantity(practice.durationMin, 'minutes'),
-      avgHr !== null && formatQuantity(avgHr, 'heartRate'),
-      kcal !== null && formatQuantity(kcal, 'calories'),
-      status === 'planned' && ratings.length > 0 && t('units.themes', { count: ratings.length }),
-      practice.workoutId === null && partnerCount > 0 && t('units.partners', { count: partnerCount }),
+      status !== 'reviewed' && themeCount > 0 && t('units.themes', { count: themeCount }),
+      partnerCount > 0 && t('units.partners', { count: partnerCount }),
     ]),
     tone: 'neutral',
-    ratings: showsRatings ? ratings : [],
+    lines,
     badges,
   };
 }
@@ -64,7 +79,7 @@ function describeMatch(match: MatchSummary, { t, formatMatchName, joinDetails }:
       results.filter(Boolean).join(t('match.resultSeparator')),
     ]),
     tone: 'info',
-    ratings: [],
+    lines: [],
     badges: match.award === null ? [] : [{ label: match.award, icon: 'emoji-events' }],
   };
 }
@@ -73,8 +88,8 @@ function describeGrading(grading: GradingSummary, { t, formatDan, joinDetails }:
   return {
     title: t('grading.danTitle', { dan: formatDan(grading.dan) }),
     details: joinDetails([t('grading.attempt', { number: grading.attemptNumber }), grading.venue]),
-    tone: 'warning',
-    ratings: [],
+    tone: 'info',
+    lines: [],
     badges: [{ label: t(`grading.results.${grading.result}`), ...GRADING_RESULT_APPEARANCE[grading.result] }],
   };
 }
@@ -89,13 +104,16 @@ export function useEntryDescription(entry: LogEntry): EntryDescription {
   const formatters = useFormatters();
   return useMemo(() => {
     const content = describeEntry(entry, { ...formatters, t });
+    const { date, searchResult } = entry;
+    const lines = searchResult?.lines.length ? describeSearchLines(searchResult.lines, t) : content.lines;
+    const titleSegments = searchResult?.titleSegments ?? toPlainSegments(content.title);
     const accessibilityLabel = formatters.joinList([
-      formatters.formatDay(entry.date),
+      formatters.formatDay(date),
       content.title,
       content.details,
-      ...content.ratings.map((rating) => t(`rating.${rating}`)),
+      ...lines.flatMap((line) => listSpokenTexts(line, t)),
       ...content.badges.map((badge) => badge.label),
     ]);
-    return { ...content, date: entry.date, accessibilityLabel };
+    return { ...content, date, titleSegments, lines, accessibilityLabel };
   }, [entry, formatters, t]);
 }

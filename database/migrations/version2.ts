@@ -1,5 +1,6 @@
 import { CHANGED_RECORDS_STATEMENTS } from './changedRecords';
 import { REPAIR_VERSION_1_STATEMENTS } from './repairVersion1';
+import { SEARCH_TEXTS_STATEMENTS } from './searchTexts';
 import { THEME_RATINGS_STATEMENTS } from './themeRatings';
 import { METADATA_COLUMNS } from './version1';
 
@@ -17,4 +18,5 @@ export const VERSION_2 = [
   'alter table syncState add column isResetPending integer not null default 0',
 
   ...THEME_RATINGS_STATEMENTS,
+  ...SEARCH_TEXTS_STATEMENTS,
 ];

@@ -4,7 +4,9 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useConfirmedDelete } from '@/hooks/common/useConfirmedDelete';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import { useDatabaseQueryOptions, useServiceQuery } from '@/hooks/common/useServiceQuery';
+import { getPracticeRouteName } from '@/hooks/practices/practiceNavigation';
 import type { IsoDate } from '@/lib/dates';
+import type { Practice } from '@/lib/schemas/entities';
 import { deleteGrading } from '@/services/gradings/gradings';
 import {
   getLogPage,
@@ -41,13 +43,19 @@ export function useDayEntries(date: IsoDate) {
   return useServiceQuery(['dayEntries', date], (context) => listDayEntries(context, date));
 }
 
-/** Returns a function that opens the editor of a record, or of a new one when `id` is absent. */
+type EditorTarget = { recordType: LogRecordType; id?: string; status?: Practice['status'] };
+
+/**
+ * Returns a function that opens the editor of a record, or of a new one when `id` is absent.
+ * The editor of a reviewed practice is its page.
+ */
 export function useOpenLogEditor() {
   const navigation = useNavigation();
-  return ({ recordType, id }: { recordType: LogRecordType; id?: string }) => {
-    if (recordType === 'practice') navigation.navigate('PracticeEditor', { practiceId: id });
-    else if (recordType === 'match') navigation.navigate('MatchEditor', { matchId: id });
-    else navigation.navigate('GradingEditor', { gradingId: id });
+  return ({ recordType, id, status }: EditorTarget) => {
+    if (recordType === 'match') navigation.navigate('MatchEditor', { matchId: id });
+    else if (recordType === 'grading') navigation.navigate('GradingEditor', { gradingId: id });
+    else if (id && status) navigation.navigate(getPracticeRouteName({ status }), { practiceId: id });
+    else navigation.navigate('PracticeEditor', { practiceId: id });
   };
 }
 

@@ -1,5 +1,5 @@
 export const log = {
-  search: 'Search by person or dojo',
+  search: 'Search people, dojos and notes',
   filter: 'Record type',
   filters: { all: 'All', practice: 'Practice', match: 'Match', grading: 'Grading' },
   addTitle: 'Add to your log',
@@ -15,5 +15,12 @@ export const log = {
     grading: 'No gradings yet',
   },
   emptyMessage: 'Everything that you record appears here, newest first.',
+  noResultsMessage: {
+    all: 'Check the spelling, or try fewer or shorter words.',
+    practice: 'Only your practices were searched.',
+    match: 'Only your matches were searched.',
+    grading: 'Only your gradings were searched.',
+  },
+  searchAll: 'Search all records',
   addRecord: 'Add a record',
 };

@@ -1,5 +1,5 @@
 export const log = {
-  search: 'お相手・道場で検索',
+  search: 'お相手・道場・メモを検索',
   filter: '記録の種類',
   filters: { all: 'すべて', practice: '稽古', match: '試合', grading: '審査' },
   addTitle: '記録を追加',
@@ -15,5 +15,12 @@ export const log = {
     grading: '審査の記録がありません',
   },
   emptyMessage: '記録は新しい順にここに並びます。',
+  noResultsMessage: {
+    all: '表記を確かめるか、言葉を減らしたり短くしたりしてみてください。',
+    practice: '稽古の記録だけを検索しました。',
+    match: '試合の記録だけを検索しました。',
+    grading: '審査の記録だけを検索しました。',
+  },
+  searchAll: 'すべての記録を検索',
   addRecord: '記録を追加',
 };

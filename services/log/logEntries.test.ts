@@ -9,7 +9,7 @@ import {
 } from '@/test/builders';
 import { createTestContext } from '@/test/createTestContext';
 
-import { getLogPage } from './logEntries';
+import { getLogPage, hidesNewEntry } from './logEntries';
 
 const RECORDS = {
   dojos: [buildDojo({ id: 'dojo', name: 'Meirinkan' })],
@@ -38,6 +38,16 @@ it.each([
 ])('lists for the filter %j the entries %j', async (filter, expectedIds) => {
   const { entries } = await getLogPage(await createTestContext({ records: RECORDS }), filter, null);
   expect(entries.map(({ id }) => id)).toEqual(expectedIds);
+});
+
+it.each([
+  [{}, false],
+  [{ recordType: 'match', searchText: 'spring' }, false],
+  [{ recordType: 'grading' }, true],
+  [{ searchText: 'city' }, true],
+])('reports for the filter %j that it hides a new match: %s', async (filter, isHidden) => {
+  const matches = [buildMatch({ createdAt: 1 }), buildMatch({ eventName: 'Spring Cup', createdAt: 2 })];
+  expect(await hidesNewEntry(await createTestContext({ records: { matches } }), filter, 2)).toBe(isHidden);
 });
 
 it('returns every entry once across pages when sort keys tie', async () => {

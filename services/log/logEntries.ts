@@ -3,12 +3,14 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { NO_LIMIT } from '@/database/reads';
 import { compareStrings } from '@/lib/collections';
 import type { IsoDate } from '@/lib/dates';
+import { toSearchWords } from '@/lib/searchKey';
 import { listGradingSummaries, type GradingSummary } from '@/services/gradings/gradings';
 import { listMatchSummaries, type MatchSummary } from '@/services/matches/matches';
 import { listPracticeSummaries, type PracticeSummary } from '@/services/practices/practiceSummaries';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { buildFilterConditions, LOG_RECORD_TYPES, type LogFilter, type LogRecordType } from './logFilter';
+import { addSearchResults, type SearchResult } from './searchResults';
 
 const LOG_PAGE_SIZE = 25;
 
@@ -22,7 +24,7 @@ const SOURCES = {
   grading: { tableName: 'gradings', startTime: sql`''`, listSummaries: listGradingSummaries },
 };
 
-export type LogEntry = PracticeSummary | MatchSummary | GradingSummary;
+export type LogEntry = (PracticeSummary | MatchSummary | GradingSummary) & { searchResult?: SearchResult };
 
 /** The sort key of an entry. `startTime` is empty for an entry without one. */
 export type LogCursor = { date: IsoDate; startTime: string; createdAt: number; id: string };
@@ -62,7 +64,7 @@ async function listEntries(
   const entries: LogEntry[] = [];
   for (const recordType of filter.recordType ? [filter.recordType] : LOG_RECORD_TYPES) {
     const conditions = [
-      ...filterConditions[recordType],
+      ...filterConditions.map((condition) => condition[recordType]),
       ...(cursor ? [isBeforeCursor(recordType, cursor)] : []),
     ];
     entries.push(...(await SOURCES[recordType].listSummaries(context, conditions, limit)));
@@ -79,9 +81,24 @@ export async function getLogPage(
   const candidates = await listEntries(context, filter, cursor, LOG_PAGE_SIZE + 1);
   const entries = candidates.slice(0, LOG_PAGE_SIZE);
   const lastEntry = entries.at(-1);
-  return { entries, nextCursor: lastEntry && candidates.length > LOG_PAGE_SIZE ? toCursor(lastEntry) : null };
+  return {
+    entries: await addSearchResults(context, entries, toSearchWords(filter.searchText ?? '')),
+    nextCursor: lastEntry && candidates.length > LOG_PAGE_SIZE ? toCursor(lastEntry) : null,
+  };
 }
 
 export function listDayEntries(context: ServiceContext, date: IsoDate): Promise<LogEntry[]> {
   return listEntries(context, { date }, null, NO_LIMIT);
+}
+
+/** Returns whether `filter` hides an entry that was created at or after `minCreatedAt`. */
+export async function hidesNewEntry(
+  context: ServiceContext,
+  filter: LogFilter,
+  minCreatedAt: number,
+): Promise<boolean> {
+  const newEntries = await listEntries(context, { minCreatedAt }, null, LOG_PAGE_SIZE);
+  if (newEntries.length === 0) return false;
+  const visibleEntries = await listEntries(context, { ...filter, minCreatedAt }, null, LOG_PAGE_SIZE);
+  return visibleEntries.length < newEntries.length;
 }

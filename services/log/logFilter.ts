@@ -1,52 +1,49 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
-import { isInList } from '@/database/reads';
 import type { IsoDate } from '@/lib/dates';
-import { filterByName } from '@/lib/nameSearch';
+import { toSearchWords } from '@/lib/searchKey';
 import type { ServiceContext } from '@/services/ServiceContext';
+
+import { buildSearchConditions } from './searchConditions';
 
 export const LOG_RECORD_TYPES = ['practice', 'match', 'grading'] as const;
 
 export type LogRecordType = (typeof LOG_RECORD_TYPES)[number];
 
 /** An entry must satisfy every property that is set. */
-export type LogFilter = { recordType?: LogRecordType; searchText?: string; date?: IsoDate; dojoId?: string };
+export type LogFilter = {
+  recordType?: LogRecordType;
+  searchText?: string;
+  date?: IsoDate;
+  dojoId?: string;
+  minCreatedAt?: number;
+};
 
 type ConditionByRecordType = Record<LogRecordType, Expression<SqlBool>>;
 
-/** Matches partners, bout opponents and dojos by name. */
-async function buildSearchCondition(
-  { database }: ServiceContext,
-  searchText: string,
-): Promise<ConditionByRecordType> {
-  const persons = await database.selectFrom('persons').select(['id', 'name', 'phoneticName']).execute();
-  const dojos = await database.selectFrom('dojos').select(['id', 'name']).execute();
-  const personIds = filterByName(persons, searchText).map((person) => person.id);
-  const dojoIds = filterByName(dojos, searchText).map((dojo) => dojo.id);
-  const hasPerson = sql`${isInList('personId', personIds)}`;
+function buildDateCondition(date: IsoDate): ConditionByRecordType {
+  return { practice: sql`date = ${date}`, match: sql`date = ${date}`, grading: sql`date = ${date}` };
+}
+
+function buildDojoCondition(dojoId: string): ConditionByRecordType {
+  return { practice: sql`dojoId = ${dojoId}`, match: sql`false`, grading: sql`false` };
+}
+
+function buildCreatedCondition(minCreatedAt: number): ConditionByRecordType {
   return {
-    practice: sql`(${isInList('practices.dojoId', dojoIds)} or practices.id in (select practiceId from jigeiko where ${hasPerson}))`,
-    match: sql`matches.id in (select matchId from bouts where ${hasPerson})`,
-    grading: sql`false`,
+    practice: sql`practices.createdAt >= ${minCreatedAt}`,
+    match: sql`matches.createdAt >= ${minCreatedAt}`,
+    grading: sql`gradings.createdAt >= ${minCreatedAt}`,
   };
 }
 
 export async function buildFilterConditions(
   context: ServiceContext,
-  { searchText, date, dojoId }: LogFilter,
-): Promise<Record<LogRecordType, Expression<SqlBool>[]>> {
-  const conditions: ConditionByRecordType[] = [];
-  if (searchText?.trim()) conditions.push(await buildSearchCondition(context, searchText));
-  if (date)
-    conditions.push({
-      practice: sql`date = ${date}`,
-      match: sql`date = ${date}`,
-      grading: sql`date = ${date}`,
-    });
-  if (dojoId) conditions.push({ practice: sql`dojoId = ${dojoId}`, match: sql`false`, grading: sql`false` });
-  return {
-    practice: conditions.map((condition) => condition.practice),
-    match: conditions.map((condition) => condition.match),
-    grading: conditions.map((condition) => condition.grading),
-  };
+  { searchText = '', date, dojoId, minCreatedAt }: LogFilter,
+): Promise<ConditionByRecordType[]> {
+  const conditions: ConditionByRecordType[] = await buildSearchConditions(context, toSearchWords(searchText));
+  if (date) conditions.push(buildDateCondition(date));
+  if (dojoId) conditions.push(buildDojoCondition(dojoId));
+  if (minCreatedAt !== undefined) conditions.push(buildCreatedCondition(minCreatedAt));
+  return conditions;
 }

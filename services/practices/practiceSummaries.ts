@@ -4,10 +4,14 @@ import { isInList, NO_LIMIT } from '@/database/reads';
 import { groupBy } from '@/lib/collections';
 import type { IsoDate } from '@/lib/dates';
 import type { Theme } from '@/lib/schemas/entities';
+import { buildPartnerCountExpression } from '@/services/jigeiko/partnerCount';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
 import { getThemesByPlanId } from './carryOver';
 import { buildPendingReviewCondition } from './practiceConditions';
+
+/** More characters than fit on one line of a list row. */
+const NOTE_PREVIEW_LENGTH = 120;
 
 export type PracticeSummary = Awaited<ReturnType<typeof listPracticeSummaries>>[number];
 
@@ -47,10 +51,12 @@ export async function listPracticeSummaries(
   limit = NO_LIMIT,
 ) {
   const practices = await selectPracticesWithDojo(context)
+    .select(buildPartnerCountExpression(sql.ref('practices.id')).as('partnerCount'))
     .select(
-      sql<number>`(
-        select count(distinct coalesce(personId, deletedPersonId, id)) from jigeiko where practiceId = practices.id
-      )`.as('partnerCount'),
+      sql<string | null>`(
+        select substr(text, 1, ${sql.lit(NOTE_PREVIEW_LENGTH)}) from practiceNotes
+        where practiceId = practices.id and text != ''
+      )`.as('notePreview'),
     )
     .select(buildPendingReviewCondition(getToday(context)).as('isPendingReview'))
     .where(({ and }) => and(conditions))
@@ -65,7 +71,7 @@ export async function listPracticeSummaries(
     .selectFrom('themes')
     .select(['practiceId', 'text', 'rating'])
     .where(isInList('practiceId', reviewedIds))
-    .orderBy('order')
+    .orderBy(sql`"order", createdAt, id`)
     .execute();
   const plans = practices.filter(({ status }) => status === 'planned');
   const themesByPracticeId = new Map<string, Pick<Theme, 'text' | 'rating'>[]>([

@@ -1,0 +1,69 @@
+import { sql, type SqlBool } from 'kysely';
+
+import { isInList } from '@/database/reads';
+import { CARRY_OVER_DAY_COUNT } from '@/lib/carryOver';
+import { shiftDate } from '@/lib/dates';
+import { toCachedProseKey } from '@/lib/searchKey';
+import { getThemesByPlanId } from '@/services/practices/carryOver';
+import { selectPlansFrom } from '@/services/practices/practiceSummaries';
+import { getToday, type ServiceContext } from '@/services/ServiceContext';
+
+import { fillSearchKeys, type SearchTextField } from './searchTexts';
+
+// Carry-over can hide such a copy or give it a newer text, so its stored text must not match.
+const UNTOUCHED_COPY_IDS = sql`
+  select copy.id from practices as plan
+  cross join themes as copy on copy.practiceId = plan.id
+  cross join main.themes as parent on parent.id = copy.carriedFromId
+  where plan.status = 'planned' and copy.rating = 'none' and copy.text = parent.text
+`;
+
+// Unlike `like` and `glob`, `instr` has no wildcard characters.
+function selectOwnerIds(word: string, fields: SearchTextField[]) {
+  return sql`select ownerId from searchTexts where field in (${sql.join(fields)}) and instr(searchKey, ${word})`;
+}
+
+/** `planIds` are the plans that show a theme with `word`. */
+function buildWordCondition(word: string, planIds: string[]) {
+  const hasPerson = sql`personId in (${selectOwnerIds(word, ['personName', 'phoneticName'])})`;
+  return {
+    // Nearly every text belongs to a practice, so a table scan is faster than a lookup by field.
+    practice: sql<SqlBool>`(
+      practices.id in (
+        select ownerId from searchTexts where instr(searchKey, ${word}) and recordId not in (${UNTOUCHED_COPY_IDS})
+      )
+      or ${isInList('practices.id', planIds)}
+      or practices.dojoId in (${selectOwnerIds(word, ['dojoName'])})
+      or practices.id in (select practiceId from jigeiko where ${hasPerson})
+    )`,
+    match: sql<SqlBool>`(
+      matches.id in (${selectOwnerIds(word, ['eventName', 'award'])})
+      or matches.id in (select matchId from bouts where ${hasPerson})
+    )`,
+    grading: sql<SqlBool>`gradings.id in (${selectOwnerIds(word, ['venue', 'reflection'])})`,
+  };
+}
+
+/**
+ * A plan's carried themes are computed, so `searchTexts` lacks them. Only recent and future plans are found by
+ * them: an older plan was skipped, and the practice where the theme was rated is the useful result.
+ */
+async function listCurrentPlanThemes(context: ServiceContext) {
+  const plans = await selectPlansFrom(context, shiftDate(getToday(context), -CARRY_OVER_DAY_COUNT)).execute();
+  return [...(await getThemesByPlanId(context, plans))].flatMap(([planId, themes]) =>
+    themes.map(({ text }) => ({ planId, searchKey: toCachedProseKey(text) })),
+  );
+}
+
+/** Returns, for each word, the conditions under which a practice, a match and a grading contain it. */
+export async function buildSearchConditions(context: ServiceContext, words: string[]) {
+  if (words.length === 0) return [];
+  await fillSearchKeys(context);
+  const planThemes = await listCurrentPlanThemes(context);
+  return words.map((word) => {
+    const planIds = planThemes
+      .filter(({ searchKey }) => searchKey.includes(word))
+      .map(({ planId }) => planId);
+    return buildWordCondition(word, planIds);
+  });
+}
