@@ -1,4 +1,5 @@
 import { CHANGED_RECORDS_STATEMENTS } from './changedRecords';
+import { OPPONENT_RANKING_STATEMENTS } from './opponentRanking';
 import { REPAIR_VERSION_1_STATEMENTS } from './repairVersion1';
 import { SEARCH_TEXTS_STATEMENTS } from './searchTexts';
 import { THEME_RATINGS_STATEMENTS } from './themeRatings';
@@ -18,5 +19,6 @@ export const VERSION_2 = [
   'alter table syncState add column isResetPending integer not null default 0',
 
   ...THEME_RATINGS_STATEMENTS,
+  ...OPPONENT_RANKING_STATEMENTS,
   ...SEARCH_TEXTS_STATEMENTS,
 ];
