@@ -5,7 +5,7 @@ import { ENTITY_SCHEMAS, type RecordMetadata, type TableName, type Tables } from
 import { PARENT_RELATIONS, REFERENCES } from '@/lib/schemas/relations';
 
 import { toMetadataDatabase, type DatabaseContext } from './Database';
-import { findRecord, getRecord } from './reads';
+import { findRecord, getRecord, isInList } from './reads';
 
 export type WriteContext = DatabaseContext & {
   generateId(): string;
@@ -84,16 +84,25 @@ export async function insertRecord<Name extends TableName>(
 async function writeColumns(
   context: WriteContext,
   tableName: TableName,
-  id: string,
-  columns: Pick<RecordMetadata, 'deletedAt'>,
+  ids: string[],
+  columns: Columns,
 ): Promise<void> {
   // updatedAt always increases, so an edit wins over the version that it replaces even on a slow clock.
   const updatedAt = sql<number>`max(${context.getCurrentTime()}, updatedAt + 1)`;
   await toMetadataDatabase(context.database)
     .updateTable(`main.${tableName}`)
     .set({ ...columns, updatedAt })
-    .where('id', '=', id)
+    .where(isInList('id', ids))
     .execute();
+}
+
+/** Returns the fields of the entity that `columns` defines. Throws when one of them is invalid. */
+function parseChanges(tableName: TableName, columns: Columns): Columns {
+  return Object.fromEntries(
+    Object.entries(ENTITY_SCHEMAS[tableName].shape)
+      .filter(([fieldName]) => columns[fieldName] !== undefined)
+      .map(([fieldName, fieldSchema]) => [fieldName, fieldSchema.parse(columns[fieldName])]),
+  );
 }
 
 /**
@@ -108,17 +117,24 @@ export async function updateRecord<Name extends TableName>(
 ): Promise<void> {
   const record = await getRecord(context, tableName, id);
   await assertParentIsLive(context, tableName, record);
-  const columns = await resolveReferences(context, changes);
-  const changedEntries = Object.entries(ENTITY_SCHEMAS[tableName].shape)
-    .filter(([fieldName]) => columns[fieldName] !== undefined)
-    .map(([fieldName, fieldSchema]): [string, unknown] => [fieldName, fieldSchema.parse(columns[fieldName])]);
-  if (changedEntries.length === 0 && record.deletedAt === null) return;
-  await writeColumns(context, tableName, id, { ...Object.fromEntries(changedEntries), deletedAt: null });
+  const columns = parseChanges(tableName, await resolveReferences(context, changes));
+  if (Object.keys(columns).length === 0 && record.deletedAt === null) return;
+  await writeColumns(context, tableName, [id], { ...columns, deletedAt: null });
+}
+
+/** Sets `text` in each record of `ids`. Unlike updateRecord, it accepts hidden records and leaves them hidden. */
+export function updateTexts(
+  context: WriteContext,
+  tableName: 'themes' | 'longTermThemes',
+  ids: string[],
+  text: string,
+): Promise<void> {
+  return writeColumns(context, tableName, ids, parseChanges(tableName, { text }));
 }
 
 /** Turns the record into a tombstone. Its children stay unchanged; queries hide them by joining the parent. */
 export function deleteRecord(context: WriteContext, tableName: TableName, id: string): Promise<void> {
-  return writeColumns(context, tableName, id, { deletedAt: context.getCurrentTime() });
+  return writeColumns(context, tableName, [id], { deletedAt: context.getCurrentTime() });
 }
 
 /** Deletes the record unless it was updated after its creation or has a child, live or deleted. */

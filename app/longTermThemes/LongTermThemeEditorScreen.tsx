@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -7,6 +8,7 @@ import { EditorScreen } from '@/components/common/EditorScreen';
 import { FallbackScreen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionHeader';
 import { TextField } from '@/components/fields/TextField';
+import { ThemeHistoryLink } from '@/components/longTermThemes/ThemeHistoryLink';
 import { ThemeSourceRow } from '@/components/longTermThemes/ThemeSourceRow';
 import { useRecordId } from '@/hooks/common/useRecord';
 import {
@@ -14,6 +16,7 @@ import {
   useLongTermThemeEditor,
   useThemeStatusToggle,
 } from '@/hooks/longTermThemes/useLongTermThemes';
+import { toThemeText } from '@/lib/themeKey';
 import type { LongTermThemeSummary } from '@/services/longTermThemes/longTermThemes';
 
 export function LongTermThemeEditorScreen({ route }: ScreenProps<'LongTermThemeEditor'>) {
@@ -25,10 +28,13 @@ export function LongTermThemeEditorScreen({ route }: ScreenProps<'LongTermThemeE
 }
 
 function LongTermThemeForm({ themeId, theme }: { themeId: string; theme: LongTermThemeSummary | null }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const editor = useLongTermThemeEditor(themeId, theme);
   const toggleStatus = useThemeStatusToggle();
 
+  const saveAndOpenHistory = () =>
+    editor.saveForm(() => navigation.navigate('ThemeHistory', { text: toThemeText(editor.values.text) }));
   const saveAndToggleStatus = (savedTheme: LongTermThemeSummary) =>
     editor.saveForm(async () => {
       await toggleStatus(savedTheme);
@@ -47,6 +53,8 @@ function LongTermThemeForm({ themeId, theme }: { themeId: string; theme: LongTer
       />
       {theme && (
         <>
+          <SectionLabel text={t('themeHistory.history')} />
+          <ThemeHistoryLink text={theme.text} onPress={saveAndOpenHistory} />
           <SectionLabel text={t('longTerm.source')} />
           <Card variant="rows">
             <ThemeSourceRow theme={theme} />

@@ -31,6 +31,12 @@ export function LongTermThemesScreen({ navigation }: ScreenProps<'LongTermThemes
     />
   );
 
+  function openNewTheme() {
+    // A new theme is active, so the Archived filter would hide it.
+    setStatus('active');
+    navigation.navigate('LongTermThemeEditor', {});
+  }
+
   return (
     <Screen
       hasList
@@ -46,14 +52,7 @@ export function LongTermThemesScreen({ navigation }: ScreenProps<'LongTermThemes
           />
         </>
       }
-      footer={
-        <Button
-          icon="add"
-          label={t('longTerm.add')}
-          onPress={() => navigation.navigate('LongTermThemeEditor', {})}
-          style={LAYOUT.fill}
-        />
-      }
+      footer={<Button icon="add" label={t('longTerm.add')} onPress={openNewTheme} style={LAYOUT.fill} />}
     >
       <ScreenList
         data={query.data}
@@ -61,7 +60,7 @@ export function LongTermThemesScreen({ navigation }: ScreenProps<'LongTermThemes
         renderItem={({ item: theme }) => (
           <Card variant="rows" style={LAYOUT.row}>
             <View style={LAYOUT.fill}>
-              <LongTermThemeRow theme={theme} maxTitleLines={10} trailing={null} />
+              <LongTermThemeRow isStacked theme={theme} maxTitleLines={10} />
             </View>
             <IconButton
               icon={theme.status === 'active' ? 'archive' : 'unarchive'}

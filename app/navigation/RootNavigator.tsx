@@ -21,6 +21,9 @@ import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
 import { SuburiScreen } from '@/app/suburi/SuburiScreen';
 import { SuburiTypeEditorScreen } from '@/app/suburi/SuburiTypeEditorScreen';
 import { SuburiTypesScreen } from '@/app/suburi/SuburiTypesScreen';
+import { ThemeHistoryScreen } from '@/app/themeHistory/ThemeHistoryScreen';
+import { ThemeListScreen } from '@/app/themeHistory/ThemeListScreen';
+import { ThemeRenameScreen } from '@/app/themeHistory/ThemeRenameScreen';
 import { WorkoutImportScreen } from '@/app/workouts/WorkoutImportScreen';
 import { WorkoutTypesScreen } from '@/app/workouts/WorkoutTypesScreen';
 import type { Palette } from '@/components/theme/palette';
@@ -43,6 +46,9 @@ export function RootNavigator() {
         <Stack.Screen name="JigeikoList" component={JigeikoListScreen} />
         <Stack.Screen name="JigeikoEditor" component={JigeikoEditorScreen} />
         <Stack.Screen name="WorkoutImport" component={WorkoutImportScreen} />
+        <Stack.Screen name="ThemeList" component={ThemeListScreen} />
+        <Stack.Screen name="ThemeHistory" component={ThemeHistoryScreen} />
+        <Stack.Screen name="ThemeRename" component={ThemeRenameScreen} />
         <Stack.Screen name="LongTermThemes" component={LongTermThemesScreen} />
         <Stack.Screen name="LongTermThemeEditor" component={LongTermThemeEditorScreen} />
         <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />

@@ -2,13 +2,14 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { IsoDate } from '@/lib/dates';
+import type { ThemeSortOrder } from '@/lib/themeHistory';
 
 export type TabParamList = Record<'Home' | 'Log' | 'Stats' | 'Registry' | 'Settings', undefined>;
 
 /** An editor without the id of a stored record creates a new one. */
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  PracticeEditor: { practiceId?: string; date?: IsoDate };
+  PracticeEditor: { practiceId?: string; date?: IsoDate; themeText?: string };
   PracticePage: { practiceId: string };
   Review: { practiceId: string };
   /** Quick suburi when `practiceId` is absent. */
@@ -17,6 +18,9 @@ export type StackParamList = {
   JigeikoEditor: { practiceId: string; jigeikoId: string };
   /** Links the chosen workout to `practiceId` when it is present. */
   WorkoutImport: { practiceId?: string };
+  ThemeList: { sortOrder: ThemeSortOrder };
+  ThemeHistory: { text: string };
+  ThemeRename: { text: string };
   LongTermThemes: undefined;
   LongTermThemeEditor: { themeId?: string };
   MatchEditor: { matchId?: string };

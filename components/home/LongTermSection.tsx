@@ -6,28 +6,30 @@ import { RowGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { LongTermThemeRow } from '@/components/longTermThemes/LongTermThemeRow';
-import type { LongTermThemeSummary } from '@/services/longTermThemes/longTermThemes';
+import type { LongTermOverview } from '@/services/longTermThemes/longTermThemes';
 
-export function LongTermSection({ themes }: { themes: LongTermThemeSummary[] }) {
+export function LongTermSection({ themes = [], hiddenCount = 0 }: Partial<LongTermOverview>) {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const openList = () => navigation.navigate('LongTermThemes');
   return (
     <>
       <SectionHeader
         title={t('longTerm.title')}
-        action={
-          <Button
-            variant="text"
-            size="sm"
-            label={t('common.seeAll')}
-            onPress={() => navigation.navigate('LongTermThemes')}
-          />
-        }
+        action={<Button variant="text" size="sm" label={t('common.seeAll')} onPress={openList} />}
       />
       <RowGroup>
         {themes.map((theme) => (
           <LongTermThemeRow key={theme.id} theme={theme} maxTitleLines={3} />
         ))}
+        {hiddenCount > 0 && (
+          <ListRow
+            icon="more-horiz"
+            title={t('longTerm.more', { count: hiddenCount })}
+            titleColor="accent"
+            onPress={openList}
+          />
+        )}
         {themes.length === 0 && (
           <ListRow
             icon="add"

@@ -14,7 +14,7 @@ type CreateThemeButtonProps = LongTermThemeSource & {
 /** Saves the editor, then makes a long-term theme from its advice or reflection. */
 export function CreateThemeButton({ source, sourceId, text, saveForm }: CreateThemeButtonProps) {
   const { t } = useTranslation();
-  const { hasTheme, createTheme } = useThemeFromSource({ source, sourceId });
+  const { hasTheme, createTheme } = useThemeFromSource({ source, sourceId }, text);
   if (hasTheme) return <Banner icon="check-circle" tone="neutral" message={t('longTerm.created')} />;
   return (
     <Button

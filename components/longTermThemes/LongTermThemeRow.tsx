@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/common/Icon';
-import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { RatedRow, type RatedRowProps } from '@/components/themeHistory/RatedRow';
 import { useFormatters } from '@/hooks/common/useLocalization';
-import type { LongTermThemeSummary } from '@/services/longTermThemes/longTermThemes';
+import type { LongTermThemeSummary, RatedLongTermTheme } from '@/services/longTermThemes/longTermThemes';
+
+// The icon takes the width of two marks.
+const MAX_MARK_COUNT = 3;
 
 export function useSourceDescription(theme: LongTermThemeSummary): { icon: IconName; label: string } {
   const { t } = useTranslation();
@@ -26,18 +29,19 @@ export function useSourceDescription(theme: LongTermThemeSummary): { icon: IconN
   }
 }
 
-type LongTermThemeRowProps = Pick<ListRowProps, 'trailing' | 'maxTitleLines'> & {
-  theme: LongTermThemeSummary;
+type LongTermThemeRowProps = Pick<RatedRowProps, 'isStacked' | 'maxTitleLines'> & {
+  theme: RatedLongTermTheme;
 };
 
 export function LongTermThemeRow({ theme, ...rowProps }: LongTermThemeRowProps) {
   const navigation = useNavigation();
   const { icon, label } = useSourceDescription(theme);
   return (
-    <ListRow
+    <RatedRow
       icon={icon}
       title={theme.text}
       subtitle={label}
+      ratings={theme.lastRatings.slice(-MAX_MARK_COUNT)}
       onPress={() => navigation.navigate('LongTermThemeEditor', { themeId: theme.id })}
       {...rowProps}
     />

@@ -7,13 +7,14 @@ import { MAX_NAME_LENGTH } from '@/lib/limits';
 import type { LongTermTheme } from '@/lib/schemas/entities';
 import { longTermThemeFormSchema } from '@/lib/schemas/forms';
 import { truncateText } from '@/lib/text';
+import { toThemeKey } from '@/lib/themeKey';
 import {
   createLongTermTheme,
   createLongTermThemeFromSource,
   deleteLongTermTheme,
   findLongTermTheme,
-  hasLongTermTheme,
   listLongTermThemes,
+  listSourceThemeKeys,
   updateLongTermTheme,
   type LongTermThemeSource,
 } from '@/services/longTermThemes/longTermThemes';
@@ -38,12 +39,13 @@ export function useThemeStatusToggle() {
   };
 }
 
-export function useThemeFromSource(source: LongTermThemeSource) {
-  const { data: hasTheme } = useServiceQuery(['hasLongTermTheme', source.sourceId], (context) =>
-    hasLongTermTheme(context, source.sourceId),
+/** `text` is the source's current advice or reflection, which may be unsaved. */
+export function useThemeFromSource(source: LongTermThemeSource, text: string) {
+  const { data: themeKeys = [] } = useServiceQuery(['sourceThemeKeys', source.sourceId], (context) =>
+    listSourceThemeKeys(context, source.sourceId),
   );
   const createTheme = useServiceMutation((context) => createLongTermThemeFromSource(context, source));
-  return { hasTheme, createTheme };
+  return { hasTheme: themeKeys.some((themeKey) => themeKey === toThemeKey(text)), createTheme };
 }
 
 export function useLongTermThemeEditor(id: string, theme: LongTermTheme | null) {

@@ -14,6 +14,7 @@ import * as settings from './settings';
 import * as stats from './stats';
 import * as suburi from './suburi';
 import * as sync from './sync';
+import * as themeHistory from './themeHistory';
 import * as workouts from './workouts';
 
 export const en = {
@@ -33,6 +34,7 @@ export const en = {
   ...stats,
   ...suburi,
   ...sync,
+  ...themeHistory,
   ...workouts,
 };
 

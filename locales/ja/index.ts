@@ -16,6 +16,7 @@ import * as settings from './settings';
 import * as stats from './stats';
 import * as suburi from './suburi';
 import * as sync from './sync';
+import * as themeHistory from './themeHistory';
 import * as workouts from './workouts';
 
 // Plural keys have both forms: Hermes lacks Intl.PluralRules, so i18next selects `_one` for 1 in every language.
@@ -36,5 +37,6 @@ export const ja: Translation = {
   ...stats,
   ...suburi,
   ...sync,
+  ...themeHistory,
   ...workouts,
 };

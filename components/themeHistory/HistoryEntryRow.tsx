@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { RatingMark } from '@/components/practices/RatingMark';
+import { LAYOUT } from '@/components/theme/layout';
+import { SPACING } from '@/components/theme/metrics';
+import { useFormatters } from '@/hooks/common/useLocalization';
+import { truncateText } from '@/lib/text';
+import type { HistoryEntry } from '@/services/themeHistory/themeHistory';
+
+const MAX_NOTE_LENGTH = 300;
+
+/** One rating with that day's note. It opens the practice page, which has the whole note. */
+export function HistoryEntryRow({ entry }: { entry: HistoryEntry }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { formatDay, formatReference, joinDetails, joinList } = useFormatters();
+  const title = joinDetails([formatDay(entry.date), formatReference(entry.dojoName, entry.deletedDojoId)]);
+  const noteText = truncateText(entry.noteText.trim(), MAX_NOTE_LENGTH);
+  return (
+    <Touchable
+      label={joinList([title, t(`rating.${entry.rating}`), noteText])}
+      onPress={() => navigation.navigate('PracticePage', { practiceId: entry.practiceId })}
+      style={styles.row}
+    >
+      <RatingMark rating={entry.rating} size="md" />
+      <View style={styles.content}>
+        <View style={LAYOUT.row}>
+          <AppText variant="label" style={LAYOUT.fill}>
+            {title}
+          </AppText>
+          <Icon name="chevron-right" />
+        </View>
+        {noteText !== '' && <AppText color="secondary">{noteText}</AppText>}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
+  content: { flex: 1, gap: 2, paddingTop: SPACING.xs },
+});
