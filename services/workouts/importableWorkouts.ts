@@ -30,10 +30,13 @@ export function listRelatedPractices(
   workouts: Workout[],
 ): Promise<TimedPractice[]> {
   const workoutIds = workouts.map(({ id }) => id);
-  return database
+  const selection = database
     .selectFrom('practices')
-    .select(['id', 'date', 'startTime', 'durationMin', 'workoutId'])
-    .where(({ or }) => or([isInList('workoutId', workoutIds), isInList('date', listStartDates(workouts))]))
+    .select(['id', 'date', 'startTime', 'durationMin', 'workoutId']);
+  // With `or` instead of `union`, SQLite scans every practice.
+  return selection
+    .where(isInList('workoutId', workoutIds))
+    .union(selection.where(isInList('date', listStartDates(workouts))))
     .execute();
 }
 
