@@ -15,6 +15,7 @@ import { StanceCard } from '@/components/stats/StanceCard';
 import { TechniqueCard } from '@/components/stats/TechniqueCard';
 import { TrendCard } from '@/components/stats/TrendCard';
 import { SyncPausedLine } from '@/components/sync/SyncPausedLine';
+import { ThemesCard } from '@/components/themeHistory/ThemesCard';
 import { useToday } from '@/hooks/common/useLocalization';
 import { useEligibility } from '@/hooks/gradings/useRank';
 import { useHasStatsRecords } from '@/hooks/stats/useStats';
@@ -65,6 +66,7 @@ function StatsCards() {
   const monthDate = shiftDateByMonths(getMonthStart(useToday()), monthOffset);
   return (
     <>
+      <ThemesCard />
       <CalendarCard monthDate={monthDate} onStepMonth={(offset) => setMonthOffset(monthOffset + offset)} />
       <TrendCard monthDate={monthDate} />
       <SegmentedControl

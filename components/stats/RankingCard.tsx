@@ -55,15 +55,16 @@ export function RankingCard({ period }: { period: StatsPeriod }) {
     </Touchable>
   );
 
+  const seeAllButton = ranking.length > MAX_CARD_ROW_COUNT && (
+    <Button size="sm" variant="text" label={t('common.seeAll')} onPress={sheet.openOverlay} />
+  );
+
   return (
-    <StatsCard title={t('stats.ranking')} query={query}>
+    <StatsCard title={t('stats.ranking')} action={seeAllButton} query={query}>
       {ranking.length === 0 ? (
         <EmptyHint icon="people-alt" message={t('stats.noRanking')} />
       ) : (
         <View style={styles.rows}>{ranking.slice(0, MAX_CARD_ROW_COUNT).map(renderRow)}</View>
-      )}
-      {ranking.length > MAX_CARD_ROW_COUNT && (
-        <Button size="sm" variant="secondary" label={t('common.seeAll')} onPress={sheet.openOverlay} />
       )}
       <BottomSheet title={t('stats.ranking')} control={sheet}>
         <FlatList

@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { QueryFallback, type QueryState } from '@/components/common/QueryFallback';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { SPACING } from '@/components/theme/metrics';
 
-type StatsCardProps = { title: string; query: QueryState; children: ReactNode };
+type StatsCardProps = { title: string; action?: ReactNode; query: QueryState; children: ReactNode };
 
-export function StatsCard({ title, query, children }: StatsCardProps) {
+export function StatsCard({ title, action, query, children }: StatsCardProps) {
   if (!query.data) return <QueryFallback query={query} cardCount={1} />;
   return (
-    <Card>
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
+    <Card style={styles.card}>
+      <SectionHeader title={title} action={action} />
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.md },
+});
