@@ -4,6 +4,23 @@ import { buildPractice, buildReviewedPractice, buildSuburiEntry, buildTheme } fr
 import { advanceTimers, pressButton, renderApp } from '@/test/renderApp';
 
 describe('the hero', () => {
+  it('starts the first plan', async () => {
+    await renderApp();
+    await pressButton('Plan your first practice');
+    expect(screen.getByRole('radio', { name: 'Sat, Jan 9' })).toBeChecked();
+  });
+
+  it("invites the review of yesterday's plan", async () => {
+    await renderApp({ records: { practices: [buildPractice({ date: '2027-01-08', startTime: '19:00' })] } });
+    await pressButton('To review, How did it go?, Yesterday, 19:00');
+    expect(screen.getByRole('button', { name: 'Finish review' })).toBeOnTheScreen();
+  });
+
+  it('names the next usual weekday', async () => {
+    await renderApp({ records: { practices: [buildReviewedPractice({ date: '2026-12-29' })] } });
+    expect(screen.getByText('You usually train on Tuesday')).toBeOnTheScreen();
+  });
+
   it('shows the themes waiting to carry when nothing is planned', async () => {
     await renderApp({
       records: {
@@ -24,14 +41,14 @@ describe('the hero', () => {
 
 describe('the To review row', () => {
   it('opens the review of a single past plan', async () => {
-    await renderApp({ records: { practices: [buildPractice({ date: '2027-01-07' })] } });
+    await renderApp({ records: { practices: [buildPractice({ date: '2027-01-06' })] } });
     await pressButton('To review');
     expect(screen.getByText('How did it go?')).toBeOnTheScreen();
   });
 
   it('lists several past plans, oldest first', async () => {
     await renderApp({
-      records: { practices: [buildPractice({ date: '2027-01-07' }), buildPractice({ date: '2027-01-05' })] },
+      records: { practices: [buildPractice({ date: '2027-01-06' }), buildPractice({ date: '2027-01-05' })] },
     });
     await pressButton('To review');
     expect(screen.getAllByLabelText(/, Practice, /)[0]).toHaveAccessibleName(/^Tue, Jan 5/);
@@ -69,8 +86,8 @@ describe('the countdown', () => {
     [0, null, 'Next grading, 1st dan'],
     [8, '2000-05-01', 'Current rank, 8th dan'],
     [1, '2026-01-09', '2nd dan grading, Eligible'],
-    [1, '2026-01-21', '2nd dan in, 12 days'],
-    [2, '2026-03-09', '3rd dan in, 1 year 2 months'],
+    [1, '2026-01-21', '2nd dan exam in, 12 days'],
+    [2, '2026-03-09', '3rd dan exam in, 1 year 2 months'],
   ])('for currentDan %j gained %j reads %s', async (currentDan, danDate, expectedLabel) => {
     await renderApp({ settings: { rank: { currentDan, danDate, updatedAt: 1 } } });
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
@@ -78,7 +95,13 @@ describe('the countdown', () => {
 });
 
 describe('the store review', () => {
-  const buildRecords = (length) => ({ practices: Array.from({ length }, () => buildReviewedPractice()) });
+  function buildRecords(practiceCount) {
+    const practices = Array.from({ length: practiceCount }, () => buildReviewedPractice());
+    return {
+      practices,
+      themes: practices.map(({ id }) => buildTheme({ practiceId: id, rating: 'achieved' })),
+    };
+  }
 
   it('is not requested after four reviewed practices', async () => {
     const { adapters } = await renderApp({ records: buildRecords(4) });

@@ -1,4 +1,3 @@
-import { Columns } from '@/components/common/Columns';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen } from '@/components/common/Screen';
 import { CountdownCard } from '@/components/gradings/CountdownCard';
@@ -8,7 +7,7 @@ import { HomeHero } from '@/components/home/HomeHero';
 import { LongTermSection } from '@/components/home/LongTermSection';
 import { PendingReviewRow } from '@/components/home/PendingReviewRow';
 import { QuickActions } from '@/components/home/QuickActions';
-import { CountdownSummaryCard, SuburiSummaryCard } from '@/components/home/SummaryCards';
+import { SummaryCards } from '@/components/home/SummaryCards';
 import { SyncPausedLine } from '@/components/sync/SyncPausedLine';
 import { useEligibility } from '@/hooks/gradings/useRank';
 import { useHomeData } from '@/hooks/home/useHome';
@@ -39,15 +38,12 @@ function HomeContent({ data }: { data: HomeData }) {
   return (
     <>
       <HomeHero data={data} />
+      {!data.hasPractices && <GettingStarted />}
       {data.pendingReviews && <PendingReviewRow {...data.pendingReviews} />}
       <QuickActions />
       {hasSummary && (
-        <Columns minColumnWidth={152}>
-          <SuburiSummaryCard dailyTotals={data.suburiTotals} />
-          {hasRank && <CountdownSummaryCard eligibility={eligibility} />}
-        </Columns>
+        <SummaryCards suburiTotals={data.suburiTotals} eligibility={hasRank ? eligibility : null} />
       )}
-      {!data.hasPractices && <GettingStarted />}
       {!hasRank && <CountdownCard />}
       <LongTermSection themes={data.longTermThemes} />
     </>

@@ -16,6 +16,7 @@ import { TextField } from '@/components/fields/TextField';
 import { DayStrip } from '@/components/practices/DayStrip';
 import { PracticeSections } from '@/components/practices/PracticeSections';
 import { ThemeListEditor } from '@/components/practices/ThemeListEditor';
+import { ThemeSuggestions } from '@/components/practices/ThemeSuggestions';
 import { DojoField } from '@/components/registry/DojoField';
 import { LinkedWorkoutCard } from '@/components/workouts/WorkoutCard';
 import { useRecordId } from '@/hooks/common/useRecord';
@@ -24,13 +25,13 @@ import type { PracticeEditorData } from '@/services/practices/getPracticeEditorD
 
 export function PracticeEditorScreen({ navigation, route }: ScreenProps<'PracticeEditor'>) {
   const { t } = useTranslation();
-  const { date } = route.params;
+  const { date, themeText } = route.params;
   const practiceId = useRecordId(route.params.practiceId);
-  const query = usePracticeEditorData(practiceId, { date });
+  const query = usePracticeEditorData(practiceId, { date, themeText });
   // usePracticeScreenCount finds the screens of a practice by this parameter, which a new practice lacks.
   useEffect(() => navigation.setParams({ practiceId }), [navigation, practiceId]);
   if (!query.data) return <FallbackScreen title={t('practice.title')} query={query} />;
-  return <PracticeForm practiceId={practiceId} data={query.data} />;
+  return <PracticeForm practiceId={practiceId} data={query.data} themeText={themeText} />;
 }
 
 type PracticeFormProps = { practiceId: string; data: PracticeEditorData; themeText?: string };
@@ -46,10 +47,18 @@ function PracticeForm({ practiceId, data, themeText }: PracticeFormProps) {
     <EditorScreen
       title={data.practice ? t('practice.title') : t('practice.newTitle')}
       editor={editor}
-      secondaryAction={<Button variant="secondary" label={t('review.start')} onPress={saveAndReview} />}
+      secondaryAction={
+        editor.isFirstScreen && (
+          <Button variant="secondary" label={t('review.start')} onPress={saveAndReview} />
+        )
+      }
     >
       <DayStrip value={date} onChange={(nextDate) => editor.setField('date', nextDate)} />
       <FieldMessage errorKey={editor.getErrorKey('date')} />
+      <SectionLabel text={t('practice.themes')} />
+      <ThemeListEditor editor={editor} />
+      <ThemeSuggestions editor={editor} data={data} />
+      <SectionLabel text={t('practice.details')} />
       <Columns minColumnWidth={128}>
         <DateTimeField
           editor={editor}
@@ -60,7 +69,6 @@ function PracticeForm({ practiceId, data, themeText }: PracticeFormProps) {
         />
         <TextField editor={editor} name="durationMin" variant="number" label={t('practice.duration')} />
       </Columns>
-      {data.practice?.workoutId ? <LinkedWorkoutCard practice={data.practice} /> : null}
       <RowGroup>
         <DojoField label={t('dojo.title')} dojoId={dojoId} onChange={(id) => editor.setField('dojoId', id)} />
         <SwitchRow
@@ -70,9 +78,8 @@ function PracticeForm({ practiceId, data, themeText }: PracticeFormProps) {
           onChange={(isOn) => editor.setField('isVisiting', isOn)}
         />
       </RowGroup>
-      <SectionLabel text={t('practice.themes')} />
-      <ThemeListEditor editor={editor} data={data} />
       <PracticeSections practiceId={practiceId} editor={editor} data={data} />
+      {data.practice?.workoutId ? <LinkedWorkoutCard practice={data.practice} /> : null}
     </EditorScreen>
   );
 }

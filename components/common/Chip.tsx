@@ -16,6 +16,7 @@ type ChipProps = Partial<TouchableProps> & {
   /** Rendered before the text when there is no `icon`. */
   leading?: ReactNode;
   trailingIcon?: IconName;
+  maxLineCount?: number;
   /** When set, the chip is a radio button. */
   isSelected?: boolean;
 };
@@ -25,6 +26,7 @@ export function Chip({
   icon,
   leading,
   trailingIcon,
+  maxLineCount = 1,
   isSelected,
   label = text,
   style,
@@ -49,7 +51,7 @@ export function Chip({
       <AppText
         variant="bodyStrong"
         color={isSelected ? 'onFill' : 'primary'}
-        numberOfLines={1}
+        numberOfLines={maxLineCount}
         style={LAYOUT.shrink}
       >
         {text}

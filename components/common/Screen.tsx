@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,8 +17,10 @@ import { QueryFallback, type QueryState } from './QueryFallback';
 import { StackHeader } from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
 
-// Keeps the error line below the focused field visible.
-const FOCUSED_FIELD_MARGIN = 56;
+// Keeps an error line, or one row of suggestion chips, visible below the focused field.
+const FOCUSED_FIELD_MARGIN = 88;
+
+export const ScrollViewRefContext = createContext<RefObject<KeyboardAwareScrollViewRef | null> | null>(null);
 
 type ScreenProps = {
   header: ReactNode;
@@ -35,6 +38,7 @@ export function Screen({ header, footer, hasList, refreshControl, children }: Sc
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = useBottomInset();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -45,6 +49,7 @@ export function Screen({ header, footer, hasList, refreshControl, children }: Sc
         </KeyboardAvoidingView>
       ) : (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
@@ -53,7 +58,7 @@ export function Screen({ header, footer, hasList, refreshControl, children }: Sc
             !footer && { paddingBottom: SPACING.xxl + bottomInset },
           ]}
         >
-          {children}
+          <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
         </KeyboardAwareScrollView>
       )}
       {footer ? (

@@ -11,9 +11,14 @@ import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
 
 const ACTIONS = [
-  { routeName: 'PracticeEditor', icon: 'add', labelKey: 'practice.newTitle' },
-  { routeName: 'Suburi', icon: 'repeat', labelKey: 'suburi.quickTitle' },
-  { routeName: 'WorkoutImport', icon: 'watch', labelKey: 'home.importWorkout' },
+  { routeName: 'PracticeEditor', icon: 'add', labelKey: 'practice.newTitle', textKey: 'practice.newTitle' },
+  { routeName: 'Suburi', icon: 'repeat', labelKey: 'suburi.quickTitle', textKey: 'suburi.quickTitle' },
+  {
+    routeName: 'WorkoutImport',
+    icon: 'watch',
+    labelKey: 'home.importWorkout',
+    textKey: 'home.importWorkoutTile',
+  },
 ] as const;
 
 export function QuickActions() {
@@ -21,7 +26,7 @@ export function QuickActions() {
   const { t } = useTranslation();
   return (
     <Columns minColumnWidth={72}>
-      {ACTIONS.map(({ routeName, icon, labelKey }, index) => (
+      {ACTIONS.map(({ routeName, icon, labelKey, textKey }, index) => (
         <Touchable
           key={routeName}
           label={t(labelKey)}
@@ -31,7 +36,7 @@ export function QuickActions() {
           <Card variant="bare" style={styles.card}>
             <IconTile icon={icon} isSolid={index === 0} />
             <AppText isCentered variant="captionStrong">
-              {t(labelKey)}
+              {t(textKey)}
             </AppText>
           </Card>
         </Touchable>

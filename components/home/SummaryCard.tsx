@@ -13,19 +13,34 @@ type SummaryCardProps = Pick<TouchableProps, 'accessibilityHint' | 'onPress'> & 
   caption: string;
   value: string;
   valueVariant: TextVariant;
-  graphic: ReactNode;
+  /** Sits beside the value, below the caption. */
+  valueGraphic?: ReactNode;
+  /** Sits beside both lines. */
+  graphic?: ReactNode;
 };
 
-export function SummaryCard({ caption, value, valueVariant, graphic, ...touchableProps }: SummaryCardProps) {
+export function SummaryCard({
+  caption,
+  value,
+  valueVariant,
+  valueGraphic,
+  graphic,
+  ...touchableProps
+}: SummaryCardProps) {
   const { joinList } = useFormatters();
   return (
-    <Touchable label={joinList([caption, value])} style={LAYOUT.grow} {...touchableProps}>
+    <Touchable label={joinList([caption, value])} style={[LAYOUT.grow, LAYOUT.shrink]} {...touchableProps}>
       <Card style={[LAYOUT.row, styles.card]}>
-        <View style={LAYOUT.fill}>
+        <View style={[LAYOUT.grow, LAYOUT.shrink]}>
           <AppText variant="caption" color="secondary">
             {caption}
           </AppText>
-          <AppText variant={valueVariant}>{value}</AppText>
+          <View style={[LAYOUT.row, LAYOUT.spaceBetween]}>
+            <AppText variant={valueVariant} style={LAYOUT.shrink}>
+              {value}
+            </AppText>
+            {valueGraphic}
+          </View>
         </View>
         {graphic}
       </Card>
@@ -34,5 +49,5 @@ export function SummaryCard({ caption, value, valueVariant, graphic, ...touchabl
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 74, gap: 0, padding: SPACING.md },
+  card: { flexGrow: 1, minHeight: 74, gap: SPACING.xs, padding: SPACING.md },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DanRing } from '@/components/gradings/DanRing';
 import { useCountdownDescription } from '@/components/gradings/useCountdownDescription';
-import { OPACITY, RADIUS } from '@/components/theme/metrics';
+import { OPACITY, RADIUS, SPACING } from '@/components/theme/metrics';
 import { usePalette } from '@/components/theme/usePalette';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { Eligibility } from '@/lib/eligibility';
@@ -12,11 +12,23 @@ import type { Eligibility } from '@/lib/eligibility';
 import { SummaryCard } from './SummaryCard';
 
 const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 28;
+const MAX_BAR_HEIGHT = 22;
 const MAX_LARGE_COUNTDOWN_LENGTH = 9;
 
+type SummaryCardsProps = { suburiTotals: number[]; eligibility: Eligibility | null };
+
+/** Each card is at least as wide as its unwrapped text. They stack when both do not fit in one row. */
+export function SummaryCards({ suburiTotals, eligibility }: SummaryCardsProps) {
+  return (
+    <View style={styles.cards}>
+      <SuburiSummaryCard dailyTotals={suburiTotals} />
+      {eligibility && <CountdownSummaryCard eligibility={eligibility} />}
+    </View>
+  );
+}
+
 /** `dailyTotals` is ordered oldest first and ends with today. */
-export function SuburiSummaryCard({ dailyTotals }: { dailyTotals: number[] }) {
+function SuburiSummaryCard({ dailyTotals }: { dailyTotals: number[] }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const palette = usePalette();
@@ -34,14 +46,14 @@ export function SuburiSummaryCard({ dailyTotals }: { dailyTotals: number[] }) {
       caption={t('home.todaySuburi')}
       value={formatQuantity(dailyTotals.at(-1) ?? 0, 'swings')}
       valueVariant="title"
-      graphic={<View style={styles.bars}>{bars}</View>}
+      valueGraphic={<View style={styles.bars}>{bars}</View>}
       accessibilityHint={t('home.suburiHistory', { values: joinList(dailyTotals.map(formatNumber)) })}
       onPress={() => navigation.navigate('Suburi', {})}
     />
   );
 }
 
-export function CountdownSummaryCard({ eligibility }: { eligibility: Eligibility }) {
+function CountdownSummaryCard({ eligibility }: { eligibility: Eligibility }) {
   const navigation = useNavigation();
   const { caption, shortCaption = caption, value, ring } = useCountdownDescription(eligibility);
   return (
@@ -56,6 +68,7 @@ export function CountdownSummaryCard({ eligibility }: { eligibility: Eligibility
 }
 
 const styles = StyleSheet.create({
-  bars: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'flex-end', gap: 3, marginBottom: 6 },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  bars: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
   bar: { width: 5, borderRadius: RADIUS.bar },
 });

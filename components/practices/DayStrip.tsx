@@ -1,62 +1,108 @@
-import { useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { useDateTimePicker } from '@/components/fields/useDateTimePicker';
 import { LAYOUT } from '@/components/theme/layout';
-import { RADIUS, SPACING } from '@/components/theme/metrics';
+import { PAGE_GUTTER, RADIUS, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
 import { useFormatters, useToday } from '@/hooks/common/useLocalization';
 import { listDates } from '@/lib/calendar';
 import { shiftDate, type IsoDate } from '@/lib/dates';
 
-function listVisibleDates(anchorDate: IsoDate): IsoDate[] {
-  return listDates({ startDate: shiftDate(anchorDate, -1), endDate: shiftDate(anchorDate, 2) });
+const PAST_DAY_COUNT = 7;
+const FUTURE_DAY_COUNT = 14;
+const DAY_WIDTH = 52;
+const DAY_GAP = SPACING.sm;
+
+function listStripDates(anchorDate: IsoDate): IsoDate[] {
+  return listDates({
+    startDate: shiftDate(anchorDate, -PAST_DAY_COUNT),
+    endDate: shiftDate(anchorDate, FUTURE_DAY_COUNT),
+  });
+}
+
+/** Scrolls `selectedDate` to the center of the strip, without animation when the strip first appears. */
+function useCenteredDay(dates: IsoDate[], selectedDate: IsoDate) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
+  const isMotionReduced = useReducedMotion();
+  const [viewportWidth, setViewportWidth] = useState(0);
+
+  useEffect(() => {
+    if (viewportWidth === 0) return;
+    const dayCenter = PAGE_GUTTER + dates.indexOf(selectedDate) * (DAY_WIDTH + DAY_GAP) + DAY_WIDTH / 2;
+    const x = Math.max(0, dayCenter - viewportWidth / 2);
+    scrollViewRef.current?.scrollTo({ x, animated: hasScrolledRef.current && !isMotionReduced });
+    hasScrolledRef.current = true;
+  }, [dates, isMotionReduced, selectedDate, viewportWidth]);
+
+  return { scrollViewRef, setViewportWidth };
 }
 
 type DayStripProps = { value: IsoDate; onChange(date: IsoDate): void };
 
-/** Four days around today, or around a `value` outside them, and a button for the system date picker. */
+/** Three scrolling weeks around today, or around a `value` outside them, and a button for the system date picker. */
 export function DayStrip({ value, onChange }: DayStripProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const today = useToday();
   const { formatDate, formatDay, formatShortMonth } = useFormatters();
-  const { openPicker, pickerSheet } = useDateTimePicker({
-    mode: 'date',
-    label: t('common.date'),
-    value,
-    onChange,
-  });
-  const [dates, setDates] = useState(() => listVisibleDates(today));
-  if (!dates.includes(value)) setDates(listVisibleDates(value));
+  const label = t('common.date');
+  const { openPicker, pickerSheet } = useDateTimePicker({ mode: 'date', label, value, onChange });
+  const [dates, setDates] = useState(() => listStripDates(today));
+  if (!dates.includes(value)) setDates(listStripDates(value));
+  const { scrollViewRef, setViewportWidth } = useCenteredDay(dates, value);
+  // The strip renders on each keystroke in the form, and formatting its dates is the slow part.
+  const days = useMemo(
+    () =>
+      dates.map((date) => ({
+        date,
+        label: formatDay(date),
+        caption: date === today ? t('common.today') : formatDate(date, 'weekday'),
+        dayOfMonth: formatDate(date, 'dayOfMonth'),
+      })),
+    [dates, formatDate, formatDay, t, today],
+  );
 
   return (
     <View style={styles.strip}>
-      {dates.map((date) => {
-        const isSelected = date === value;
-        return (
-          <Touchable
-            key={date}
-            role="radio"
-            label={formatDay(date)}
-            aria-checked={isSelected}
-            onPress={() => onChange(date)}
-            style={[styles.day, isSelected && styles.selectedDay]}
-          >
-            <AppText isCompact variant="caption" color={isSelected ? 'onFill' : 'secondary'}>
-              {date === today ? t('common.today') : formatDate(date, 'weekday')}
-            </AppText>
-            <AppText isCompact variant="title" color={isSelected ? 'onFill' : 'primary'}>
-              {formatDate(date, 'dayOfMonth')}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="radiogroup"
+        aria-label={label}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        contentContainerStyle={styles.days}
+      >
+        {days.map((day) => {
+          const isSelected = day.date === value;
+          return (
+            <Touchable
+              key={day.date}
+              role="radio"
+              label={day.label}
+              aria-checked={isSelected}
+              onPress={() => onChange(day.date)}
+              style={[styles.day, isSelected && styles.selectedDay]}
+            >
+              <AppText isCompact variant="caption" color={isSelected ? 'onFill' : 'secondary'}>
+                {day.caption}
+              </AppText>
+              <AppText isCompact variant="title" color={isSelected ? 'onFill' : 'primary'}>
+                {day.dayOfMonth}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
       <Touchable label={t('practice.pickDate')} onPress={openPicker} style={styles.day}>
         <Icon name="calendar-month" size="md" color="accent" />
         <AppText isCentered isCompact variant="caption" color="secondary">
@@ -70,10 +116,11 @@ export function DayStrip({ value, onChange }: DayStripProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    strip: { flexDirection: 'row', gap: SPACING.sm },
+    strip: { flexDirection: 'row', gap: DAY_GAP, marginLeft: -PAGE_GUTTER },
+    days: { gap: DAY_GAP, paddingLeft: PAGE_GUTTER },
     day: {
       ...LAYOUT.center,
-      flex: 1,
+      width: DAY_WIDTH,
       minHeight: 64,
       borderWidth: 1,
       borderColor: palette.border,

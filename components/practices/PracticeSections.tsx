@@ -15,24 +15,33 @@ export function PracticeSections({ practiceId, editor, data }: PracticeSectionsP
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { practice, suburiTotal, partnerCount } = data;
+  // The page of a reviewed practice has its suburi and jigeiko.
+  const isPlan = practice?.status !== 'reviewed';
+  if (!isPlan && practice.workoutId) return null;
 
   const saveAndOpen = (routeName: 'Suburi' | 'JigeikoList' | 'WorkoutImport') =>
     editor.saveForm(() => navigation.navigate(routeName, { practiceId }));
 
   return (
     <RowGroup>
-      <ListRow
-        icon="repeat"
-        title={t('suburi.title')}
-        value={suburiTotal > 0 ? formatQuantity(suburiTotal, 'swings') : null}
-        onPress={() => saveAndOpen('Suburi')}
-      />
-      <ListRow
-        icon="people-alt"
-        title={t('jigeiko.title')}
-        value={partnerCount > 0 ? t('units.partners', { count: partnerCount }) : null}
-        onPress={() => saveAndOpen('JigeikoList')}
-      />
+      {isPlan && (
+        <ListRow
+          icon="repeat"
+          title={t('suburi.title')}
+          subtitle={t('suburi.explanation')}
+          value={suburiTotal > 0 ? formatQuantity(suburiTotal, 'swings') : null}
+          onPress={() => saveAndOpen('Suburi')}
+        />
+      )}
+      {isPlan && (
+        <ListRow
+          icon="people-alt"
+          title={t('jigeiko.title')}
+          subtitle={t('jigeiko.explanation')}
+          value={partnerCount > 0 ? t('units.partners', { count: partnerCount }) : null}
+          onPress={() => saveAndOpen('JigeikoList')}
+        />
+      )}
       {!practice?.workoutId && (
         <ListRow
           icon="watch"

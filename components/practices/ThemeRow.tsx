@@ -6,9 +6,9 @@ import { FieldMessage } from '@/components/fields/FieldMessage';
 import { FreeTextInput, WRAPPING_LINE_PROPS } from '@/components/fields/FreeTextInput';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
-import type { PracticeTheme } from '@/lib/carryOver';
 import { MAX_THEME_LENGTH } from '@/lib/limits';
 import { themeField } from '@/lib/schemas/formFields';
+import type { FormTheme } from '@/lib/themeEdits';
 
 import { CarriedBadge } from './CarriedBadge';
 import { RatingMarks } from './RatingMark';
@@ -19,47 +19,47 @@ const MIN_INLINE_WINDOW_WIDTH = 350;
 
 type ThemeRowProps = {
   label: string;
-  text: string;
-  /** Absent for a theme that was typed in this editor and is not saved yet. */
-  storedTheme?: PracticeTheme;
+  theme: FormTheme;
+  /** The mark replaces the carried badge, so that × does not mean both "not achieved" and "times". */
+  hasRatingMark: boolean;
   onChangeText(text: string): void;
   onRemove(): void;
 };
 
-export function ThemeRow({ label, text, storedTheme, onChangeText, onRemove }: ThemeRowProps) {
+export function ThemeRow({ label, theme, hasRatingMark, onChangeText, onRemove }: ThemeRowProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const rating = storedTheme?.rating ?? 'none';
-  const badge = storedTheme?.carriedFromId ? <CarriedBadge theme={storedTheme} /> : null;
+  const { text, storedTheme, isDuplicate } = theme;
+  const badge = !hasRatingMark && storedTheme?.carriedFromId ? <CarriedBadge theme={storedTheme} /> : null;
   const isBadgeInline = text.length <= MAX_INLINE_TEXT_LENGTH && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        {rating !== 'none' && <RatingMarks ratings={[rating]} />}
+        {hasRatingMark && <RatingMarks ratings={[storedTheme?.rating ?? 'none']} />}
         <FreeTextInput
           {...WRAPPING_LINE_PROPS}
           label={label}
           text={text}
           onChangeText={onChangeText}
           style={styles.input}
-          containerStyle={[LAYOUT.fill, rating !== 'none' && styles.ratedInput]}
+          containerStyle={[LAYOUT.fill, hasRatingMark && styles.ratedInput]}
         />
         {isBadgeInline && badge}
         <IconButton
           variant="plain"
-          icon="close"
+          icon="remove-circle-outline"
           label={t('practice.removeTheme', { text })}
           onPress={onRemove}
         />
       </View>
       {!isBadgeInline && badge && <View style={[LAYOUT.row, styles.badgeLine]}>{badge}</View>}
-      <ThemeLengthMessage text={text} />
+      <ThemeMessage text={text} isDuplicate={isDuplicate} />
     </View>
   );
 }
 
-export function ThemeLengthMessage({ text }: { text: string }) {
-  const errorKey = themeField.safeParse(text).error?.issues[0]?.message;
+export function ThemeMessage({ text, isDuplicate }: Pick<FormTheme, 'text' | 'isDuplicate'>) {
+  const errorKey = isDuplicate ? 'themeDuplicate' : themeField.safeParse(text).error?.issues[0]?.message;
   return <FieldMessage errorKey={errorKey} text={text} maxLength={MAX_THEME_LENGTH} />;
 }
 

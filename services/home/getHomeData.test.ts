@@ -1,4 +1,4 @@
-import { buildPractice, buildReviewedPractice, buildSuburiEntry } from '@/test/builders';
+import { buildPractice, buildReviewedPractice, buildSuburiEntry, buildTheme } from '@/test/builders';
 import { createTestContext } from '@/test/createTestContext';
 
 import { getHomeData } from './getHomeData';
@@ -14,8 +14,45 @@ it('selects the earliest plan dated today or later', async () => {
     buildPractice({ id: 'expected', startTime: '19:00' }),
     buildPractice({ date: '2027-01-10', startTime: '08:00' }),
   ];
-  expect((await loadHomeData({ practices })).nextPractice.id).toBe('expected');
+  expect((await loadHomeData({ practices })).heroPlan.id).toBe('expected');
 });
+
+describe('without an upcoming plan', () => {
+  it('selects the latest plan of the last two days', async () => {
+    const practices = [
+      buildPractice({ date: '2027-01-07' }),
+      buildPractice({ id: 'expected', date: '2027-01-08', startTime: '19:00' }),
+      buildPractice({ date: '2027-01-08', startTime: '06:30' }),
+    ];
+    expect((await loadHomeData({ practices })).heroPlan.id).toBe('expected');
+  });
+
+  it('omits heroPlan from pendingReviews', async () => {
+    const practices = [buildPractice({ date: '2027-01-07' }), buildPractice({ date: '2027-01-05' })];
+    expect((await loadHomeData({ practices })).pendingReviews.practiceCount).toBe(1);
+  });
+
+  it('leaves a plan of three days ago in pendingReviews', async () => {
+    expect(await loadHomeData({ practices: [buildPractice({ date: '2027-01-06' })] })).toMatchObject({
+      heroPlan: null,
+      pendingReviews: { practiceCount: 1 },
+    });
+  });
+});
+
+it.each([
+  [false, 'none'],
+  [true, 'soso'],
+])(
+  'sets isStoreReviewDue to %s when the fifth reviewed practice has the rating %s',
+  async (expected, rating) => {
+    const themes = ['achieved', 'not', 'achieved', 'not', rating].map((themeRating, index) =>
+      buildTheme({ practiceId: `reviewed-${index}`, rating: themeRating }),
+    );
+    const practices = themes.map(({ practiceId }) => buildReviewedPractice({ id: practiceId }));
+    expect((await loadHomeData({ practices, themes })).isStoreReviewDue).toBe(expected);
+  },
+);
 
 it('summarizes the plans dated before today', async () => {
   const practices = [

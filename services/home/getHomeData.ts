@@ -1,12 +1,16 @@
+import { sql, type SqlBool } from 'kysely';
+
 import { listDates } from '@/lib/calendar';
-import { getMaxRecordDate, shiftDate, type IsoDate } from '@/lib/dates';
+import { shiftDate, type IsoDate } from '@/lib/dates';
+import { getNextPlanDate } from '@/lib/practiceSchedule';
 import { listLongTermThemes } from '@/services/longTermThemes/longTermThemes';
 import { listThemes } from '@/services/practices/carryOver';
-import { selectPlansFrom, selectReviewedPractices } from '@/services/practices/practiceSummaries';
+import { selectReviewedPractices } from '@/services/practices/practiceSummaries';
+import { getPracticeSchedule } from '@/services/practices/schedule';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 import { listDailySuburiTotals } from '@/services/suburi/listDailySuburiTotals';
 
-import { getPendingReviewSummary } from './pendingReviews';
+import { findHeroPlan, getPendingReviewSummary } from './pendingReviews';
 
 const MAX_LONG_TERM_THEME_COUNT = 5;
 const SUBURI_HISTORY_DAY_COUNT = 7;
@@ -21,24 +25,33 @@ async function listRecentSuburiTotals(context: ServiceContext, today: IsoDate): 
   return listDates(range).map((date) => totals.find((total) => total.date === date)?.totalCount ?? 0);
 }
 
-export async function getHomeData(context: ServiceContext) {
-  const today = getToday(context);
-  const nextPractice = (await selectPlansFrom(context, today).limit(1).executeTakeFirst()) ?? null;
-  const pendingReviews = await getPendingReviewSummary(context);
-  const reviewedPractices = await selectReviewedPractices(context)
+async function isStoreReviewDue(context: ServiceContext): Promise<boolean> {
+  const ratedPractices = await selectReviewedPractices(context)
+    .where(sql<SqlBool>`exists (select 1 from themes where practiceId = practices.id and rating != 'none')`)
     .limit(STORE_REVIEW_PRACTICE_COUNT)
     .execute();
+  return ratedPractices.length === STORE_REVIEW_PRACTICE_COUNT;
+}
+
+async function hasPractices({ database }: ServiceContext): Promise<boolean> {
+  return (await database.selectFrom('practices').select('id').limit(1).executeTakeFirst()) !== undefined;
+}
+
+export async function getHomeData(context: ServiceContext) {
+  const today = getToday(context);
+  const heroPlan = await findHeroPlan(context);
+  const schedule = await getPracticeSchedule(context);
+  const nextPlanDate = getNextPlanDate(schedule);
   return {
-    hasPractices: nextPractice !== null || pendingReviews !== null || reviewedPractices.length > 0,
-    nextPractice,
-    /** The themes of nextPractice or, without one, the themes that wait to carry over. */
-    themes: await listThemes(
-      context,
-      nextPractice ?? { id: 'unsaved', status: 'planned', date: getMaxRecordDate(today) },
-    ),
-    pendingReviews,
+    hasPractices: await hasPractices(context),
+    heroPlan,
+    nextPlanDate,
+    hasUsualWeekdays: schedule.usualWeekdayIndexes.length > 0,
+    /** The themes of heroPlan or, without one, the themes that wait to carry over to nextPlanDate. */
+    themes: await listThemes(context, heroPlan ?? { id: 'unsaved', status: 'planned', date: nextPlanDate }),
+    pendingReviews: await getPendingReviewSummary(context, heroPlan?.id ?? null),
     longTermThemes: await listLongTermThemes(context, 'active', MAX_LONG_TERM_THEME_COUNT),
     suburiTotals: await listRecentSuburiTotals(context, today),
-    isStoreReviewDue: reviewedPractices.length === STORE_REVIEW_PRACTICE_COUNT,
+    isStoreReviewDue: await isStoreReviewDue(context),
   };
 }

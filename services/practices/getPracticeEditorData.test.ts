@@ -1,5 +1,5 @@
 import { getPracticeDefaults } from '@/lib/practiceDefaults';
-import { buildLongTermTheme, buildPractice, buildReviewedPractice, buildTheme } from '@/test/builders';
+import { buildPractice, buildReviewedPractice } from '@/test/builders';
 import { createTestContext } from '@/test/createTestContext';
 
 import { getPracticeEditorData } from './getPracticeEditorData';
@@ -38,48 +38,14 @@ describe('the defaults of a new plan', () => {
   });
 });
 
-describe('the suggestions', () => {
-  const practices = [1, 2, 3, 4].map((day) =>
-    buildReviewedPractice({ id: `day-${day}`, date: `2027-01-0${day}`, reviewedAt: day }),
-  );
-  const buildRatedTheme = (practiceId, text, rating) => buildTheme({ practiceId, text, rating });
-  const listSuggestions = async (records) =>
-    (await getNewPlanData(records)).suggestions.map(({ text }) => text);
-
-  it('include active long-term themes only', async () => {
-    const longTermThemes = [
-      buildLongTermTheme({ text: 'A' }),
-      buildLongTermTheme({ text: 'B', status: 'archived' }),
-    ];
-    expect(await listSuggestions({ longTermThemes })).toEqual(['A']);
-  });
-
-  it('shorten a long-term theme to the limit of a theme', async () => {
-    const longTermThemes = [buildLongTermTheme({ text: '𠮷'.repeat(300) })];
-    expect(await listSuggestions({ longTermThemes })).toEqual([`${'𠮷'.repeat(199)}…`]);
-  });
-
-  it('include so-so and unmet themes of the last three reviewed practices', async () => {
-    const themes = [
-      buildRatedTheme('day-1', 'A', 'not'),
-      buildRatedTheme('day-2', 'B', 'not'),
-      buildRatedTheme('day-4', 'C', 'soso'),
-    ];
-    expect(await listSuggestions({ practices, themes })).toEqual(['C', 'B']);
-  });
-
-  it('omit a theme whose latest rating is achieved', async () => {
-    const themes = [buildRatedTheme('day-3', 'A', 'not'), buildRatedTheme('day-4', 'A', 'achieved')];
-    expect(await listSuggestions({ practices, themes })).toEqual([]);
-  });
-
-  it('include the unmet themes of an old practice that was reviewed last', async () => {
-    const lateReview = buildReviewedPractice({ id: 'late', date: '2026-04-10', reviewedAt: 5 });
-    expect(
-      await listSuggestions({
-        practices: [...practices, lateReview],
-        themes: [buildRatedTheme('late', 'A', 'not')],
-      }),
-    ).toEqual(['A']);
+describe('the date of a new plan, on a Saturday with a Tuesday routine,', () => {
+  it.each([
+    [{}, '2027-01-09'],
+    [{ themeText: 'A' }, '2027-01-12'],
+    [{ date: '2026-12-01' }, '2026-12-01'],
+  ])('with the options %j is %s', async (options, expectedDate) => {
+    const practices = [buildReviewedPractice({ date: '2026-12-29' })];
+    const context = await createTestContext({ records: { practices } });
+    expect((await getPracticeEditorData(context, 'new', options)).date).toBe(expectedDate);
   });
 });

@@ -9,7 +9,7 @@ import { listSuburiCounts } from '@/services/suburi/suburiCounts';
 import { listThemes } from './carryOver';
 import { listPracticeTemplates } from './listPracticeTemplates';
 import { getPracticeSchedule } from './schedule';
-import { listThemeSuggestions } from './suggestions';
+import { listSuggestionCandidates } from './suggestions';
 
 export type PracticeEditorData = Awaited<ReturnType<typeof getPracticeEditorData>>;
 
@@ -38,7 +38,7 @@ export async function getPracticeEditorData(
     date,
     themes: await listThemes(context, practice ?? { id: practiceId, date, status: 'planned' }),
     templates: practice ? [] : await listPracticeTemplates(context),
-    suggestions: practice?.status === 'reviewed' ? [] : await listThemeSuggestions(context),
+    suggestionCandidates: await listSuggestionCandidates(context),
     suburiTotal: sumBy(await listSuburiCounts(context, { practiceId }), (row) => row.count),
     partnerCount: await countPartners(context, practiceId),
   };
