@@ -45,7 +45,7 @@ function HomeContent({ data }: { data: HomeData }) {
         <SummaryCards suburiTotals={data.suburiTotals} eligibility={hasRank ? eligibility : null} />
       )}
       {!hasRank && <CountdownCard />}
-      <LongTermSection themes={data.longTermThemes} />
+      <LongTermSection {...data.longTermOverview} />
     </>
   );
 }

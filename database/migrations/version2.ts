@@ -1,5 +1,6 @@
 import { CHANGED_RECORDS_STATEMENTS } from './changedRecords';
 import { OPPONENT_RANKING_STATEMENTS } from './opponentRanking';
+import { PRACTICE_TEMPLATES_STATEMENTS } from './practiceTemplates';
 import { REPAIR_VERSION_1_STATEMENTS } from './repairVersion1';
 import { SEARCH_TEXTS_STATEMENTS } from './searchTexts';
 import { THEME_RATINGS_STATEMENTS } from './themeRatings';
@@ -21,4 +22,5 @@ export const VERSION_2 = [
   ...THEME_RATINGS_STATEMENTS,
   ...OPPONENT_RANKING_STATEMENTS,
   ...SEARCH_TEXTS_STATEMENTS,
+  ...PRACTICE_TEMPLATES_STATEMENTS,
 ];

@@ -6,10 +6,9 @@ import { useRecordEditor } from '@/hooks/common/useRecordEditor';
 import { useAdapters } from '@/hooks/common/useRuntime';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
 import { useDeletePrompts } from '@/hooks/log/useDeletePrompts';
-import { MAX_THEME_LENGTH } from '@/lib/limits';
 import { getPracticeDefaults } from '@/lib/practiceDefaults';
 import { createPracticeFormSchema, type PracticeFormValues } from '@/lib/schemas/forms';
-import { truncateText } from '@/lib/text';
+import { toThemeText } from '@/lib/themeKey';
 import {
   getPracticeEditorData,
   type NewPlanOptions,
@@ -54,9 +53,7 @@ export function usePracticeEditor(practiceId: string, data: PracticeEditorData, 
   // Fixed at mount, so that neither midnight nor a sync changes the date of an open form.
   const [newPlan] = useState<NewPlan>(() => ({
     date: data.date,
-    themeEdits: themeText
-      ? [{ id: generateId(), text: truncateText(themeText, MAX_THEME_LENGTH), isAddition: true }]
-      : [],
+    themeEdits: themeText ? [{ id: generateId(), text: toThemeText(themeText), isAddition: true }] : [],
   }));
   const status = data.practice?.status ?? 'planned';
   const schema = useMemo(() => createPracticeFormSchema(status, today), [status, today]);

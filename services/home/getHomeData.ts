@@ -3,7 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 import { listDates } from '@/lib/calendar';
 import { shiftDate, type IsoDate } from '@/lib/dates';
 import { getNextPlanDate } from '@/lib/practiceSchedule';
-import { listLongTermThemes } from '@/services/longTermThemes/longTermThemes';
+import { getLongTermOverview } from '@/services/longTermThemes/longTermThemes';
 import { listThemes } from '@/services/practices/carryOver';
 import { selectReviewedPractices } from '@/services/practices/practiceSummaries';
 import { getPracticeSchedule } from '@/services/practices/schedule';
@@ -12,7 +12,6 @@ import { listDailySuburiTotals } from '@/services/suburi/listDailySuburiTotals';
 
 import { findHeroPlan, getPendingReviewSummary } from './pendingReviews';
 
-const MAX_LONG_TERM_THEME_COUNT = 5;
 const SUBURI_HISTORY_DAY_COUNT = 7;
 const STORE_REVIEW_PRACTICE_COUNT = 5;
 
@@ -50,7 +49,7 @@ export async function getHomeData(context: ServiceContext) {
     /** The themes of heroPlan or, without one, the themes that wait to carry over to nextPlanDate. */
     themes: await listThemes(context, heroPlan ?? { id: 'unsaved', status: 'planned', date: nextPlanDate }),
     pendingReviews: await getPendingReviewSummary(context, heroPlan?.id ?? null),
-    longTermThemes: await listLongTermThemes(context, 'active', MAX_LONG_TERM_THEME_COUNT),
+    longTermOverview: await getLongTermOverview(context),
     suburiTotals: await listRecentSuburiTotals(context, today),
     isStoreReviewDue: await isStoreReviewDue(context),
   };

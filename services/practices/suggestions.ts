@@ -1,5 +1,4 @@
-import { MAX_THEME_LENGTH } from '@/lib/limits';
-import { truncateText } from '@/lib/text';
+import { toThemeText } from '@/lib/themeKey';
 import { createSuggestion, type ThemeSuggestion } from '@/lib/themeSuggestions';
 import { listLongTermThemes } from '@/services/longTermThemes/longTermThemes';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -11,6 +10,6 @@ export async function listSuggestionCandidates(context: ServiceContext): Promise
   const longTermThemes = await listLongTermThemes(context, 'active');
   return [
     ...ratedThemes.map(({ text, latestRating, themeKey }) => createSuggestion(text, latestRating, themeKey)),
-    ...longTermThemes.map(({ text }) => createSuggestion(truncateText(text, MAX_THEME_LENGTH), 'longTerm')),
+    ...longTermThemes.map(({ text }) => createSuggestion(toThemeText(text), 'longTerm')),
   ];
 }

@@ -1,0 +1,63 @@
+import { test } from '@/e2e/support/fixtures';
+
+const TOAST_DURATION_MS = 5000;
+
+test('the first plan', async ({ app, captureScreen }) => {
+  const { t } = app;
+  const starterText = t('practice.starterThemes.kiai');
+  await app.launchApp();
+  await captureScreen('empty-home');
+  await app.tapControl(t('home.planFirst'));
+  await captureScreen('first-practice');
+  await app.tapControl(t('practice.addSuggestion', { text: starterText }));
+  await app.findField(t('practice.addTheme')).fill(starterText);
+  await captureScreen('practice-duplicate-theme');
+});
+
+test.describe('the sample log', () => {
+  test.beforeEach(({ app }) => app.launchApp({ dataset: 'sample' }));
+
+  test('the practice editor', async ({ app, locale, captureScreen }) => {
+    const { t } = app;
+    await app.tapControl(t('practice.newTitle'));
+    await app.findField(t('practice.addTheme')).waitFor();
+    await captureScreen('practice-new');
+    await app.findField(t('practice.addTheme')).fill(locale.startsWith('ja') ? '手' : 'hand');
+    await captureScreen('practice-completions');
+    await captureScreen('practice-end', app.findText(t('practice.details')));
+    await app.tapControl(t('practice.startTime'));
+    await captureScreen('practice-time-sheet');
+    await app.closeOverlay();
+    await app.tapControl(t('dojo.title'));
+    await captureScreen('practice-dojo-sheet');
+    await app.closeOverlay();
+    await app.findField(t('practice.duration')).fill('1.5');
+    await app.saveForm();
+    await captureScreen('practice-invalid');
+    await app.goBack();
+    await captureScreen('practice-discard-dialog');
+  });
+
+  test('Home through the week', async ({ app, page, captureScreen }) => {
+    const { t } = app;
+    await captureScreen('home');
+    await captureScreen('home-end', app.findControl(t('suburi.quickTitle')));
+    await page.clock.fastForward('20:00:00');
+    await app.findText(t('home.reviewPrompt')).waitFor();
+    await captureScreen(
+      'home-morning-after',
+      app.findControl(new RegExp(t('home.reviewPrompt'))).locator('..'),
+    );
+    await page.clock.fastForward(2 * 24 * 60 * 60 * 1000);
+    await app.findControl(t('home.planNext')).waitFor();
+    await captureScreen('home-themes-waiting');
+    await app.tapControl(t('home.planNext'));
+    await app.pickDateTime(t('practice.pickDate'), '2027-01-14');
+    await app.saveForm();
+    await app.findText(t('home.editPlan')).waitFor();
+    await page.clock.fastForward(TOAST_DURATION_MS);
+    await captureScreen('home-plan-ahead');
+    await app.tapControl(t('practice.status.pendingReview'));
+    await captureScreen('home-pending-sheet');
+  });
+});
