@@ -5,12 +5,11 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { QueryFallback } from '@/components/common/QueryFallback';
-import { Screen } from '@/components/common/Screen';
+import { RowGroupList } from '@/components/common/RowGroupList';
+import { FallbackScreen, Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
-import { ScreenList } from '@/components/common/ScreenList';
 import { AddPartnersSheet } from '@/components/jigeiko/AddPartnersSheet';
-import { JigeikoCard } from '@/components/jigeiko/JigeikoCard';
+import { JigeikoRow } from '@/components/jigeiko/JigeikoRow';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useOverlay } from '@/hooks/common/useOverlay';
@@ -22,9 +21,8 @@ export function JigeikoListScreen({ route }: ScreenProps<'JigeikoList'>) {
   const { practiceId } = route.params;
   const query = useJigeikoListData(practiceId);
   const sheet = useOverlay();
-  const emptyState = (
-    <EmptyState icon="people-alt" title={t('jigeiko.emptyTitle')} message={t('jigeiko.emptyMessage')} />
-  );
+  if (!query.data) return <FallbackScreen title={t('jigeiko.title')} query={query} />;
+  const { practice, entries } = query.data;
 
   return (
     <Screen
@@ -39,13 +37,13 @@ export function JigeikoListScreen({ route }: ScreenProps<'JigeikoList'>) {
         />
       }
     >
-      <ScreenList
-        data={query.data?.entries}
-        renderItem={({ item }) => <JigeikoCard entry={item} />}
-        ListHeaderComponent={
-          query.data?.practice.partnerCount ? <ListHeading {...query.data.practice} /> : null
+      <RowGroupList
+        data={entries}
+        renderRow={(entry) => <JigeikoRow entry={entry} />}
+        ListHeaderComponent={entries.length > 0 ? <ListHeading {...practice} /> : null}
+        ListEmptyComponent={
+          <EmptyState icon="people-alt" title={t('jigeiko.emptyTitle')} message={t('jigeiko.emptyMessage')} />
         }
-        ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
       />
       <AddPartnersSheet practiceId={practiceId} control={sheet} />
     </Screen>

@@ -5,12 +5,12 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { Card } from '@/components/common/Card';
 import { EmptyHint } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
+import { RowGroupList } from '@/components/common/RowGroupList';
 import { FallbackScreen, Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
-import { ScreenList } from '@/components/common/ScreenList';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { PersonHistoryCard } from '@/components/registry/PersonHistoryCard';
+import { PersonHistoryRow } from '@/components/registry/PersonHistoryRow';
 import { ProfileCard } from '@/components/registry/ProfileCard';
 import { useDateMetric } from '@/components/registry/useDateMetric';
 import { useFormatters } from '@/hooks/common/useLocalization';
@@ -37,9 +37,9 @@ export function PersonDetailScreen({ navigation, route }: ScreenProps<'PersonDet
   );
   return (
     <Screen hasList header={<StackHeader title={t('person.title')} action={editButton} />}>
-      <ScreenList
+      <RowGroupList
         data={historyFilter === 'advice' ? history.filter(hasAdvice) : history}
-        renderItem={({ item }) => <PersonHistoryCard entry={item} />}
+        renderRow={(entry) => <PersonHistoryRow entry={entry} />}
         ListHeaderComponent={
           <>
             <PersonProfile {...query.data} />

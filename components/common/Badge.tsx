@@ -8,8 +8,6 @@ import { usePalette } from '@/components/theme/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-const MAX_LINE_COUNT = 3;
-
 export type BadgeProps = { label: string; tone?: Tone; icon?: IconName; isOnHero?: boolean };
 
 export function Badge({ label, tone = 'accent', icon, isOnHero }: BadgeProps) {
@@ -19,7 +17,7 @@ export function Badge({ label, tone = 'accent', icon, isOnHero }: BadgeProps) {
   return (
     <View style={[LAYOUT.row, styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size="xs" color={color} />}
-      <AppText variant="badge" color={color} numberOfLines={MAX_LINE_COUNT} style={LAYOUT.shrink}>
+      <AppText variant="badge" color={color} style={LAYOUT.shrink}>
         {label}
       </AppText>
     </View>

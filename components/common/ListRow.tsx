@@ -27,6 +27,8 @@ export type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked'> & {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** Keeps the leading tile beside the title, for a row whose `children` can be many lines. */
+  isTopAligned?: boolean;
   /** Rendered below the subtitle. */
   children?: ReactNode;
   onPress?(): void;
@@ -45,15 +47,17 @@ export function ListRow(props: ListRowProps) {
     icon,
     leading,
     trailing,
+    isTopAligned,
     children,
     onPress,
     ...touchableProps
   } = props;
   const { joinList } = useFormatters();
   const captionText = [subtitle, detail].filter(Boolean).join('\n');
+  const tile = icon ? <IconTile icon={icon} /> : leading;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} /> : leading}
+      {isTopAligned ? <View style={styles.topAligned}>{tile}</View> : tile}
       <View style={LAYOUT.fill}>
         <View style={[LAYOUT.wrappingRow, LAYOUT.spaceBetween]}>
           <View style={LAYOUT.shrink}>
@@ -95,4 +99,5 @@ export function ListRow(props: ListRowProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: SPACING.md },
+  topAligned: { alignSelf: 'flex-start' },
 });

@@ -31,11 +31,11 @@ export function IconTile({ icon, tone = 'accent', size = 'sm', isSolid }: TilePr
   );
 }
 
-export function InitialTile({ text, size = 'sm' }: Pick<TileProps, 'size'> & { text: string }) {
+export function InitialTile({ text }: { text: string }) {
   const [initial = ''] = Array.from(text);
   return (
-    <Tile size={size}>
-      <AppText aria-hidden isCompact variant={size === 'lg' ? 'display' : 'label'} color="accent">
+    <Tile>
+      <AppText aria-hidden isCompact variant="label" color="accent">
         {initial.toUpperCase()}
       </AppText>
     </Tile>
@@ -45,6 +45,5 @@ export function InitialTile({ text, size = 'sm' }: Pick<TileProps, 'size'> & { t
 const styles = StyleSheet.create({
   sm: { width: 36, height: 36, borderRadius: RADIUS.tile },
   md: { width: 48, height: 48, borderRadius: RADIUS.control },
-  lg: { width: 80, height: 80, borderRadius: RADIUS.listCard },
   xl: { width: 88, height: 88, borderRadius: RADIUS.pill },
 });

@@ -36,7 +36,7 @@ export function SelectedPartnerChips({ personIds, onRemove }: SelectedPartnerChi
           key={id}
           text={name}
           label={t('jigeiko.removeSelected', { name })}
-          icon="remove-circle-outline"
+          trailingIcon="remove-circle-outline"
           onPress={() => onRemove(id)}
           style={styles.chip}
         />

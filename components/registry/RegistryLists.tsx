@@ -3,11 +3,10 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
-import { Card } from '@/components/common/Card';
 import { EmptyState, NoResultsState } from '@/components/common/EmptyState';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
 import { QueryFallback, type QueryState } from '@/components/common/QueryFallback';
-import { ScreenList } from '@/components/common/ScreenList';
+import { RowGroupList } from '@/components/common/RowGroupList';
 import { InitialTile } from '@/components/common/Tile';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useDojos } from '@/hooks/registry/useDojos';
@@ -95,16 +94,14 @@ function SearchableList<Item extends { id: string; name: string }>({
   const loadedEmptyState =
     sortedItems.length === 0 ? emptyState : <NoResultsState onClearSearch={onClearSearch} />;
   return (
-    <ScreenList
+    <RowGroupList
       data={[...new Set([...newItems, ...filterByName(sortedItems, searchText)])]}
       filterKey={newItems[0]?.id ?? searchText}
-      renderItem={({ item }) => (
-        <Card variant="rows">
-          <ListRow
-            {...getRowProps(item)}
-            accessory={item.id === newRecordId && <Badge label={t('registry.new')} />}
-          />
-        </Card>
+      renderRow={(item) => (
+        <ListRow
+          {...getRowProps(item)}
+          accessory={item.id === newRecordId && <Badge label={t('registry.new')} />}
+        />
       )}
       ListEmptyComponent={query.data ? loadedEmptyState : <QueryFallback query={query} />}
     />

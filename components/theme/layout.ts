@@ -6,7 +6,7 @@ import { PAGE_GUTTER, SPACING } from './metrics';
 export const LAYOUT = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   wrappingRow: {

@@ -33,5 +33,6 @@ test('the first partner', async ({ app, captureScreen }) => {
   await captureScreen('jigeiko-namesake-dialog');
   await app.closeOverlay(t('common.cancel'));
   await app.closeOverlay(t('common.next'));
+  await app.findControl(new RegExp(`^${t('jigeiko.partner')}.+${name}`)).waitFor();
   await captureScreen('jigeiko-first-entry');
 });

@@ -6,12 +6,14 @@ const MEMO_SENTENCES = {
   ja: '手元が上がるのを待って小手を打ってくる。',
 };
 
-test('the Registry of the sample log', async ({ app, captureScreen }) => {
+test('the Registry of the sample log', async ({ app, locale, captureScreen }) => {
   const { t } = app;
+  const personName = locale.startsWith('ja') ? '森先生' : 'Mori-sensei';
   await app.launchApp({ dataset: 'sample' });
   await app.openTab('Registry');
   await captureScreen('registry-persons');
-  await app.tapControl(/^(Mori-sensei|森先生)/);
+  await app.findField(t('registry.search')).fill(personName);
+  await app.tapControl(personName);
   await captureScreen('registry-person');
   await app.tapControl(t('person.historyFilters.advice'), 'radio');
   await captureScreen('registry-person-advice', app.findText(t('person.history')));
@@ -19,6 +21,7 @@ test('the Registry of the sample log', async ({ app, captureScreen }) => {
   await captureScreen('registry-person-editor');
   await app.goBack();
   await app.goBack();
+  await app.tapControl(t('common.clearSearch'));
   await app.tapControl(t('registry.dojos'), 'radio');
   await captureScreen('registry-dojos');
   await app.tapControl(/^(Seishinkan|誠心館)/);
@@ -39,6 +42,7 @@ test('the first person', async ({ app, page, locale, captureScreen }) => {
   await app.closeOverlay(t('registry.create', { name: LONG_DOJO_NAME }));
   await captureScreen('registry-first-editor');
   await app.saveForm();
+  await app.findControl('Sato').waitFor();
   await captureScreen('registry-first-row');
   await page.clock.fastForward(3000);
   await app.tapControl('Sato');

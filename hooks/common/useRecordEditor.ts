@@ -17,8 +17,6 @@ type RecordEditorOptions<Values, Output> = Omit<EditorOptions<Values, Output>, '
   updateRecord(context: ServiceContext, id: string, changes: Partial<NoInfer<Output>>): Promise<void>;
   deleteRecord(context: ServiceContext, id: string): Promise<void>;
   deletePrompt: DeletePrompt;
-  /** Set when the record's detail screen is below the editor; a delete closes both. */
-  hasDetailScreen?: boolean;
   /** The number of the record's open screens, the editor included. A delete closes all of them. */
   screenCount?: number;
 };
@@ -46,8 +44,7 @@ export function useRecordEditor<Values extends FormValues, Output extends FormVa
   });
 
   async function deleteAndClose() {
-    if (await confirmAndDelete(id, options.deletePrompt))
-      editor.closeScreens(options.hasDetailScreen ? 2 : options.screenCount);
+    if (await confirmAndDelete(id, options.deletePrompt)) editor.closeScreens(options.screenCount);
   }
 
   return { ...editor, deleteAndClose: options.isSaved ? deleteAndClose : null };

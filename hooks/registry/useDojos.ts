@@ -34,7 +34,7 @@ export function useDojoEditor(id: string, dojo: Dojo | null, initialName: string
     updateRecord: updateDojo,
     deleteRecord: deleteDojo,
     deletePrompt: { title: t('dojo.deleteTitle'), message: t('dojo.deleteMessage', { name }) },
-    hasDetailScreen: true,
+    screenCount: 2,
   });
   return useNamesakeGuard(editor, id, useDojos().data);
 }

@@ -51,7 +51,7 @@ export function usePersonEditor(id: string, person: Person | null, initialName: 
     updateRecord: updatePerson,
     deleteRecord: deletePerson,
     deletePrompt: { title: t('person.deleteTitle'), message: t('person.deleteMessage', { name }) },
-    hasDetailScreen: true,
+    screenCount: 2,
   });
   return useNamesakeGuard(editor, id, usePersons().data);
 }

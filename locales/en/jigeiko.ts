@@ -9,7 +9,7 @@ export const jigeiko = {
   removeSelected: 'Remove {{name}}',
   alreadyAdded: 'Already added',
   emptyTitle: 'No partners yet',
-  emptyMessage: 'Jigeiko is free sparring. Add who you sparred with, and keep the advice they gave you.',
+  emptyMessage: 'Jigeiko is free sparring. Add your partners, and keep their advice.',
   stance: 'Opponent’s stance',
   stances: { chudan: 'Chudan', jodan: 'Jodan', nito: 'Nito', hasso: 'Hasso', waki: 'Waki', other: 'Other' },
   notes: 'Notes',

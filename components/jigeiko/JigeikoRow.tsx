@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
-import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { IconTile, InitialTile } from '@/components/common/Tile';
 import { LAYOUT } from '@/components/theme/layout';
@@ -13,7 +12,7 @@ import type { JigeikoSummary } from '@/services/jigeiko/jigeikoQueries';
 
 import { JigeikoText } from './JigeikoText';
 
-export function JigeikoCard({ entry }: { entry: JigeikoSummary }) {
+export function JigeikoRow({ entry }: { entry: JigeikoSummary }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { joinDetails, joinList } = useFormatters();
@@ -22,26 +21,25 @@ export function JigeikoCard({ entry }: { entry: JigeikoSummary }) {
   const reunionText =
     entry.reunionYears === null ? null : t('jigeiko.reunion', { count: entry.reunionYears });
   return (
-    <Card variant="rows">
-      <ListRow
-        label={joinList([title, subtitle, reunionText, entry.advice, entry.notes])}
-        leading={
-          entry.personName === null ? <IconTile icon="person" tone="neutral" /> : <InitialTile text={title} />
-        }
-        title={title}
-        subtitle={subtitle}
-        onPress={() =>
-          navigation.navigate('JigeikoEditor', { practiceId: entry.practiceId, jigeikoId: entry.id })
-        }
-      >
-        {reunionText !== null && (
-          <View style={[LAYOUT.row, styles.detail]}>
-            <Badge tone="info" icon="history" label={reunionText} />
-          </View>
-        )}
-        <JigeikoText advice={entry.advice} notes={entry.notes} maxLineCount={3} />
-      </ListRow>
-    </Card>
+    <ListRow
+      isTopAligned
+      label={joinList([title, subtitle, reunionText, entry.advice, entry.notes])}
+      leading={
+        entry.personName === null ? <IconTile icon="person" tone="neutral" /> : <InitialTile text={title} />
+      }
+      title={title}
+      subtitle={subtitle}
+      onPress={() =>
+        navigation.navigate('JigeikoEditor', { practiceId: entry.practiceId, jigeikoId: entry.id })
+      }
+    >
+      {reunionText !== null && (
+        <View style={[LAYOUT.row, styles.detail]}>
+          <Badge tone="info" icon="history" label={reunionText} />
+        </View>
+      )}
+      <JigeikoText advice={entry.advice} notes={entry.notes} maxLineCount={3} />
+    </ListRow>
   );
 }
 

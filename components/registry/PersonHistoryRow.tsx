@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { IconTile } from '@/components/common/Tile';
 import { JigeikoText } from '@/components/jigeiko/JigeikoText';
@@ -13,15 +12,11 @@ import { SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { PersonHistoryEntry } from '@/services/registry/findPersonDetail';
 
-export function PersonHistoryCard({ entry }: { entry: PersonHistoryEntry }) {
-  return (
-    <Card variant="rows">
-      {entry.recordType === 'bout' ? <BoutRow bout={entry} /> : <JigeikoRow entry={entry} />}
-    </Card>
-  );
+export function PersonHistoryRow({ entry }: { entry: PersonHistoryEntry }) {
+  return entry.recordType === 'bout' ? <BoutHistoryRow bout={entry} /> : <JigeikoHistoryRow entry={entry} />;
 }
 
-function BoutRow({ bout }: { bout: Extract<PersonHistoryEntry, { recordType: 'bout' }> }) {
+function BoutHistoryRow({ bout }: { bout: Extract<PersonHistoryEntry, { recordType: 'bout' }> }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { formatDay, formatMatchName, joinList } = useFormatters();
@@ -29,6 +24,7 @@ function BoutRow({ bout }: { bout: Extract<PersonHistoryEntry, { recordType: 'bo
   const subtitle = formatMatchName(bout);
   return (
     <ListRow
+      isTopAligned
       label={joinList([title, subtitle, t(`bout.results.${bout.result}`)])}
       leading={<IconTile icon="emoji-events" tone="info" />}
       title={title}
@@ -44,7 +40,7 @@ function BoutRow({ bout }: { bout: Extract<PersonHistoryEntry, { recordType: 'bo
   );
 }
 
-function JigeikoRow({ entry }: { entry: Extract<PersonHistoryEntry, { recordType: 'jigeiko' }> }) {
+function JigeikoHistoryRow({ entry }: { entry: Extract<PersonHistoryEntry, { recordType: 'jigeiko' }> }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { formatDay, formatReference, joinDetails, joinList } = useFormatters();
@@ -56,6 +52,7 @@ function JigeikoRow({ entry }: { entry: Extract<PersonHistoryEntry, { recordType
   ]);
   return (
     <ListRow
+      isTopAligned
       label={joinList([title, subtitle, advice, notes])}
       leading={advice === '' ? <IconTile icon="people-alt" tone="neutral" /> : <IconTile icon="forum" />}
       title={title}
