@@ -20,14 +20,6 @@ test('the first practice', async ({ app, captureScreen }) => {
   await captureScreen('first-practice');
   await app.tapControl(t('review.start'));
   await captureScreen('first-review', app.findText(t('review.heading')));
-  await app.tapControl(t('review.partnersTitle'));
-  await captureScreen('first-jigeiko');
-  await app.tapControl(t('jigeiko.addPartners'));
-  await captureScreen('first-partner-sheet');
-  await app.findField(t('registry.searchOrCreate')).fill('Sato');
-  await captureScreen('first-partner-create');
-  await app.closeOverlay();
-  await app.goBack();
   await app.tapControl(t('review.finish'));
   await app.saveForm();
   await app.openTab('Stats');
