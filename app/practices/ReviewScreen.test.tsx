@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPractice, buildReviewedPractice, buildTheme } from '@/test/builders';
 import { listLiveRecords } from '@/test/createTestContext';
-import { buildPressEvent, dispatchEvent, pressButton, renderApp, selectOption } from '@/test/renderApp';
+import {
+  buildPressEvent,
+  dispatchEvent,
+  pressButton,
+  pressElement,
+  renderApp,
+  selectOption,
+} from '@/test/renderApp';
 
 async function openReview(date = '2027-01-09') {
   const app = await renderApp({
@@ -120,11 +127,13 @@ describe('Finish review with an unrated carried theme', () => {
 });
 
 describe('finishing the review of a plan dated after today', () => {
-  it("moves the editor's date to today after the confirmation", async () => {
-    await openReview('2027-01-14');
+  it('moves the practice to today after the confirmation', async () => {
+    const { context } = await openReview('2027-01-14');
     await pressButton('Finish review');
     await pressButton('Move to today');
-    expect(screen.getByRole('radio', { name: 'Sat, Jan 9' })).toBeChecked();
+    expect(await listLiveRecords(context, 'practices')).toMatchObject([
+      { date: '2027-01-09', status: 'reviewed' },
+    ]);
   });
 
   it('changes nothing after Cancel', async () => {
@@ -135,4 +144,60 @@ describe('finishing the review of a plan dated after today', () => {
       { date: '2027-01-14', status: 'planned' },
     ]);
   });
+});
+
+describe('the earlier ratings of a theme', () => {
+  beforeEach(async () => {
+    const practices = [
+      buildReviewedPractice({ id: 'earlier', date: '2027-01-05' }),
+      buildReviewedPractice({ id: 'practice', date: '2027-01-07' }),
+      buildPractice({ id: 'plan' }),
+    ];
+    const themes = [
+      buildTheme({ practiceId: 'earlier', rating: 'soso' }),
+      buildTheme({ rating: 'not' }),
+      buildTheme({ practiceId: 'plan', text: 'New theme' }),
+    ];
+    await renderApp({ records: { practices, themes } });
+    await pressButton('Review');
+  });
+
+  it('are shown oldest first, and not for a new theme', () => {
+    expect(screen.getByLabelText(/^Before/)).toHaveAccessibleName('Before, So-so, Not achieved');
+  });
+
+  it("open the theme's history", async () => {
+    await pressButton(/^Before/);
+    expect(screen.getByText(/^Rated 2 times/)).toBeOnTheScreen();
+  });
+
+  it('are followed by the try number once a carried theme is achieved', async () => {
+    await pressElement(screen.getAllByLabelText('Achieved')[0]);
+    expect(screen.getByText('Achieved on try 2')).toBeOnTheScreen();
+  });
+});
+
+it('returns to Home, not to the form, after Finish review', async () => {
+  await openReview();
+  await pressButton('Finish review');
+  expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
+});
+
+it('is shown again after saving the form that it opened', async () => {
+  await renderApp({ records: { practices: [buildPractice()] } });
+  await pressButton('Review');
+  await pressButton('Add themes');
+  await typeText('Add a theme', 'A');
+  await pressButton('Save');
+  expect(screen.getByText(/0 of 1 rated$/)).toBeOnTheScreen();
+});
+
+it('takes a note on an unplanned evening in four taps', async () => {
+  const { context } = await renderApp();
+  await pressButton('New practice');
+  await pressButton('Review');
+  await typeText('Practice note', 'Decide first');
+  await pressButton('Finish review');
+  expect(await listLiveRecords(context, 'practiceNotes')).toMatchObject([{ text: 'Decide first' }]);
+  expect(await listLiveRecords(context, 'practices')).toMatchObject([{ status: 'reviewed' }]);
 });

@@ -16,8 +16,10 @@ import { StackHeader } from '@/components/common/ScreenHeader';
 import { PartnersRow } from '@/components/jigeiko/PartnersRow';
 import { PracticeNoteField } from '@/components/practices/PracticeNoteField';
 import { PracticeSuburiRow } from '@/components/practices/PracticeSuburiRow';
+import { SkippedPlanRow } from '@/components/practices/SkippedPlanRow';
 import { ThemeRatingCard } from '@/components/practices/ThemeRatingCard';
 import { LAYOUT } from '@/components/theme/layout';
+import { ReviewWorkoutRow } from '@/components/workouts/ReviewWorkoutRow';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useReview, useReviewData } from '@/hooks/practices/useReview';
 import type { ReviewData } from '@/services/practices/findReviewData';
@@ -88,16 +90,10 @@ function ReviewContent({ data }: { data: ReviewData }) {
       )}
       <PracticeNoteField practiceId={practiceId} storedText={data.noteText} />
       <RowGroup>
+        <ReviewWorkoutRow practice={data.practice} />
         <PartnersRow practiceId={practiceId} partnerCount={partnerCount} />
         <PracticeSuburiRow practiceId={practiceId} counts={data.suburiCounts} />
-        {data.isPossiblySkipped && (
-          <ListRow
-            icon="event-busy"
-            title={t('review.skippedTitle')}
-            subtitle={t('review.skippedDetail')}
-            onPress={openEditor}
-          />
-        )}
+        {data.isPossiblySkipped && <SkippedPlanRow practice={data.practice} />}
       </RowGroup>
       {ratedCount < themeCount && <Footnote text={t('review.unratedNotice')} />}
     </Screen>

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { MetricRow } from '@/components/common/MetricRow';
 import { LAYOUT } from '@/components/theme/layout';
 import { useFormatters } from '@/hooks/common/useLocalization';
+import { useWorkoutMetrics } from '@/hooks/workouts/useWorkoutMetrics';
 import type { PracticeSummary } from '@/services/practices/practiceSummaries';
 
 const METRIC_NAMES = ['durationMin', 'avgHr', 'maxHr', 'kcal'] as const;
@@ -13,7 +14,7 @@ const METRIC_NAMES = ['durationMin', 'avgHr', 'maxHr', 'kcal'] as const;
 export function PracticeHero({ practice, onEdit }: { practice: PracticeSummary; onEdit(): void }) {
   const { t } = useTranslation();
   const { formatDay, formatQuantity, formatReference, formatTime, joinDetails } = useFormatters();
-  const metricValues = practice;
+  const metricValues = { ...useWorkoutMetrics(practice), durationMin: practice.durationMin };
   const hasWorkout = practice.workoutId !== null;
   const detail = joinDetails([
     practice.startTime && formatTime(practice.startTime),

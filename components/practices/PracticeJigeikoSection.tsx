@@ -8,10 +8,9 @@ import { RowGroup } from '@/components/common/Card';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { IconTile, InitialTile } from '@/components/common/Tile';
 import { Touchable } from '@/components/common/Touchable';
+import { JigeikoText } from '@/components/jigeiko/JigeikoText';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
-import type { Palette } from '@/components/theme/palette';
-import { useStyles } from '@/components/theme/usePalette';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { deduplicateBy } from '@/lib/collections';
 import type { PracticePageData } from '@/services/practices/findPracticePageData';
@@ -29,7 +28,6 @@ export function PracticeJigeikoSection({
 }: Pick<PracticePageData, 'practice' | 'jigeikoEntries'>) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { joinDetails, joinList } = useFormatters();
   const openList = () => navigation.navigate('JigeikoList', { practiceId: practice.id });
 
@@ -69,7 +67,6 @@ export function PracticeJigeikoSection({
 function QuotedEntryRow({ entry }: { entry: JigeikoEntry }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { id: jigeikoId, practiceId, personName, advice, notes } = entry;
   const name = personName ?? t('common.deleted');
   return (
@@ -79,21 +76,14 @@ function QuotedEntryRow({ entry }: { entry: JigeikoEntry }) {
       style={styles.row}
     >
       {personName === null ? <IconTile icon="person" tone="neutral" /> : <InitialTile text={name} />}
-      <View style={[LAYOUT.fill, LAYOUT.tightStack]}>
+      <View style={LAYOUT.fill}>
         <AppText variant="label">{name}</AppText>
-        {advice !== '' && (
-          <View style={styles.quotation}>
-            <AppText>{advice}</AppText>
-          </View>
-        )}
-        {notes !== '' && <AppText color="secondary">{notes}</AppText>}
+        <JigeikoText advice={advice} notes={notes} />
       </View>
     </Touchable>
   );
 }
 
-const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.md },
-    quotation: { paddingLeft: SPACING.sm, borderLeftWidth: 3, borderLeftColor: palette.fill.accent },
-  });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.md },
+});

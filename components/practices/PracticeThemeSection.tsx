@@ -46,6 +46,7 @@ export function PracticeThemeSection({ practiceId, themes, onAddThemes }: Practi
 }
 
 function RatedThemeRow({ theme }: { theme: PracticeTheme }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { joinList } = useFormatters();
   const tryNumber = findAchievedTryNumber(theme);
@@ -56,6 +57,7 @@ function RatedThemeRow({ theme }: { theme: PracticeTheme }) {
       label={joinList([theme.text, t(`rating.${theme.rating}`), carryLabel])}
       leading={<RatingMark rating={theme.rating} size="md" />}
       title={theme.text}
+      onPress={() => navigation.navigate('ThemeHistory', { text: theme.text })}
       accessory={
         tryNumber === null ? (
           <CarriedBadge theme={theme} />

@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/common/useLocalization';
 import type { Rating } from '@/lib/schemas/entities';
 
 const MAX_VISIBLE_MARK_COUNT = 5;
-const SYMBOL_SIZES = { sm: 14, md: 17 };
+const SYMBOL_SIZES = { xs: 13, sm: 14, md: 17 };
 
 export const SELECTABLE_RATINGS: Rating[] = ['achieved', 'soso', 'not'];
 
@@ -69,6 +69,7 @@ export function RatingMarks({ ratings }: { ratings: Rating[] }) {
 
 const styles = StyleSheet.create({
   marks: { gap: SPACING.xs },
+  xs: { width: 20, height: 20, borderRadius: RADIUS.mark },
   sm: { width: 22, height: 22, borderRadius: RADIUS.mark },
   md: { width: 28, height: 28, borderRadius: RADIUS.mark },
 });

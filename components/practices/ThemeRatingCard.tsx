@@ -8,7 +8,7 @@ import { LAYOUT } from '@/components/theme/layout';
 import type { Rating } from '@/lib/schemas/entities';
 import type { ReviewTheme } from '@/services/practices/findReviewData';
 
-import { CarriedBadge } from './CarriedBadge';
+import { EarlierRatingsRow } from './EarlierRatingsRow';
 import { RatingButton } from './RatingButton';
 import { SELECTABLE_RATINGS } from './RatingMark';
 
@@ -21,10 +21,8 @@ export function ThemeRatingCard({ theme, onRate }: ThemeRatingCardProps) {
     <Card>
       <View style={LAYOUT.tightStack}>
         <AppText variant="heading">{text}</AppText>
-        {theme.carriedFromId !== null && (
-          <View style={LAYOUT.wrappingRow}>
-            <CarriedBadge theme={theme} />
-          </View>
+        {(theme.carriedFromId !== null || theme.earlierRatings.length > 0) && (
+          <EarlierRatingsRow theme={theme} />
         )}
       </View>
       <Columns role="radiogroup" aria-label={text} minColumnWidth={76}>

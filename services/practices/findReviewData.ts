@@ -2,6 +2,7 @@ import { findCarryOverExclusion, type PracticeTheme, type ThemedPractice } from 
 import { compareStrings } from '@/lib/collections';
 import type { Practice } from '@/lib/schemas/entities';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
+import { listEarlierRatings } from '@/services/themeHistory/lastRatings';
 
 import { loadCarryOverLog } from './carryOver';
 import { findPracticeDetail } from './findPracticeDetail';
@@ -61,9 +62,14 @@ export async function findReviewData(context: ServiceContext, practiceId: string
   if (!detail) return null;
   const { practice, themes } = detail;
   const exclusions = await listExclusions(context, practice, themes);
+  const earlierRatings = await listEarlierRatings(context, practice, themes);
   return {
     ...detail,
-    themes: themes.map((theme, index) => ({ ...theme, exclusion: exclusions[index] ?? null })),
+    themes: themes.map((theme, index) => ({
+      ...theme,
+      exclusion: exclusions[index] ?? null,
+      earlierRatings: earlierRatings[index] ?? [],
+    })),
     isPossiblySkipped: await isPossiblySkipped(context, practice),
   };
 }
