@@ -83,7 +83,7 @@ export function FreeTextInput({
         variant={variant}
         defaultValue={nativeState.defaultValue}
         onChangeText={changeText}
-        style={[style, styles.input]}
+        style={[style, styles.input, inputProps.multiline && styles.multilineInput]}
         {...inputProps}
       />
     </View>
@@ -92,6 +92,8 @@ export function FreeTextInput({
 
 const styles = StyleSheet.create({
   container: { flexDirection: 'row' },
-  sizingText: { width: '100%', marginRight: '-100%', opacity: 0, pointerEvents: 'none' },
+  sizingText: { width: '100%', flexShrink: 0, opacity: 0, pointerEvents: 'none' },
   input: { width: '100%' },
+  // Moves the input over sizingText. With a negative margin, Yoga would reuse its measurement after a change of width.
+  multilineInput: { position: 'relative', left: '-100%', flexShrink: 0 },
 });
