@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren } from 'react';
@@ -16,6 +17,7 @@ export function AppearanceProvider({
   const deviceColorScheme = useColorScheme();
   const isDark = (appearance === 'system' ? deviceColorScheme : appearance) === 'dark';
   const palette = isDark ? PALETTES.dark : PALETTES.light;
+  const barContentStyle = isDark ? 'light' : 'dark';
 
   useEffect(
     () => setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
@@ -25,7 +27,8 @@ export function AppearanceProvider({
 
   return (
     <PaletteContext value={palette}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       {children}
     </PaletteContext>
   );
