@@ -1,6 +1,10 @@
+// Expo compiles only this file. tsx compiles the TypeScript plugin that it imports.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import packageJson from './package.json';
+import { withPrivacyPolicyActivity } from './plugins/withPrivacyPolicyActivity';
 
 const APPLICATION_ID = 'com.keikocho.app';
 const ICON_BACKGROUND_COLOR = '#0B3B2E';
@@ -74,7 +78,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // A build with the iOS 27 SDK crashes at launch without the scene lifecycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { minSdkVersion: 26 } }],
     [
       'expo-font',
       {
@@ -88,10 +93,12 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: ICON_BACKGROUND_COLOR },
     ],
     ['@kingstinct/react-native-healthkit', { ...HEALTH_USAGE_DESCRIPTIONS.en, background: false }],
-    'react-native-health-connect',
     'react-native-cloud-storage',
   ],
-  extra: { googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID },
+  extra: {
+    googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID,
+    privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
+  },
 };
 
-export default config;
+export default withPrivacyPolicyActivity(config);

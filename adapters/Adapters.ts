@@ -17,7 +17,7 @@ export type Adapters = {
   generateId(): string;
   /** Milliseconds since the Unix epoch. */
   getCurrentTime(): number;
-  /** Sets the color scheme of system views, such as pickers and the navigation bar. */
+  /** Sets the color scheme of system views, such as pickers. */
   setColorScheme(colorScheme: 'light' | 'dark' | 'unspecified'): void;
   dateTimePicker: DateTimePicker;
   workoutSource: WorkoutSource;
@@ -28,4 +28,6 @@ export type Adapters = {
   fileSharing: FileSharing;
   filePicker: FilePicker;
   storeReview: StoreReview;
+  /** Absent in a build without PRIVACY_POLICY_URL. */
+  privacyPolicyUrl?: string;
 };

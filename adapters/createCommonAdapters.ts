@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Appearance } from 'react-native';
 
@@ -27,5 +28,6 @@ export function createCommonAdapters(storageName: string): CommonAdapters {
     fileSharing: expoFileSharing,
     filePicker: expoFilePicker,
     storeReview: expoStoreReview,
+    privacyPolicyUrl: Constants.expoConfig?.extra?.privacyPolicyUrl,
   };
 }

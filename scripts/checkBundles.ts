@@ -9,7 +9,7 @@ import { EMBEDDED_FONTS } from '@/app.config';
 import { sumBy } from '@/lib/collections';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-const MAX_BYTE_COUNT = 7 * BYTES_PER_MEGABYTE;
+const MAX_BYTE_COUNT = 6.5 * BYTES_PER_MEGABYTE;
 const OUTPUT_DIRECTORY = path.resolve('dist');
 
 // Source map paths start with a slash and are relative to the project root.

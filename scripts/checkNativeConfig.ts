@@ -1,6 +1,5 @@
 // Generates both native projects in a temporary directory and checks what the stores will see.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -9,22 +8,21 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import { version } from '@/package.json';
 
-const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets'];
+import { runExpoCommand } from './runExpoCommand';
+
+const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins', 'locales'];
 const IOS_DIRECTORY = 'ios/Keikocho';
 const INFO_PLIST_PATH = `${IOS_DIRECTORY}/Info.plist`;
-const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
-const RESOURCE_DIRECTORY = 'android/app/src/main/res';
+const ANDROID_DIRECTORY = 'android/app/src/main';
+const MANIFEST_PATH = `${ANDROID_DIRECTORY}/AndroidManifest.xml`;
+const RESOURCE_DIRECTORY = `${ANDROID_DIRECTORY}/res`;
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'keikocho-prebuild-'));
 
 function runPrebuild(): void {
   for (const input of PREBUILD_INPUTS) cpSync(input, path.join(outputDirectory, input), { recursive: true });
   symlinkSync(path.resolve('node_modules'), path.join(outputDirectory, 'node_modules'), 'junction');
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
-    cwd: outputDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: 'inherit',
-  });
+  runExpoCommand(['prebuild', '--no-install'], outputDirectory);
 }
 
 /** Removes the whitespace between XML tags, so that a fragment can span several lines of the file. */
@@ -52,6 +50,13 @@ function checkAppSettings(): void {
   assertFileContains('android/app/build.gradle', [`versionName "${version}"`]);
   assertFileContains('android/gradle.properties', ['android.minSdkVersion=26']);
   assertFileContains(MANIFEST_PATH, ['android:screenOrientation="portrait"']);
+}
+
+function checkSceneLifecycle(): void {
+  assertFileContains(INFO_PLIST_PATH, [
+    '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+  ]);
+  assertFileContains(`${IOS_DIRECTORY}/AppDelegate.swift`, ['ExpoReactNativeFactoryProvider']);
 }
 
 function checkNames(): void {
@@ -150,10 +155,36 @@ async function checkAndroidPermissions(): Promise<void> {
   ]);
 }
 
+function checkPrivacyPolicyActivity(): void {
+  const activityName = 'keikocho.privacy.PrivacyPolicyActivity';
+  const rationaleAction = 'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE';
+  // One fragment, because Android requires an alias to follow its target.
+  const expectedElements = [
+    `<activity android:name="${activityName}" android:exported="true"`,
+    ' android:theme="@style/Theme.AppCompat.DayNight.NoActionBar">',
+    `<intent-filter><action android:name="${rationaleAction}"/></intent-filter></activity>`,
+    '<activity-alias android:name="ViewPermissionUsageActivity" android:exported="true"',
+    ` android:targetActivity="${activityName}"`,
+    ' android:permission="android.permission.START_VIEW_PERMISSION_USAGE">',
+    '<intent-filter><action android:name="android.intent.action.VIEW_PERMISSION_USAGE"/>',
+    '<category android:name="android.intent.category.HEALTH_PERMISSIONS"/></intent-filter>',
+  ];
+  assertFileContains(MANIFEST_PATH, [expectedElements.join('')]);
+  const handlerCount = readGeneratedFile(MANIFEST_PATH).split(rationaleAction).length - 1;
+  assert.equal(handlerCount, 1, `${rationaleAction} has ${handlerCount} handlers; expected 1`);
+
+  assertFileContains(`${ANDROID_DIRECTORY}/java/keikocho/privacy/PrivacyPolicyActivity.kt`, [
+    'package keikocho.privacy',
+    'android_asset/privacy-policy.html',
+  ]);
+  assertFileContains(`${ANDROID_DIRECTORY}/assets/privacy-policy.html`, ['Health Connect', 'ヘルスコネクト']);
+}
+
 async function checkNativeConfig(): Promise<void> {
   try {
     runPrebuild();
     checkAppSettings();
+    checkSceneLifecycle();
     checkNames();
     checkLocales();
     checkIcons();
@@ -161,6 +192,7 @@ async function checkNativeConfig(): Promise<void> {
     checkHealthUsageDescriptions();
     checkEntitlements();
     await checkAndroidPermissions();
+    checkPrivacyPolicyActivity();
     console.log('The generated iOS and Android projects have the expected configuration.');
   } finally {
     rmSync(outputDirectory, { recursive: true, force: true });

@@ -2,6 +2,7 @@ import './preview.css';
 
 import type { Adapters } from '@/adapters/Adapters';
 import type { PickedFile } from '@/adapters/files/FilePicker';
+import { renderPrivacyPolicy } from '@/plugins/renderPrivacyPolicy';
 
 import { BrowserPicker } from './BrowserPicker';
 
@@ -36,4 +37,5 @@ export const browserAdapters = {
     openAppSettings: async () => window.alert('On a phone, this opens the system settings.'),
   },
   storeReview: { requestReview: async () => console.info('requestReview was called') },
+  privacyPolicyUrl: URL.createObjectURL(new Blob([renderPrivacyPolicy()], { type: 'text/html' })),
 } satisfies Partial<Adapters>;
