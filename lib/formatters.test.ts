@@ -46,7 +46,7 @@ it.each([
 it.each([
   ['dayWithYear', 'Sun 20 Dec 2026'],
   ['monthAndDay', '20 Dec'],
-  ['fullDate', '20 Dec 2026'],
+  ['fullDate', '20\u00a0Dec 2026'],
 ])('puts the day first in the pattern %s for regionCode GB', (patternKey, expected) => {
   expect(createTestFormatters('en', { regionCode: 'GB' }).formatDate('2026-12-20', patternKey)).toBe(
     expected,

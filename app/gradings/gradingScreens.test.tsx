@@ -115,7 +115,7 @@ describe('the result', () => {
     await openNewGrading();
     for (const part of ['Jitsugi', 'Kata', 'Written']) await selectPartOutcome(part, 'Fail');
     await selectOption('Passed');
-    expect(screen.getByText('You failed a part, which suggests Failed.')).toBeOnTheScreen();
+    expect(screen.getByText('The parts suggest Failed')).toBeOnTheScreen();
   });
 });
 

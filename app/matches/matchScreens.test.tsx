@@ -75,7 +75,7 @@ describe('a bout', () => {
   it('shows a hint when the result contradicts the points', async () => {
     await selectOption('Win');
     for (const technique of ['Men', 'Do']) await pressButton(`Conceded: add ${technique}`);
-    expect(screen.getByText('The points suggest a loss.')).toBeOnTheScreen();
+    expect(screen.getByText('The points suggest a loss')).toBeOnTheScreen();
   });
 
   it('shows no hint for a win without points', async () => {

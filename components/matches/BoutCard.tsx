@@ -26,7 +26,7 @@ export function BoutResultBadge({ result }: Pick<Bout, 'result'>) {
 export function BoutCard({ bout, onPress }: { bout: BoutSummary; onPress(): void }) {
   const { t } = useTranslation();
   const { formatReference, joinList } = useFormatters();
-  const title = formatReference(bout.personName, bout.deletedPersonId) ?? t('bout.opponent');
+  const title = formatReference(bout.personName, bout.deletedPersonId) ?? t('bout.noOpponent');
   const position = t(`bout.positions.${bout.teamPosition ?? 'individual'}`);
   const pointLabels = BOUT_SIDES.flatMap((side) => [
     t(`bout.${side}`),

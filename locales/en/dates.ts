@@ -2,7 +2,8 @@ export const datePatterns = {
   day: 'EEE, MMM d',
   dayWithYear: 'EEE, MMM d, yyyy',
   monthAndDay: 'MMM d',
-  fullDate: 'MMM d, yyyy',
+  // A full date appears in sentences, so a no-break space joins the day to the month.
+  fullDate: 'MMM\u00a0d, yyyy',
   monthAndYear: 'MMMM yyyy',
   month: 'MMM',
   monthWithYear: 'MMM yyyy',
@@ -20,5 +21,5 @@ export const dayFirstDatePatterns: typeof datePatterns = {
   day: 'EEE d MMM',
   dayWithYear: 'EEE d MMM yyyy',
   monthAndDay: 'd MMM',
-  fullDate: 'd MMM yyyy',
+  fullDate: 'd\u00a0MMM yyyy',
 };

@@ -28,10 +28,7 @@ export const grading = {
   notTaken: 'Not taken',
   result: 'Result',
   results: { pending: 'Pending', passed: 'Passed', failed: 'Failed' },
-  resultHints: {
-    passed: 'You passed every part, which suggests Passed.',
-    failed: 'You failed a part, which suggests Failed.',
-  },
+  resultHints: { passed: 'The parts suggest Passed', failed: 'The parts suggest Failed' },
   reflection: 'Reflection',
   reflectionPlaceholder: 'What will you take into the next one?',
   deleteTitle: 'Delete this grading?',

@@ -23,6 +23,7 @@ export const bout = {
   title: 'Bout',
   add: 'Add bout',
   opponent: 'Opponent',
+  noOpponent: 'Opponent not set',
   scored: 'Scored',
   conceded: 'Conceded',
   addPoint: '{{side}}: add {{technique}}',
@@ -31,9 +32,9 @@ export const bout = {
   result: 'Result',
   results: { win: 'Win', loss: 'Loss', draw: 'Draw' },
   resultHints: {
-    win: 'The points suggest a win.',
-    loss: 'The points suggest a loss.',
-    draw: 'The points suggest a draw.',
+    win: 'The points suggest a win',
+    loss: 'The points suggest a loss',
+    draw: 'The points suggest a draw',
   },
   teamPosition: 'Team position',
   positions: {

@@ -28,10 +28,7 @@ export const grading = {
   notTaken: '未受審',
   result: '結果',
   results: { pending: '結果待ち', passed: '合格', failed: '不合格' },
-  resultHints: {
-    passed: '全科目に合格しています。結果をご確認ください。',
-    failed: '不合格の科目があります。結果をご確認ください。',
-  },
+  resultHints: { passed: '全科目に合格しています', failed: '不合格の科目があります' },
   reflection: '反省・所感',
   reflectionPlaceholder: '次に生かしたいこと',
   deleteTitle: 'この審査を削除しますか？',

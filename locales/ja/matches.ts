@@ -23,6 +23,7 @@ export const bout = {
   title: '対戦',
   add: '対戦を追加',
   opponent: '対戦相手',
+  noOpponent: '対戦相手は未設定',
   scored: '取った一本',
   conceded: '取られた一本',
   addPoint: '{{side}}に{{technique}}を追加',
@@ -31,9 +32,9 @@ export const bout = {
   result: '勝敗',
   results: { win: '勝ち', loss: '負け', draw: '引き分け' },
   resultHints: {
-    win: '本数では勝ちになります。',
-    loss: '本数では負けになります。',
-    draw: '本数では引き分けになります。',
+    win: '本数では勝ちです',
+    loss: '本数では負けです',
+    draw: '本数では引き分けです',
   },
   teamPosition: 'ポジション',
   positions: {
