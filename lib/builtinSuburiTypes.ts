@@ -8,3 +8,8 @@ export const BUILTIN_SUBURI_TYPE_IDS = [
   'kote',
   'do',
 ] as const;
+
+/** Returns `typeId` narrowed to the built-in ids, or undefined for a custom type. */
+export function findBuiltinSuburiTypeId(typeId: string) {
+  return BUILTIN_SUBURI_TYPE_IDS.find((builtinId) => builtinId === typeId);
+}

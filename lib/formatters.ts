@@ -3,7 +3,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import type { TFunction } from 'i18next';
 
-import { BUILTIN_SUBURI_TYPE_IDS } from '@/lib/builtinSuburiTypes';
+import { findBuiltinSuburiTypeId } from '@/lib/builtinSuburiTypes';
 import {
   countDaysBetween,
   parseIsoDate,
@@ -94,8 +94,13 @@ export function createFormatters({ t, language, regionCode, is24Hour, today }: F
     formatMatchName: ({ eventName, kind }: Pick<Match, 'eventName' | 'kind'>): string =>
       eventName || t(`match.kinds.${kind}`),
     formatSuburiType({ id, name }: SuburiType): string {
-      const builtinId = BUILTIN_SUBURI_TYPE_IDS.find((typeId) => typeId === id);
+      const builtinId = findBuiltinSuburiTypeId(id);
       return builtinId ? t(`suburi.types.${builtinId}`) : name;
+    },
+    /** The subtitle of a type, or an empty string when it has none. */
+    formatSuburiExplanation({ id }: SuburiType): string {
+      const builtinId = findBuiltinSuburiTypeId(id);
+      return builtinId ? t(`suburi.typeExplanations.${builtinId}`) : '';
     },
     formatQuantity: (
       value: number,

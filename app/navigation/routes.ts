@@ -12,8 +12,8 @@ export type StackParamList = {
   PracticeEditor: { practiceId?: string; date?: IsoDate; themeText?: string };
   PracticePage: { practiceId: string };
   Review: { practiceId: string };
-  /** Quick suburi when `practiceId` is absent. */
-  Suburi: { practiceId?: string };
+  /** Without `practiceId`, the Quick suburi of `date`, which defaults to today. */
+  Suburi: { practiceId?: string; date?: IsoDate };
   JigeikoList: { practiceId: string };
   JigeikoEditor: { practiceId: string; jigeikoId: string };
   /** Links the chosen workout to `practiceId` when it is present. */

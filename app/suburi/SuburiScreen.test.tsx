@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildSuburiEntry, buildSuburiType } from '@/test/builders';
+import { buildPractice, buildSuburiEntry, buildSuburiType } from '@/test/builders';
 import { listLiveRecords } from '@/test/createTestContext';
 import {
   buildPressEvent,
@@ -89,6 +89,63 @@ describe('the day stepper', () => {
   });
 });
 
+describe('Quick suburi past midnight', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderApp({
+      now: '2027-01-09T23:59',
+      records: { suburiEntries: [buildSuburiEntry({ count: 50 })] },
+    });
+    await pressButton('Quick suburi');
+    app.context.clock.advanceTime(60_000);
+    await advanceTimers(60_000);
+  });
+
+  it('keeps counting on its date', async () => {
+    await pressButton('Increase Men');
+    expect(await listLiveRecords(app.context, 'suburiEntries')).toMatchObject([
+      { date: '2027-01-09', count: 51 },
+    ]);
+  });
+
+  it('moves to the new date when the app is foregrounded', async () => {
+    await app.setAppState('active');
+    expect(screen.getByLabelText('Men count')).toHaveDisplayValue('0');
+  });
+
+  it('keeps a date that the user stepped to when the app is foregrounded', async () => {
+    await pressButton('Previous day');
+    await app.setAppState('active');
+    expect(screen.getByText('Fri, Jan 8')).toBeOnTheScreen();
+  });
+});
+
+describe("the practice's part of Home's total", () => {
+  beforeEach(async () => {
+    const suburiEntries = [
+      buildSuburiEntry({ count: 148 }),
+      buildSuburiEntry({ practiceId: 'practice', count: 211 }),
+    ];
+    await renderApp({ records: { practices: [buildPractice({ id: 'practice' })], suburiEntries } });
+    await pressButton('Today’s suburi, 359');
+  });
+
+  it('is included in the total of Quick suburi', () => {
+    expect(screen.getByText('359')).toBeOnTheScreen();
+  });
+
+  it("opens the practice's counters", async () => {
+    await pressButton('211 at practice');
+    expect(screen.getByLabelText('Men count')).toHaveDisplayValue('211');
+  });
+});
+
+it('explains a built-in type in English', async () => {
+  await openQuickSuburi();
+  expect(screen.getByText('Left and right head cuts')).toBeOnTheScreen();
+});
+
 describe('a custom type', () => {
   async function openSuburiTypes(suburiTypes = []) {
     await renderApp({ records: { suburiTypes } });
@@ -113,6 +170,22 @@ describe('a custom type', () => {
     await typeText('Name', 'B');
     await pressButton('Save');
     expect(screen.getByRole('button', { name: 'B' })).toBeOnTheScreen();
+  });
+
+  it('is refused with the name of an existing type', async () => {
+    await openSuburiTypes();
+    await pressButton('Add a type');
+    await typeText('Name', 'men');
+    await pressButton('Save');
+    expect(screen.getByText('There is already a type with this name.')).toBeOnTheScreen();
+  });
+
+  it('can change the case of its own name', async () => {
+    await openSuburiTypes([buildSuburiType({ name: 'katate' })]);
+    await pressButton('katate');
+    await typeText('Name', 'Katate');
+    await pressButton('Save');
+    expect(screen.getByRole('button', { name: 'Katate' })).toBeOnTheScreen();
   });
 
   it('can be deleted', async () => {

@@ -5,20 +5,24 @@ import { EditorScreen } from '@/components/common/EditorScreen';
 import { FallbackScreen } from '@/components/common/Screen';
 import { TextField } from '@/components/fields/TextField';
 import { useRecord, useRecordId } from '@/hooks/common/useRecord';
-import { useSuburiTypeEditor } from '@/hooks/suburi/useSuburi';
+import { useSuburiTypeEditor, useSuburiTypes } from '@/hooks/suburi/useSuburi';
 import type { SuburiType } from '@/lib/schemas/entities';
 
 export function SuburiTypeEditorScreen({ route }: ScreenProps<'SuburiTypeEditor'>) {
   const { t } = useTranslation();
   const typeId = useRecordId(route.params.typeId);
-  const query = useRecord('suburiTypes', typeId);
-  if (query.data === undefined) return <FallbackScreen title={t('suburi.typeTitle')} query={query} />;
-  return <SuburiTypeForm typeId={typeId} type={query.data} />;
+  const typeQuery = useRecord('suburiTypes', typeId);
+  const listQuery = useSuburiTypes();
+  if (typeQuery.data === undefined) return <FallbackScreen title={t('suburi.typeTitle')} query={typeQuery} />;
+  if (!listQuery.data) return <FallbackScreen title={t('suburi.typeTitle')} query={listQuery} />;
+  return <SuburiTypeForm typeId={typeId} type={typeQuery.data} liveTypes={listQuery.data} />;
 }
 
-function SuburiTypeForm({ typeId, type }: { typeId: string; type: SuburiType | null }) {
+type SuburiTypeFormProps = { typeId: string; type: SuburiType | null; liveTypes: SuburiType[] };
+
+function SuburiTypeForm({ typeId, type, liveTypes }: SuburiTypeFormProps) {
   const { t } = useTranslation();
-  const editor = useSuburiTypeEditor(typeId, type);
+  const editor = useSuburiTypeEditor(typeId, type, liveTypes);
   return (
     <EditorScreen title={t('suburi.typeTitle')} editor={editor}>
       <TextField

@@ -12,7 +12,7 @@ import { useSuburiTypes } from '@/hooks/suburi/useSuburi';
 
 export function SuburiTypesScreen({ navigation }: ScreenProps<'SuburiTypes'>) {
   const { t } = useTranslation();
-  const { formatSuburiType } = useFormatters();
+  const { formatSuburiType, formatSuburiExplanation } = useFormatters();
   const query = useSuburiTypes();
   if (!query.data) return <FallbackScreen title={t('suburi.typesTitle')} query={query} />;
 
@@ -43,6 +43,7 @@ export function SuburiTypesScreen({ navigation }: ScreenProps<'SuburiTypes'>) {
             key={type.id}
             leading={<IconTile icon="repeat" tone="neutral" />}
             title={formatSuburiType(type)}
+            subtitle={formatSuburiExplanation(type)}
           />
         ))}
       </RowGroup>

@@ -23,9 +23,9 @@ const MAX_LARGE_DIGIT_COUNT = 3;
 /** The text being typed, and the count from before the first keystroke. */
 type Draft = { text: string; initialCount: number; errorKey?: string };
 
-type CounterRowProps = { name: string; count: number; onChange(count: number): void };
+type CounterRowProps = { name: string; explanation: string; count: number; onChange(count: number): void };
 
-export function CounterRow({ name, count, onChange }: CounterRowProps) {
+export function CounterRow({ name, explanation, count, onChange }: CounterRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [draft, setDraft] = useState<Draft | null>(null);
@@ -50,9 +50,14 @@ export function CounterRow({ name, count, onChange }: CounterRowProps) {
   return (
     <View style={styles.container}>
       <View style={LAYOUT.wrappingRow}>
-        <AppText variant="label" style={[LAYOUT.fill, { minWidth: MIN_NAME_WIDTH * fontScale }]}>
-          {name}
-        </AppText>
+        <View accessible style={[LAYOUT.fill, { minWidth: MIN_NAME_WIDTH * fontScale }]}>
+          <AppText variant="label">{name}</AppText>
+          {explanation !== '' && (
+            <AppText variant="caption" color="secondary">
+              {explanation}
+            </AppText>
+          )}
+        </View>
         <View style={styles.controls}>
           <StepButton
             direction={-1}

@@ -4,9 +4,17 @@ import { useOptimisticValues } from '@/hooks/common/useOptimisticValues';
 import { useRecordEditor } from '@/hooks/common/useRecordEditor';
 import { useServiceMutation } from '@/hooks/common/useServiceMutation';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
+import type { IsoDate } from '@/lib/dates';
+import { isSuburiTypeNameTaken } from '@/lib/isSuburiTypeNameTaken';
 import type { SuburiType } from '@/lib/schemas/entities';
 import { suburiTypeFormSchema } from '@/lib/schemas/forms';
-import { listSuburiCounts, setSuburiCount, type SuburiSession } from '@/services/suburi/suburiCounts';
+import { listPracticeSuburiTotals } from '@/services/suburi/listPracticeSuburiTotals';
+import {
+  getQuickSuburiTotal,
+  listSuburiCounts,
+  setSuburiCount,
+  type SuburiSession,
+} from '@/services/suburi/suburiCounts';
 import {
   createSuburiType,
   deleteSuburiType,
@@ -18,6 +26,10 @@ export function useSuburiCounts(requestedSession: SuburiSession) {
   const query = useServiceQuery(['suburiCounts', requestedSession], async (context) => ({
     session: requestedSession,
     rows: await listSuburiCounts(context, requestedSession),
+    practiceTotals:
+      requestedSession.practiceId === null
+        ? await listPracticeSuburiTotals(context, requestedSession.date)
+        : [],
   }));
   const counts = useOptimisticValues<number>();
   const writeCount = useServiceMutation(setSuburiCount);
@@ -27,7 +39,6 @@ export function useSuburiCounts(requestedSession: SuburiSession) {
 
   return {
     query,
-    session,
     rows: rows.map(({ type, count }) => ({
       key: toRowKey(type.id),
       type,
@@ -38,18 +49,27 @@ export function useSuburiCounts(requestedSession: SuburiSession) {
   };
 }
 
+export function useQuickSuburiTotal(date: IsoDate) {
+  return useServiceQuery(['quickSuburiTotal', date], (context) => getQuickSuburiTotal(context, date));
+}
+
 export function useSuburiTypes() {
   return useServiceQuery(['suburiTypeList'], listSuburiTypes);
 }
 
-export function useSuburiTypeEditor(id: string, type: SuburiType | null) {
+export function useSuburiTypeEditor(id: string, type: SuburiType | null, liveTypes: SuburiType[]) {
   const { t } = useTranslation();
   const storedValues = { name: type?.name ?? '' };
+  const otherTypes = liveTypes.filter((liveType) => liveType.id !== id);
+  const schema = suburiTypeFormSchema.refine(({ name }) => !isSuburiTypeNameTaken(name, otherTypes), {
+    path: ['name'],
+    error: 'suburiTypeExists',
+  });
   return useRecordEditor({
     tableName: 'suburiTypes',
     id,
     isSaved: type !== null,
-    schema: suburiTypeFormSchema,
+    schema,
     storedValues,
     createRecord: createSuburiType,
     updateRecord: updateSuburiType,

@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 
 import type { DateRange, IsoDate } from '@/lib/dates';
-import type { ServiceContext } from '@/services/ServiceContext';
+import { buildCountedCondition } from '@/services/practices/practiceConditions';
+import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
 export type DailySuburiTotal = { date: IsoDate; totalCount: number };
 
-/** Adds Quick suburi and the suburi of live practices. Dates without entries are omitted. */
+/** Adds Quick suburi and the suburi of the practices that count. Dates without entries are omitted. */
 export async function listDailySuburiTotals(
-  { database }: ServiceContext,
+  context: ServiceContext,
   { startDate, endDate }: DateRange,
 ): Promise<DailySuburiTotal[]> {
   // An entry of a practice is dated by the practice: a sync can merge an entry that predates a date change.
@@ -18,8 +19,8 @@ export async function listDailySuburiTotals(
       union all
       select practices.date, suburiEntries.count from practices
       join suburiEntries on suburiEntries.practiceId = practices.id
-      where practices.date between ${startDate} and ${endDate}
+      where practices.date between ${startDate} and ${endDate} and ${buildCountedCondition(getToday(context))}
     ) group by date order by date
-  `.execute(database);
+  `.execute(context.database);
   return rows;
 }

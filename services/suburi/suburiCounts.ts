@@ -33,6 +33,11 @@ export async function listSuburiCounts(
     .map((type) => ({ type, count: sumBy(entriesByTypeId.get(type.id) ?? [], (entry) => entry.count) }));
 }
 
+export async function getQuickSuburiTotal(context: ServiceContext, date: IsoDate): Promise<number> {
+  const entries = await selectEntries(context, { practiceId: null, date }).execute();
+  return sumBy(entries, (entry) => entry.count);
+}
+
 async function resolveSessionDate(context: ServiceContext, session: SuburiSession): Promise<IsoDate> {
   if (session.practiceId !== null) return (await getRecord(context, 'practices', session.practiceId)).date;
   assertDateNotAfterTomorrow(context, session.date);
