@@ -9,15 +9,15 @@ export type StatsPeriod = (typeof STATS_PERIODS)[number];
 export type TrendInterval = (typeof TREND_INTERVALS)[number];
 export type TrendOptions = { interval: TrendInterval; monthDate: IsoDate; firstWeekdayIndex: number };
 
-/** Returns the first date of `period`; the period includes `today`. */
-export function getPeriodStartDate(period: StatsPeriod, today: IsoDate): IsoDate {
+/** Only `allTime` includes the records that are dated tomorrow. */
+export function getPeriodRange(period: StatsPeriod, today: IsoDate): DateRange {
   switch (period) {
     case 'last30Days':
-      return shiftDate(today, -29);
+      return { startDate: shiftDate(today, -29), endDate: today };
     case 'last12Months':
-      return shiftDate(shiftDateByMonths(today, -12), 1);
+      return { startDate: shiftDate(shiftDateByMonths(today, -12), 1), endDate: today };
     case 'allTime':
-      return '0000-01-01';
+      return { startDate: '0000-01-01', endDate: '9999-12-31' };
   }
 }
 

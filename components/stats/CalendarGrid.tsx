@@ -31,6 +31,9 @@ export function CalendarGrid({ summary, onPressDay }: CalendarGridProps) {
   const styles = useStyles(createStyles);
   const { today, firstWeekdayIndex, formatters } = useLocalization();
   const weeks = listCalendarWeeks(summary.range.startDate, firstWeekdayIndex);
+  const hasPlan = summary.practiceDays.some((day) => day.practiceCount === 0);
+  // Practice dots alone need no legend.
+  const hasLegend = hasPlan || summary.eventDates.length > 0;
 
   function renderDay(date: IsoDate) {
     if (!isInRange(date, summary.range)) return <View key={date} style={styles.cell} />;
@@ -77,13 +80,15 @@ export function CalendarGrid({ summary, onPressDay }: CalendarGridProps) {
           {dates.map(renderDay)}
         </View>
       ))}
-      <Legend
-        isCentered
-        items={MARKERS.map((marker) => ({
-          label: t(`stats.markers.${marker}`),
-          markerStyle: styles[marker],
-        }))}
-      />
+      {hasLegend && (
+        <Legend
+          isCentered
+          items={MARKERS.map((marker) => ({
+            label: t(`stats.markers.${marker}`),
+            markerStyle: styles[marker],
+          }))}
+        />
+      )}
     </View>
   );
 }

@@ -6,14 +6,14 @@ import { RADIUS } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
 import { useStyles } from '@/components/theme/usePalette';
 import { useStanceTotals } from '@/hooks/stats/useStats';
-import { sumBy } from '@/lib/collections';
+import { calculatePercentages } from '@/lib/calculatePercentages';
 import type { StatsPeriod } from '@/lib/statsPeriods';
 
 import { Legend } from './Legend';
 import { StatsCard } from './StatsCard';
 
-function formatPercent(fraction: number): string {
-  return fraction < 0.005 ? '<1%' : `${Math.round(fraction * 100)}%`;
+function formatPercentage(percentage = 0): string {
+  return percentage === 0 ? '<1%' : `${percentage}%`;
 }
 
 export function StanceCard({ period }: { period: StatsPeriod }) {
@@ -21,15 +21,15 @@ export function StanceCard({ period }: { period: StatsPeriod }) {
   const styles = useStyles(createStyles);
   const query = useStanceTotals(period);
   const totals = query.data ?? [];
-  const totalCount = sumBy(totals, (total) => total.jigeikoCount);
-  const legendItems = totals.map(({ stance, jigeikoCount }) => ({
-    label: `${t(`jigeiko.stances.${stance}`)} ${formatPercent(jigeikoCount / totalCount)}`,
+  const percentages = calculatePercentages(totals.map((total) => total.jigeikoCount));
+  const legendItems = totals.map(({ stance }, index) => ({
+    label: `${t(`jigeiko.stances.${stance}`)} ${formatPercentage(percentages[index])}`,
     markerStyle: [styles.marker, styles[stance]],
   }));
 
   return (
     <StatsCard title={t('stats.stances')} query={query}>
-      {totalCount === 0 ? (
+      {totals.length === 0 ? (
         <EmptyHint icon="donut-large" message={t('stats.noStances')} />
       ) : (
         <>

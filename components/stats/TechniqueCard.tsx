@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { BOUT_SIDES } from '@/components/matches/PointMark';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import { useFormatters } from '@/hooks/common/useLocalization';
 import { useTechniqueTotals } from '@/hooks/stats/useStats';
 import type { StatsPeriod } from '@/lib/statsPeriods';
 import type { TechniqueTotal } from '@/services/stats/opponentStats';
@@ -48,6 +49,7 @@ function TechniqueRow({
   maxCount,
 }: TechniqueTotal & { maxCount: number }) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const name = t(`bout.techniques.${technique}`);
   return (
     <View
@@ -57,7 +59,7 @@ function TechniqueRow({
       style={[LAYOUT.row, styles.row]}
     >
       <AppText variant="label" style={styles.count}>
-        {scoredCount}
+        {formatNumber(scoredCount)}
       </AppText>
       <ProgressBar isReversed fraction={scoredCount / maxCount} style={LAYOUT.fill} />
       <AppText isCentered variant="label" style={styles.name}>
@@ -65,7 +67,7 @@ function TechniqueRow({
       </AppText>
       <ProgressBar tone="danger" fraction={concededCount / maxCount} style={LAYOUT.fill} />
       <AppText variant="label" style={[styles.count, styles.concededCount]}>
-        {concededCount}
+        {formatNumber(concededCount)}
       </AppText>
     </View>
   );

@@ -4,7 +4,7 @@ import { createTestContext } from '@/test/createTestContext';
 
 import { listOpponentRanking, listStanceTotals, listTechniqueTotals } from './opponentStats';
 
-/** For each meeting, creates a practice with one jigeiko and a match with one bout that scores men. */
+/** For each entry, creates a practice with one jigeiko and a match with one bout that scores men. */
 function createContextWithJigeiko(jigeikoEntries) {
   const parents = jigeikoEntries.map(({ date = '2027-01-05', parentDeletedAt = null }, index) => ({
     id: `${index}`,
@@ -15,7 +15,9 @@ function createContextWithJigeiko(jigeikoEntries) {
   return createTestContext({
     records: {
       persons: ['A', 'B', 'C'].map((id) => buildPerson({ id, name: id })),
-      practices: parents.map(buildPractice),
+      practices: parents.map((parent, index) =>
+        buildPractice({ ...parent, ...jigeikoEntries[index].practiceFields }),
+      ),
       matches: parents.map(buildMatch),
       jigeiko: children.map((child, index) => buildJigeiko({ ...child, practiceId: `${index}` })),
       bouts: children.map((child, index) => buildBout({ ...child, matchId: `${index}`, scored: ['men'] })),
@@ -35,6 +37,19 @@ describe.each([
   ])('counts up to the boundary of %s', async (period, expectedCount) => {
     const dates = ['2027-01-09', '2026-12-11', '2026-12-10', '2026-01-10', '2026-01-09'];
     const [total] = await listTotals(await createContextWithJigeiko(dates.map((date) => ({ date }))), period);
+    expect(total[countField]).toBe(expectedCount);
+  });
+
+  it.each([
+    ['last30Days', 1],
+    ['last12Months', 1],
+    ['allTime', 2],
+  ])('for records dated today and tomorrow, counts in %s %i', async (period, expectedCount) => {
+    const entries = ['2027-01-09', '2027-01-10'].map((date) => ({
+      date,
+      practiceFields: { status: 'reviewed' },
+    }));
+    const [total] = await listTotals(await createContextWithJigeiko(entries), period);
     expect(total[countField]).toBe(expectedCount);
   });
 
@@ -60,6 +75,15 @@ it('ranks by count, then by the latest date', async () => {
     { personId: 'B', date: '2027-01-07' },
     { personId: 'C', date: '2026-01-01' },
     { personId: 'C', date: '2026-01-01' },
+  ]);
+  expect((await listOpponentRanking(context, 'allTime')).map(({ name }) => name)).toEqual(['C', 'B', 'A']);
+});
+
+it('ranks a tie on one date by the later startTime', async () => {
+  const context = await createContextWithJigeiko([
+    { personId: 'A', practiceFields: { startTime: null } },
+    { personId: 'B', practiceFields: { startTime: '06:30' } },
+    { personId: 'C', practiceFields: { startTime: '19:00' } },
   ]);
   expect((await listOpponentRanking(context, 'allTime')).map(({ name }) => name)).toEqual(['C', 'B', 'A']);
 });

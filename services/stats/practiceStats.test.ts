@@ -52,6 +52,15 @@ describe('getMonthSummary', () => {
     });
   });
 
+  it.each([
+    ['a plan dated today', 500, {}],
+    ['a plan dated next week', 0, { date: '2027-01-16' }],
+    ['a reviewed practice dated tomorrow', 500, { status: 'reviewed', date: '2027-01-10' }],
+  ])('counts 500 suburi of %s as %i', async (_name, expectedTotal, overrides) => {
+    const practices = [buildPractice({ id: 'practice', ...overrides })];
+    expect((await loadSummary({ practices, ...buildSuburi(500) })).suburiTotal).toBe(expectedTotal);
+  });
+
   it('lists the dates of live matches and gradings', async () => {
     const matches = [buildMatch({ date: '2027-01-03' }), buildMatch({ date: '2027-01-04', deletedAt: 1 })];
     const { eventDates } = await loadSummary({ matches, gradings: [buildGrading({ date: '2027-01-05' })] });
