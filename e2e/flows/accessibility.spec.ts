@@ -17,11 +17,15 @@ const SCREENS = [
   ['a jigeiko', 'Home', ['To review', 'Who did you practice with?', 'Ogawa-sensei'], 'Opponent’s stance'],
   ['Log', 'Log', [], 'January 2027'],
   ['the match editor', 'Log', [/3 Jan.*Tournament/], 'Conceded'],
+  ['the bout editor', 'Log', ['Add', 'New match', 'Add bout'], 'Team position'],
   ['the grading editor', 'Log', ['Add', 'New grading'], 'Jitsugi'],
   ['Stats', 'Stats', [], 'Hansoku'],
+  ['the day sheet', 'Stats', ['Sat 9 Jan'], /\d\sswings/],
   ['Registry', 'Registry', [], 'Anna Weber'],
   ['a person', 'Registry', ['Anna Weber'], 'History'],
   ['Settings', 'Settings', [], 'Cloud sync'],
+  ['the rank editor', 'Settings', ['Current rank'], 'Date gained'],
+  ['the suburi types', 'Settings', ['Suburi types'], 'Wrist cuts'],
   ['a dialog', 'Settings', ['Delete all data'], 'Delete all data?'],
 ];
 

@@ -1,5 +1,14 @@
 import { test } from '@/e2e/support/fixtures';
 
+test('a grading of the sample log', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.launchApp({ dataset: 'sample' });
+  await app.openTab('Log');
+  await app.tapControl(t('log.filters.grading'), 'radio');
+  await app.tapLocator(app.findText(t('grading.attempt', { number: 2 })));
+  await captureScreen('grading');
+});
+
 test('the first grading and its rank offers', async ({ app, page, captureScreen }) => {
   const { t } = app;
   const gradingRow = app.findText(t('grading.danTitle', { dan: t('dan.first') }));

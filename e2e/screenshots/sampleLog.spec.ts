@@ -49,16 +49,7 @@ test('long-term themes', async ({ app, captureScreen }) => {
   await captureScreen('long-term-editor');
 });
 
-test('suburi', async ({ app, captureScreen }) => {
-  const { t } = app;
-  await app.tapControl(t('suburi.quickTitle'));
-  await captureScreen('suburi');
-  await app.findField(t('suburi.countField', { name: t('suburi.types.sayuMen') })).fill('99999');
-  await app.findField(t('suburi.countField', { name: t('suburi.types.men') })).fill('1.5');
-  await captureScreen('suburi-invalid');
-});
-
-test('Log, matches and gradings', async ({ app, page, captureScreen }) => {
+test('Log', async ({ app, page, captureScreen }) => {
   const { t } = app;
   const findFirstRow = (name) => page.getByRole('button', { name }).first();
   await app.openTab('Log');
@@ -76,43 +67,16 @@ test('Log, matches and gradings', async ({ app, page, captureScreen }) => {
   await app.goBack();
   await app.tapControl(t('log.filters.match'), 'radio');
   await captureScreen('log-matches');
-  await app.tapLocator(findFirstRow(t('match.kinds.tournament')));
-  await captureScreen('match');
-  await app.tapLocator(findFirstRow(t('bout.positions.chuken')));
-  await captureScreen('match-bout');
-  await app.goBack();
-  await app.goBack();
   await app.tapControl(t('log.filters.grading'), 'radio');
   await captureScreen('log-gradings');
-  await app.tapLocator(findFirstRow(t('grading.attempt', { number: 2 })));
-  await captureScreen('grading');
-  await captureScreen('grading-end', app.findField(t('grading.reflection')));
-  await app.goBack();
   await app.findField(t('log.search')).fill('zzz');
   await captureScreen('log-no-results');
-});
-
-test('Stats', async ({ app, page, captureScreen }) => {
-  const { t } = app;
-  await app.openTab('Stats');
-  await captureScreen('stats');
-  await app.tapLocator(page.getByRole('button', { name: t('stats.markers.event') }));
-  await captureScreen('stats-day-sheet');
-  await app.closeOverlay();
-  await app.tapControl(t('stats.intervals.month'), 'radio');
-  await captureScreen('stats-chart', app.findControl(t('stats.intervals.month'), 'radio'));
-  await captureScreen('stats-end', app.findText(t('stats.stances')));
-  await app.tapControl(t('common.seeAll'));
-  await captureScreen('stats-ranking-sheet');
 });
 
 test('Settings', async ({ app, captureScreen }) => {
   const { t } = app;
   await app.openTab('Settings');
   await captureScreen('settings');
-  await app.tapControl(t('rank.title'));
-  await captureScreen('settings-rank');
-  await app.goBack();
   await app.tapControl(t('settings.language'));
   await captureScreen('settings-language-sheet');
   await app.closeOverlay();
@@ -124,8 +88,4 @@ test('Settings', async ({ app, captureScreen }) => {
   await app.closeOverlay(t('sync.enableConfirm'));
   await app.findText(t('sync.lastSynced', { time: '' })).waitFor();
   await captureScreen('settings-synced', app.findText(t('settings.yourData')));
-  await app.tapControl(t('suburi.typesTitle'));
-  await captureScreen('suburi-types');
-  await app.tapControl(t('suburi.addType'));
-  await captureScreen('suburi-type-editor');
 });

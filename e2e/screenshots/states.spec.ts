@@ -27,23 +27,6 @@ test('the first practice', async ({ app, captureScreen }) => {
   await captureScreen('first-stats-end', app.findText(t('stats.ranking')));
 });
 
-test('the first match and grading', async ({ app, captureScreen }) => {
-  const { t } = app;
-  await app.launchApp();
-  await app.openTab('Log');
-  await app.tapControl(t('common.add'));
-  await app.closeOverlay(t('match.newTitle'));
-  await captureScreen('first-match');
-  await app.goBack();
-  await app.tapControl(t('common.add'));
-  await app.closeOverlay(t('grading.newTitle'));
-  await captureScreen('first-grading');
-  await app.tapControl(t('grading.results.passed'), 'radio');
-  await app.saveForm();
-  await app.findText(t('grading.danTitle', { dan: t('dan.first') })).waitFor();
-  await captureScreen('first-promotion-dialog');
-});
-
 test('paused sync and data dialogs', async ({ app, captureScreen }) => {
   const { t } = app;
   await app.launchApp({ dataset: 'sample', cloudScenario: 'offline' });
@@ -59,12 +42,6 @@ test('paused sync and data dialogs', async ({ app, captureScreen }) => {
   await app.closeOverlay(t('common.cancel'));
   await app.openTab('Home');
   await captureScreen('home-paused');
-});
-
-test('the large dataset', async ({ app, captureScreen }) => {
-  await app.launchApp({ dataset: 'large' });
-  await app.openTab('Stats');
-  await captureScreen('stats-large', app.findText(app.t('stats.ranking')));
 });
 
 test('the startup error', async ({ app, page, captureScreen }) => {
