@@ -18,7 +18,6 @@ import { useSheetStore } from '@/store/sheetStore';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Columns } from './Columns';
 import { Overlay } from './Overlay';
 import { IconTile } from './Tile';
 
@@ -62,14 +61,14 @@ export function Dialog({
             </AppText>
             {children}
           </ScrollView>
-          <Columns minColumnWidth={116}>
+          <View style={styles.buttons}>
             {cancelLabel !== null && (
               <Button
                 size="sm"
                 variant="neutral"
                 label={cancelLabel ?? t('common.cancel')}
                 onPress={() => closeWithChoice('cancel')}
-                style={LAYOUT.grow}
+                style={styles.button}
               />
             )}
             <Button
@@ -77,9 +76,9 @@ export function Dialog({
               variant={tone === 'danger' ? 'solidDanger' : 'primary'}
               label={confirmLabel}
               onPress={() => closeWithChoice('confirm')}
-              style={LAYOUT.grow}
+              style={styles.button}
             />
-          </Columns>
+          </View>
         </View>
       </View>
     </Overlay>
@@ -112,6 +111,9 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.cardBackground,
       boxShadow: palette.overlayShadow,
     },
+    // Buttons that do not fit side by side are stacked, so that neither label wraps.
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    button: { flexGrow: 1, minWidth: '40%' },
     scrollView: { flexGrow: 0 },
     content: { alignItems: 'center', gap: SPACING.sm },
   });

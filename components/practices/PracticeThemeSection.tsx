@@ -9,7 +9,6 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { findAchievedTryNumber, type PracticeTheme } from '@/lib/carryOver';
 
-import { CarriedBadge, formatCarryCount } from './CarriedBadge';
 import { RatingMark } from './RatingMark';
 
 type PracticeThemeSectionProps = { practiceId: string; themes: PracticeTheme[]; onAddThemes(): void };
@@ -50,20 +49,15 @@ function RatedThemeRow({ theme }: { theme: PracticeTheme }) {
   const { t } = useTranslation();
   const { joinList } = useFormatters();
   const tryNumber = findAchievedTryNumber(theme);
-  const carryLabel =
-    tryNumber === null ? formatCarryCount(t, theme) : t('review.achievedOnTry', { tryNumber });
+  const tryLabel = tryNumber !== null && t('review.achievedOnTry', { tryNumber });
   return (
     <ListRow
-      label={joinList([theme.text, t(`rating.${theme.rating}`), carryLabel])}
+      label={joinList([theme.text, t(`rating.${theme.rating}`), tryLabel])}
       leading={<RatingMark rating={theme.rating} size="md" />}
       title={theme.text}
       onPress={() => navigation.navigate('ThemeHistory', { text: theme.text })}
       accessory={
-        tryNumber === null ? (
-          <CarriedBadge theme={theme} />
-        ) : (
-          <Badge icon="celebration" label={t('review.tryNumber', { tryNumber })} />
-        )
+        tryNumber !== null && <Badge icon="celebration" label={t('review.tryNumber', { tryNumber })} />
       }
     />
   );

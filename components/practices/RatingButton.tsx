@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
@@ -12,6 +12,8 @@ import type { Rating } from '@/lib/schemas/entities';
 import { RATING_APPEARANCE, RatingSymbol } from './RatingMark';
 
 const SELECTED_SYMBOL_SCALE = 1.15;
+// In a narrower window, the longest Japanese label would fill its button.
+const MIN_REGULAR_WINDOW_WIDTH = 350;
 
 type RatingButtonProps = { rating: Rating; isSelected: boolean; onPress(): void };
 
@@ -24,6 +26,7 @@ export function RatingButton({ rating, isSelected, onPress }: RatingButtonProps)
   const colorStyle = isSelected
     ? { backgroundColor: fillColor, borderColor: fillColor }
     : { borderColor: palette.border };
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const contentColor = isSelected ? 'onFill' : 'secondary';
 
   return (
@@ -37,7 +40,7 @@ export function RatingButton({ rating, isSelected, onPress }: RatingButtonProps)
       <Animated.View style={symbolStyle}>
         <RatingSymbol rating={rating} size={22} color={contentColor} />
       </Animated.View>
-      <AppText isCentered variant="captionStrong" color={contentColor}>
+      <AppText isCentered variant={isNarrow ? 'badge' : 'captionStrong'} color={contentColor}>
         {t(`rating.${rating}`)}
       </AppText>
     </Touchable>

@@ -18,7 +18,7 @@ export function ThemeRatingCard({ theme, onRate }: ThemeRatingCardProps) {
   const { t } = useTranslation();
   const { text, exclusion } = theme;
   return (
-    <Card>
+    <Card variant="listItem" style={LAYOUT.stack}>
       <View style={LAYOUT.tightStack}>
         <AppText variant="heading">{text}</AppText>
         {(theme.carriedFromId !== null || theme.earlierRatings.length > 0) && (

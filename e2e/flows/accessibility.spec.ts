@@ -8,6 +8,7 @@ const SCREENS = [
   ['Home', 'Home', [], 'Next practice'],
   ['the practice editor', 'Home', ['New practice'], 'Themes'],
   ['Review', 'Home', ['Review'], 'How did it go?'],
+  ['the practice page', 'Log', [/5 Jan.*Not achieved/], 'max bpm'],
   ['Quick suburi', 'Home', ['Quick suburi'], 'Sayu-men'],
   ['the workout import', 'Home', ['Import workout'], 'avg bpm'],
   ['the workout sheet', 'Home', ['Import workout', /Which practice/], 'Which practice was this?'],

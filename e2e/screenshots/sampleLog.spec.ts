@@ -27,7 +27,6 @@ test('Review', async ({ app, page, captureScreen }) => {
   for (const [index, rating] of ['achieved', 'not', 'soso'].entries()) {
     await app.tapLocator(page.getByRole('radio', { name: t(`rating.${rating}`), exact: true }).nth(index));
   }
-  await captureScreen('review', app.findText(t('review.heading')));
   await app.tapControl(t('review.finish'));
   await app.findControl(t('home.planNext')).waitFor();
   await captureScreen('home-themes-waiting');

@@ -14,8 +14,8 @@ export const review = {
     closedLater: 'あとの稽古で○か△にしたか、持ち越しをやめたため、この課題は持ち越されません。',
     removedFromPlan: '次の稽古から外したため、この課題は持ち越されません。',
   },
-  unratedTitle_one: '持ち越した課題が未評価です',
-  unratedTitle_other: '持ち越した課題{{count}}件が未評価です',
+  unratedTitle_one: '持ち越し{{count}}件が未評価です',
+  unratedTitle_other: '持ち越し{{count}}件が未評価です',
   keepForNextTime: '次回に持ち越す',
   finishAnyway: 'このまま完了',
   addThemesDetail: '取り組んだことを記録',
@@ -37,6 +37,6 @@ export const note = { title: '稽古メモ', placeholder: '気づいたこと、
 export const practicePage = {
   morePartners: '{{names}}、ほか{{hiddenCount}}人',
   suburiTotal: '素振り{{value}}本',
-  suburiTypeTotal: '{{name}}{{value}}\u2060本',
+  suburiTypeTotal: '{{name}}\u2060{{value}}\u2060本',
   addSuburi: '振った本数を記録',
 };
