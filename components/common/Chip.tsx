@@ -74,6 +74,6 @@ const createStyles = (palette: Palette) =>
       borderRadius: RADIUS.pill,
       backgroundColor: palette.cardBackground,
     },
-    chipWithTrailingIcon: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+    chipWithTrailingIcon: { gap: 6, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
     selectedChip: { borderColor: palette.fill.accent, backgroundColor: palette.fill.accent },
   });

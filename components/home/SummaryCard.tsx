@@ -9,7 +9,7 @@ import { SPACING } from '@/components/theme/metrics';
 import type { TextVariant } from '@/components/theme/typography';
 import { useFormatters } from '@/hooks/common/useLocalization';
 
-type SummaryCardProps = Pick<TouchableProps, 'accessibilityHint' | 'onPress'> & {
+type SummaryCardProps = Pick<TouchableProps, 'accessibilityHint' | 'onPress' | 'style'> & {
   caption: string;
   value: string;
   valueVariant: TextVariant;
@@ -25,11 +25,16 @@ export function SummaryCard({
   valueVariant,
   valueGraphic,
   graphic,
+  style,
   ...touchableProps
 }: SummaryCardProps) {
   const { joinList } = useFormatters();
   return (
-    <Touchable label={joinList([caption, value])} style={[LAYOUT.grow, LAYOUT.shrink]} {...touchableProps}>
+    <Touchable
+      label={joinList([caption, value])}
+      style={[LAYOUT.grow, LAYOUT.shrink, style]}
+      {...touchableProps}
+    >
       <Card style={[LAYOUT.row, styles.card]}>
         <View style={[LAYOUT.grow, LAYOUT.shrink]}>
           <AppText variant="caption" color="secondary">

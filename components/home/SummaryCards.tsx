@@ -49,6 +49,7 @@ function SuburiSummaryCard({ dailyTotals }: { dailyTotals: number[] }) {
       valueGraphic={<View style={styles.bars}>{bars}</View>}
       accessibilityHint={t('home.suburiHistory', { values: joinList(dailyTotals.map(formatNumber)) })}
       onPress={() => navigation.navigate('Suburi', {})}
+      style={styles.suburiCard}
     />
   );
 }
@@ -69,6 +70,8 @@ function CountdownSummaryCard({ eligibility }: { eligibility: Eligibility }) {
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // This card has the narrower content, so taking most of the free width evens out the two cards.
+  suburiCard: { flexGrow: 8 },
   bars: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
   bar: { width: 5, borderRadius: RADIUS.bar },
 });

@@ -19,6 +19,8 @@ const PAST_DAY_COUNT = 7;
 const FUTURE_DAY_COUNT = 14;
 const DAY_WIDTH = 52;
 const DAY_GAP = SPACING.sm;
+// The half day at the screen's edge shows that the strip scrolls.
+const VISIBLE_EARLIER_DAY_COUNT = 2.5;
 
 function listStripDates(anchorDate: IsoDate): IsoDate[] {
   return listDates({
@@ -27,22 +29,22 @@ function listStripDates(anchorDate: IsoDate): IsoDate[] {
   });
 }
 
-/** Scrolls `selectedDate` to the center of the strip, without animation when the strip first appears. */
-function useCenteredDay(dates: IsoDate[], selectedDate: IsoDate) {
+/** Returns the ScrollView props that keep `selectedDate` in view. The first scroll is not animated. */
+function useScrollToDate(dates: IsoDate[], selectedDate: IsoDate) {
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
   const isMotionReduced = useReducedMotion();
-  const [viewportWidth, setViewportWidth] = useState(0);
+  const [isMeasured, setIsMeasured] = useState(false);
 
   useEffect(() => {
-    if (viewportWidth === 0) return;
-    const dayCenter = PAGE_GUTTER + dates.indexOf(selectedDate) * (DAY_WIDTH + DAY_GAP) + DAY_WIDTH / 2;
-    const x = Math.max(0, dayCenter - viewportWidth / 2);
+    if (!isMeasured) return;
+    const hiddenDayCount = dates.indexOf(selectedDate) - VISIBLE_EARLIER_DAY_COUNT;
+    const x = Math.max(0, PAGE_GUTTER + hiddenDayCount * (DAY_WIDTH + DAY_GAP));
     scrollViewRef.current?.scrollTo({ x, animated: hasScrolledRef.current && !isMotionReduced });
     hasScrolledRef.current = true;
-  }, [dates, isMotionReduced, selectedDate, viewportWidth]);
+  }, [dates, isMeasured, isMotionReduced, selectedDate]);
 
-  return { scrollViewRef, setViewportWidth };
+  return { ref: scrollViewRef, onContentSizeChange: () => setIsMeasured(true) };
 }
 
 type DayStripProps = { value: IsoDate; onChange(date: IsoDate): void };
@@ -57,7 +59,7 @@ export function DayStrip({ value, onChange }: DayStripProps) {
   const { openPicker, pickerSheet } = useDateTimePicker({ mode: 'date', label, value, onChange });
   const [dates, setDates] = useState(() => listStripDates(today));
   if (!dates.includes(value)) setDates(listStripDates(value));
-  const { scrollViewRef, setViewportWidth } = useCenteredDay(dates, value);
+  const scrollProps = useScrollToDate(dates, value);
   // The strip renders on each keystroke in the form, and formatting its dates is the slow part.
   const days = useMemo(
     () =>
@@ -73,13 +75,12 @@ export function DayStrip({ value, onChange }: DayStripProps) {
   return (
     <View style={styles.strip}>
       <ScrollView
-        ref={scrollViewRef}
+        {...scrollProps}
         horizontal
         role="radiogroup"
         aria-label={label}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
         contentContainerStyle={styles.days}
       >
         {days.map((day) => {

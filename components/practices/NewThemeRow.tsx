@@ -51,7 +51,7 @@ export function NewThemeRow({ editor }: { editor: PracticeEditor }) {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: SPACING.xs },
+  container: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   row: { gap: SPACING.sm },
   input: { minHeight: MIN_TOUCH_SIZE },
 });
