@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { useCalendars, useLocales } from 'expo-localization';
 
-import { buildPractice } from '@/test/builders';
+import { resetDatabase } from '@/database/resetDatabase';
+import { buildDojo, buildPractice } from '@/test/builders';
+import { captureWarnings } from '@/test/captureWarnings';
 import { openTab, pressButton, renderApp } from '@/test/renderApp';
 
 describe('when the database fails to open', () => {
@@ -25,14 +27,48 @@ describe('when the database fails to open', () => {
   });
 });
 
-it('shows the error screen when a screen throws', async () => {
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-  const generateId = () => {
-    throw new Error('Injected generateId failure');
-  };
-  await renderApp({ adapters: { generateId } });
-  await pressButton('New practice');
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+describe('when a screen throws', () => {
+  async function crashScreen() {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    const generateId = () => {
+      throw new Error('Injected generateId failure');
+    };
+    const app = await renderApp({ records: { dojos: [buildDojo()] }, adapters: { generateId } });
+    await pressButton('New practice');
+    return app;
+  }
+
+  it('shows the crash screen', async () => {
+    await crashScreen();
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('still exports the log', async () => {
+    const { adapters } = await crashScreen();
+    await pressButton(/^Export as JSON/);
+    expect(adapters.fileSharing.shareJsonFile.mock.lastCall[1]).toContain('Seishinkan');
+  });
+
+  it('returns to Home on Retry', async () => {
+    await crashScreen();
+    await pressButton('Retry');
+    expect(screen.getByText('No practices yet — start your first one.')).toBeOnTheScreen();
+  });
+});
+
+it('starts when a stored setting is unreadable', async () => {
+  const { context, restartApp } = await renderApp();
+  captureWarnings();
+  await context.settingsStorage.setItem('rank', '{"curr');
+  await restartApp();
+  expect(screen.getByText('No practices yet — start your first one.')).toBeOnTheScreen();
+});
+
+it('clears the settings at launch when Delete all data was killed midway', async () => {
+  const { context, restartApp } = await renderApp({ settings: { language: 'ja' } });
+  await resetDatabase(context.database);
+  await restartApp();
+  expect(screen.getByText('Keikocho')).toBeOnTheScreen();
 });
 
 it('reloads a failed query on Retry', async () => {

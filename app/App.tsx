@@ -23,13 +23,13 @@ export function App({ adapters }: { adapters: Adapters }) {
         <KeyboardProvider>
           <AppearanceProvider setColorScheme={adapters.setColorScheme}>
             <LocalizationProvider getCurrentTime={adapters.getCurrentTime}>
-              <ErrorBoundary>
-                <RuntimeProvider adapters={adapters}>
+              <RuntimeProvider adapters={adapters}>
+                <ErrorBoundary>
                   <RootNavigator />
-                  <ToastHost />
-                  <DialogHost />
-                </RuntimeProvider>
-              </ErrorBoundary>
+                </ErrorBoundary>
+                <ToastHost />
+                <DialogHost />
+              </RuntimeProvider>
             </LocalizationProvider>
           </AppearanceProvider>
         </KeyboardProvider>

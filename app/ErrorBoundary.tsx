@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { ErrorScreen } from './ErrorScreen';
+import { CrashScreen } from './ErrorScreen';
 
 export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
   state = { hasError: false };
@@ -11,6 +11,6 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
 
   render() {
     if (!this.state.hasError) return this.props.children;
-    return <ErrorScreen cause="crash" onRetry={() => this.setState({ hasError: false })} />;
+    return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
   }
 }

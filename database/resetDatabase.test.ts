@@ -7,7 +7,7 @@ import { openNodeSqlDriver } from '@/test/nodeSqlDriver';
 import { createTemporaryDatabasePath } from '@/test/temporaryDatabasePath';
 
 import { openDatabase } from './openDatabase';
-import { resetDatabase } from './resetDatabase';
+import { finishDatabaseReset, resetDatabase } from './resetDatabase';
 
 it('leaves no deleted text in the database file or its write-ahead log', async () => {
   const filePath = createTemporaryDatabasePath();
@@ -19,6 +19,7 @@ it('leaves no deleted text in the database file or its write-ahead log', async (
   await seedDatabase({ database }, { dojos });
   expect(findMemoInFiles()).toEqual([true, true]);
   await resetDatabase(database);
+  await finishDatabaseReset(database);
   expect(findMemoInFiles()).toEqual([false, false]);
 });
 

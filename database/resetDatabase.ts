@@ -4,6 +4,7 @@ import type { Database, DatabaseContext } from './Database';
 import { defineTransaction } from './defineTransaction';
 import { createLiveViews, dropLiveViews } from './liveViews';
 import { MIGRATIONS } from './migrations';
+import { updateSyncState } from './syncState';
 
 const recreateTables = defineTransaction(async ({ database }: DatabaseContext) => {
   const { rows: tables } = await sql<{ name: string }>`
@@ -11,21 +12,36 @@ const recreateTables = defineTransaction(async ({ database }: DatabaseContext) =
   `.execute(database);
   for (const { name } of tables) await database.schema.dropTable(name).execute();
   for (const statement of MIGRATIONS.flat()) await sql.raw(statement).execute(database);
+  await updateSyncState(database, { isResetPending: 1 });
 });
 
-async function resetWithoutViews(database: Database): Promise<void> {
-  await dropLiveViews(database);
-  try {
-    await recreateTables({ database });
-    // Deleted text stays readable in free pages and in the write-ahead log until both are discarded.
-    await sql`vacuum`.execute(database);
-    await sql`pragma wal_checkpoint(truncate)`.execute(database);
-  } finally {
-    await createLiveViews(database);
-  }
+/** Deleted text stays readable in free pages and in the write-ahead log until both are discarded. */
+async function discardFreePages({ database }: DatabaseContext): Promise<void> {
+  await sql`vacuum`.execute(database);
+  await sql`pragma wal_checkpoint(truncate)`.execute(database);
 }
 
-/** Returns the database to its state after a fresh install. Writes no tombstones. Other queries wait for it. */
+/** Holds the connection, so that no other query runs while the views are missing. */
+function runWithoutViews(database: Database, operation: (context: DatabaseContext) => Promise<void>) {
+  return database.connection().execute(async (connection) => {
+    await dropLiveViews(connection);
+    try {
+      await operation({ database: connection });
+    } finally {
+      await createLiveViews(connection);
+    }
+  });
+}
+
+/**
+ * Returns the tables to their state after a fresh install, without tombstones. The same transaction sets
+ * isResetPending, which stays set until finishDatabaseReset.
+ */
 export function resetDatabase(database: Database): Promise<void> {
-  return database.connection().execute(resetWithoutViews);
+  return runWithoutViews(database, recreateTables);
+}
+
+export async function finishDatabaseReset(database: Database): Promise<void> {
+  await runWithoutViews(database, discardFreePages);
+  await updateSyncState(database, { isResetPending: 0 });
 }

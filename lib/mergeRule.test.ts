@@ -1,6 +1,6 @@
-import { buildDojo, buildGrading, buildJigeiko } from '@/test/builders';
+import { buildDojo, buildGrading, buildJigeiko, buildPractice } from '@/test/builders';
 
-import { createRestoreRule, isNewerVersion, mergeRecord } from './mergeRule';
+import { createRestoreRule, isNewerVersion, mergeRecord, SYNC_RULE } from './mergeRule';
 
 const DOJO = buildDojo({ name: 'B', updatedAt: 5 });
 
@@ -34,6 +34,11 @@ describe('isNewerVersion', () => {
     expect(compareBothWays(jigeiko, reconciled)).toEqual([false, false]);
   });
 
+  it('breaks a tie between two practices without their metrics', () => {
+    const practice = buildPractice({ workoutId: 'workout', durationMin: 60 });
+    expect(compareBothWays({ ...practice, avgHr: 130, durationMin: 90 }, practice)).toEqual([true, false]);
+  });
+
   it('breaks a tie between two ranks', () => {
     const rank = { currentDan: 3, danDate: null, updatedAt: 5 };
     expect(compareBothWays({ ...rank, currentDan: 4 }, rank)).toEqual([true, false]);
@@ -42,15 +47,47 @@ describe('isNewerVersion', () => {
 
 describe('mergeRecord', () => {
   it('returns a tombstone that has no current version', () => {
-    expect(mergeRecord({ ...DOJO, deletedAt: 5 }, undefined)).toMatchObject({ deletedAt: 5 });
+    expect(mergeRecord(SYNC_RULE, { ...DOJO, deletedAt: 5 }, undefined)).toMatchObject({ deletedAt: 5 });
   });
 
   it('returns null for an older version', () => {
-    expect(mergeRecord({ ...DOJO, updatedAt: 4 }, DOJO)).toBeNull();
+    expect(mergeRecord(SYNC_RULE, { ...DOJO, updatedAt: 4 }, DOJO)).toBeNull();
+  });
+});
+
+describe.each([
+  ['SYNC_RULE', SYNC_RULE],
+  ['the restore rule', createRestoreRule(100)],
+])('mergeRecord with %s and a practice without metrics', (_title, mergeRule) => {
+  const metrics = { avgHr: 132, maxHr: 178, kcal: 640 };
+  const withoutMetrics = buildPractice({ workoutId: 'workout', updatedAt: 5 });
+  const withMetrics = { ...withoutMetrics, ...metrics };
+
+  it('keeps the current metrics under a newer version', () => {
+    const incoming = { ...withoutMetrics, dojoId: 'dojo', updatedAt: 6 };
+    expect(mergeRecord(mergeRule, incoming, withMetrics)).toEqual({ ...incoming, ...metrics });
+  });
+
+  it('takes only the metrics from an older version', () => {
+    const incoming = { ...withMetrics, dojoId: 'dojo', updatedAt: 4 };
+    expect(mergeRecord(mergeRule, incoming, withoutMetrics)).toEqual(withMetrics);
+  });
+
+  it('returns null for the same version', () => {
+    expect(mergeRecord(mergeRule, withoutMetrics, withMetrics)).toBeNull();
+  });
+
+  it.each(['other', null])('drops the metrics when the newer version has workoutId %p', (workoutId) => {
+    const incoming = { ...withoutMetrics, workoutId, updatedAt: 6 };
+    expect(mergeRecord(mergeRule, incoming, withMetrics)).toEqual(incoming);
   });
 });
 
 describe('createRestoreRule', () => {
+  it.each([{ name: 'C' }, { deletedAt: 5 }])('keeps the current record in a tie with %j', (fields) => {
+    expect(mergeRecord(createRestoreRule(100), { ...DOJO, ...fields }, DOJO)).toBeNull();
+  });
+
   it.each([
     { currentTime: 100, tombstoneTime: 9, expectedUpdatedAt: 100 },
     { currentTime: 1, tombstoneTime: 9, expectedUpdatedAt: 10 },
@@ -59,7 +96,7 @@ describe('createRestoreRule', () => {
     'replaces a tombstone of $tombstoneTime with updatedAt $expectedUpdatedAt at time $currentTime',
     ({ currentTime, tombstoneTime, expectedUpdatedAt }) => {
       const tombstone = { ...DOJO, updatedAt: tombstoneTime, deletedAt: tombstoneTime };
-      const record = createRestoreRule(currentTime)(DOJO, tombstone);
+      const record = mergeRecord(createRestoreRule(currentTime), DOJO, tombstone);
       expect(record).toMatchObject({ updatedAt: expectedUpdatedAt, deletedAt: null });
     },
   );

@@ -1,4 +1,5 @@
 import { compareStrings } from '@/lib/collections';
+import { EMPTY_METRICS, fillMetrics } from '@/lib/fillMetrics';
 import type { RecordMetadata } from '@/lib/schemas/entities';
 import { REFERENCES } from '@/lib/schemas/relations';
 
@@ -16,10 +17,11 @@ function sortObjectKeys(_key: string, value: unknown): unknown {
 
 /**
  * Sorts the keys and moves each reference to its live field. reconcileReferences moves a reference in both
- * directions at one updatedAt, so both forms must count as the same version.
+ * directions at one updatedAt, so both forms must count as the same version. So must a practice with and without
+ * the metrics that an iCloud file omits.
  */
 function toCanonicalJson(version: Version): string {
-  const fields = { ...version };
+  const fields: Version = { ...version, ...EMPTY_METRICS };
   for (const { liveColumn, deletedColumn } of REFERENCES) {
     fields[liveColumn] ??= fields[deletedColumn];
     delete fields[deletedColumn];
@@ -36,21 +38,45 @@ export function isNewerVersion(incoming: Version, current: Version): boolean {
   return toCanonicalJson(incoming) > toCanonicalJson(current);
 }
 
-/** Returns the record to write, or null to keep `current`. */
-export type MergeRule = (
+export type MergeRule = {
+  /** Returns the version of a record to keep. */
+  selectRecord(incoming: RecordMetadata, current: RecordMetadata): RecordMetadata;
+  isNewerRank(incoming: Version, current: Version): boolean;
+};
+
+export const SYNC_RULE: MergeRule = {
+  selectRecord: (incoming, current) => (isNewerVersion(incoming, current) ? incoming : current),
+  isNewerRank: isNewerVersion,
+};
+
+/**
+ * Unlike SYNC_RULE, a tie keeps `current`, because the file may be a damaged copy of it. A live record replaces a
+ * tombstone, as a new write at `currentTime`.
+ */
+export function createRestoreRule(currentTime: number): MergeRule {
+  const isLater = (incoming: Version, current: Version) => incoming.updatedAt > current.updatedAt;
+  return {
+    selectRecord(incoming, current) {
+      if (isTombstone(current) && !isTombstone(incoming)) {
+        return {
+          ...incoming,
+          updatedAt: Math.max(currentTime, incoming.updatedAt + 1, current.updatedAt + 1),
+        };
+      }
+      return isLater(incoming, current) ? incoming : current;
+    },
+    isNewerRank: isLater,
+  };
+}
+
+/** Returns the record to write, or null to keep `current`. A workout's metrics come from either version. */
+export function mergeRecord(
+  mergeRule: MergeRule,
   incoming: RecordMetadata,
   current: RecordMetadata | undefined,
-) => RecordMetadata | null;
-
-export const mergeRecord: MergeRule = (incoming, current) =>
-  current === undefined || isNewerVersion(incoming, current) ? incoming : null;
-
-/** Like mergeRecord, except that a live record replaces a tombstone, as a new write at `currentTime`. */
-export function createRestoreRule(currentTime: number): MergeRule {
-  return (incoming, current) => {
-    if (current !== undefined && isTombstone(current) && !isTombstone(incoming)) {
-      return { ...incoming, updatedAt: Math.max(currentTime, incoming.updatedAt + 1, current.updatedAt + 1) };
-    }
-    return mergeRecord(incoming, current);
-  };
+): RecordMetadata | null {
+  if (current === undefined) return incoming;
+  const winner = mergeRule.selectRecord(incoming, current);
+  const record = fillMetrics(winner, winner === current ? incoming : current);
+  return record === current ? null : record;
 }

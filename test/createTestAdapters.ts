@@ -1,6 +1,7 @@
 import { buildFixedWorkouts, createFakeWorkoutSource } from '@/dev/fakes/fakeWorkoutSource';
 
 import { createFakeCloudFileStore } from './fakes/fakeCloudFileStore';
+import { createFakeConnectivity } from './fakes/fakeConnectivity';
 import { createFakeDateTimePicker } from './fakes/fakeDateTimePicker';
 import { createFakeSyncFileNameStorage } from './fakes/fakeSyncFileNameStorage';
 
@@ -20,7 +21,7 @@ export function createTestAdapters(context) {
     workoutSource: createFakeWorkoutSource('fixed', buildFixedWorkouts(context.getCurrentTime())),
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     cloudFileStore: createFakeCloudFileStore(),
-    connectivity: { isOnline: jest.fn(async () => true) },
+    connectivity: createFakeConnectivity(),
     syncFileNameStorage: createFakeSyncFileNameStorage(),
     fileSharing: { shareJsonFile: jest.fn(async () => {}), deleteCachedFiles: jest.fn(async () => {}) },
     filePicker: { pickFile: jest.fn(async () => null) },

@@ -6,13 +6,11 @@ import { readBackupFile, restoreBackup } from '@/services/backup/restoreBackup';
 import { createSyncEngine } from '@/services/sync/createSyncEngine';
 
 import { createTestContext } from './createTestContext';
+import { createFakeConnectivity } from './fakes/fakeConnectivity';
 import { createFakeSyncFileNameStorage } from './fakes/fakeSyncFileNameStorage';
 
 export async function exportJson(context) {
-  const shareJsonFile = jest.fn();
-  await exportBackup(context, { shareJsonFile });
-  const [, json] = shareJsonFile.mock.lastCall;
-  return json;
+  return (await exportBackup(context)).json;
 }
 
 export async function exportDocument(context) {
@@ -34,7 +32,7 @@ export function startInstallation(
   syncFileNameStorage = createFakeSyncFileNameStorage(),
 ) {
   const options = {
-    connectivity: { isOnline: jest.fn(async () => true) },
+    connectivity: createFakeConnectivity(),
     syncFileNameStorage,
     onStatusChange: jest.fn(),
     onMerge: jest.fn(),
@@ -64,13 +62,18 @@ export async function syncInOrder(...installations) {
   for (const { syncEngine } of installations) await syncEngine.runSync();
 }
 
-export async function getOwnFile(cloudFileStore, { syncFileNameStorage }) {
-  const fileName = await syncFileNameStorage.readFileName();
+/** `kind` is 'snapshot' or 'delta'. Returns undefined when the cloud has no such file. */
+export async function findOwnFile(cloudFileStore, { syncFileNameStorage }, kind) {
+  const fileName = `${kind === 'delta' ? 'delta-' : ''}${await syncFileNameStorage.readFileName()}`;
   return (await cloudFileStore.listFiles()).find(({ name }) => name === fileName);
 }
 
-export async function readOwnDocument(cloudFileStore, installation) {
-  const content = await cloudFileStore.readFile(await getOwnFile(cloudFileStore, installation));
+export async function readOwnDocument(cloudFileStore, installation, kind) {
+  const file = await findOwnFile(cloudFileStore, installation, kind);
+  return fromSyncContent(await cloudFileStore.readFile(file));
+}
+
+export function fromSyncContent(content) {
   return JSON.parse(gunzipSync(content).toString());
 }
 

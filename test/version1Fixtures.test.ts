@@ -1,17 +1,14 @@
 // Users hold files like these. Every later version must open them, so the fixtures are never regenerated.
-import Libsql from 'libsql';
-
-import { openDatabase } from '@/database/openDatabase';
+import { createDocument } from '@/services/backup/createDocument';
 import { getLogPage } from '@/services/log/logEntries';
 import { readSettings } from '@/services/settings/settings';
 
+import { createFixtureContext } from './createFixtureContext';
 import { createTestContext } from './createTestContext';
 import { createFakeCloudFileStore } from './fakes/fakeCloudFileStore';
 import { createFakeSettingsStorage } from './fakes/fakeSettingsStorage';
-import { openNodeSqlDriver } from './nodeSqlDriver';
 import { readFixture } from './readFixture';
-import { createTemporaryDatabasePath } from './temporaryDatabasePath';
-import { createSyncedInstallation, exportDocument, restoreJson } from './transfer';
+import { createSyncedInstallation, restoreJson } from './transfer';
 
 const EXPORT_JSON = readFixture('version1/export.json').toString();
 const VERSION_1_RECORDS = JSON.parse(EXPORT_JSON).records;
@@ -22,22 +19,13 @@ const EXPECTED_RECORDS = {
 };
 const EXPECTED_RANK = { currentDan: 3, danDate: '2023-06-01', updatedAt: 1_799_400_000_000 };
 
-async function openVersion1Context() {
-  const filePath = createTemporaryDatabasePath();
-  const connection = new Libsql(filePath);
-  connection.exec(readFixture('version1/database.sql').toString());
-  connection.close();
-  const database = await openDatabase(openNodeSqlDriver(filePath));
-  return { ...(await createTestContext()), database };
-}
-
 it('opens a version 1 database', async () => {
-  const { records } = await exportDocument(await openVersion1Context());
+  const { records } = await createDocument(await createFixtureContext('version1/database.sql'));
   expect(records).toMatchObject(EXPECTED_RECORDS);
 });
 
 it('searches the text of a version 1 database', async () => {
-  const { entries } = await getLogPage(await openVersion1Context(), { searchText: '吉田 出小手' }, null);
+  const { entries } = await getLogPage(await createFixtureContext('version1/database.sql'), { searchText: '吉田 出小手' }, null);
   expect(entries.map(({ id }) => id)).toEqual(['practice-1']);
 });
 
@@ -57,10 +45,15 @@ it('reads version 1 settings', async () => {
 it('restores a version 1 export', async () => {
   const context = await createTestContext();
   await restoreJson(context, EXPORT_JSON);
-  expect(await exportDocument(context)).toMatchObject({
-    records: EXPECTED_RECORDS,
-    rank: EXPECTED_RANK,
-    settings: { language: 'ja', workoutTypes: ['fencing', 'martialArts'] },
+  expect(await createDocument(context)).toMatchObject({ records: EXPECTED_RECORDS, rank: EXPECTED_RANK });
+});
+
+it('restores the settings of a version 1 export', async () => {
+  const context = await createTestContext();
+  await restoreJson(context, EXPORT_JSON);
+  expect(await readSettings(context)).toMatchObject({
+    language: 'ja',
+    workoutTypes: ['fencing', 'martialArts'],
   });
 });
 
@@ -68,5 +61,5 @@ it('merges a version 1 sync file', async () => {
   const cloud = createFakeCloudFileStore();
   await cloud.writeFile('keikocho-installation-1.json.gz', readFixture('version1/sync.json.gz'), null);
   const phone = await createSyncedInstallation(cloud);
-  expect(await exportDocument(phone)).toMatchObject({ records: EXPECTED_RECORDS, rank: EXPECTED_RANK });
+  expect(await createDocument(phone)).toMatchObject({ records: EXPECTED_RECORDS, rank: EXPECTED_RANK });
 });

@@ -2,6 +2,8 @@
 export interface AccessTokenProvider {
   /** May show the account picker and the consent screen. */
   requestAccess(): Promise<void>;
+  /** The next requestAccess starts at the account picker. */
+  signOut(): Promise<void>;
   getAccessToken(): Promise<string>;
   /** Removes `accessToken` from the cache, so that `getAccessToken` returns a new one. */
   invalidateAccessToken(accessToken: string): Promise<void>;

@@ -1,5 +1,10 @@
-/** The timeout of one cloud request. */
-export const SYNC_TIMEOUT_MS = 15_000;
+const BLOCK_TIMEOUT_MS = 15_000;
+const BLOCK_BYTE_COUNT = 256 * 1024;
+
+/** Returns the timeout of a request that transfers `byteCount` bytes: 15 s for each started 256 KB. */
+export function getRequestTimeoutMs(byteCount = 0): number {
+  return BLOCK_TIMEOUT_MS * Math.max(1, Math.ceil(byteCount / BLOCK_BYTE_COUNT));
+}
 
 export type CloudErrorReason =
   'offline' | 'signedOut' | 'refused' | 'timeout' | 'storageFull' | 'unavailable' | 'notConfigured';
@@ -20,11 +25,13 @@ export type CloudFile = {
   name: string;
   /** Changes whenever the content changes. */
   revision: string;
+  /** The size in the store, or 0 while it is unknown. */
+  byteCount: number;
 };
 
 /**
  * The files in the user's private cloud area. Every method rejects with a CloudError, and an implementation
- * applies SYNC_TIMEOUT_MS to each request that does not wait for the user.
+ * applies getRequestTimeoutMs to each request that does not wait for the user.
  */
 export interface CloudFileStore {
   provider: 'iCloud' | 'googleDrive';
@@ -33,6 +40,8 @@ export interface CloudFileStore {
    * after the user revokes Drive access: Google Sign-In has no silent token request.
    */
   requestAccess(): Promise<void>;
+  /** Discards the account that requestAccess selected, if the app holds one. */
+  signOut(): Promise<void>;
   listFiles(): Promise<CloudFile[]>;
   /** Returns null when `file` is listed but its content is not available yet. */
   readFile(file: CloudFile): Promise<Uint8Array | null>;

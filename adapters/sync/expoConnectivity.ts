@@ -1,4 +1,4 @@
-import { getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
 import type { Connectivity } from './Connectivity';
 
@@ -7,5 +7,15 @@ export const expoConnectivity: Connectivity = {
     // Unlike isConnected, isInternetReachable is false behind a captive portal on Android.
     const { isInternetReachable } = await getNetworkStateAsync();
     return isInternetReachable === true;
+  },
+
+  addOnlineListener(listener) {
+    // Android also sends an event for each change of signal strength or bandwidth.
+    let wasOnline = false;
+    const subscription = addNetworkStateListener(({ isInternetReachable = false }) => {
+      if (isInternetReachable && !wasOnline) listener();
+      wasOnline = isInternetReachable;
+    });
+    return () => subscription.remove();
   },
 };

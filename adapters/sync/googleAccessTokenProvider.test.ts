@@ -26,12 +26,15 @@ function createNativeError(message) {
 beforeEach(() => {
   provider = createGoogleAccessTokenProvider('web-client-id');
   currentUser = null;
+  let accessTokens = ['access-token', 'refreshed-token'];
   Object.assign(GoogleOneTapSignIn, {
     configure: jest.fn(),
     checkPlayServices: jest.fn(async () => undefined),
     getCurrentUser: () => currentUser,
-    getTokens: jest.fn(async () => ({ idToken: 'id-token', accessToken: 'access-token' })),
-    clearCachedAccessToken: jest.fn(async () => undefined),
+    getTokens: jest.fn(async () => ({ idToken: 'id-token', accessToken: accessTokens[0] })),
+    async clearCachedAccessToken(accessToken) {
+      accessTokens = accessTokens.filter((token) => token !== accessToken);
+    },
     presentExplicitSignIn: jest.fn(async () => {
       currentUser = buildUser([]);
       return { type: 'success', data: currentUser };
@@ -158,8 +161,21 @@ describe('getAccessToken', () => {
 });
 
 describe('invalidateAccessToken', () => {
-  it('clears the token from the native cache', async () => {
-    await provider.invalidateAccessToken('expired-token');
-    expect(GoogleOneTapSignIn.clearCachedAccessToken).toHaveBeenCalledWith('expired-token');
+  it('makes getAccessToken return a new token', async () => {
+    await provider.requestAccess();
+    await provider.invalidateAccessToken(await provider.getAccessToken());
+    expect(await provider.getAccessToken()).toBe('refreshed-token');
+  });
+});
+
+describe('signOut', () => {
+  it('makes getAccessToken reject with signedOut', async () => {
+    await provider.requestAccess();
+    await provider.signOut();
+    await expect(provider.getAccessToken()).rejects.toMatchObject({ reason: 'signedOut' });
+  });
+
+  it('resolves without webClientId', async () => {
+    await expect(createGoogleAccessTokenProvider(undefined).signOut()).resolves.toBeUndefined();
   });
 });

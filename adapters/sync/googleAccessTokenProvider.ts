@@ -34,6 +34,13 @@ export function createGoogleAccessTokenProvider(webClientId: string | undefined)
       }
     },
 
+    signOut: () =>
+      runCloudRequest(async () => {
+        if (!webClientId) return;
+        configureSignIn();
+        if (GoogleOneTapSignIn.getCurrentUser()) await GoogleOneTapSignIn.signOut();
+      }, classifyError),
+
     getAccessToken: () =>
       runCloudRequest(() => {
         configureSignIn();

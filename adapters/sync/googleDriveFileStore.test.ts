@@ -4,6 +4,7 @@ import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 
 import { sendDriveError, sendJson, startFakeDriveServer } from '@/test/fakes/fakeDriveServer';
 
+import { CloudError } from './CloudFileStore';
 import { createGoogleDriveFileStore } from './googleDriveFileStore';
 
 // expo/fetch needs its native module. Node's fetch is outside the sandbox, whose global fetch is Expo's.
@@ -19,8 +20,16 @@ let store;
 function createFakeTokenProvider() {
   let validTokens = ['token-1', 'token-2'];
   return {
-    requestAccess: jest.fn(async () => undefined),
-    getAccessToken: async () => validTokens[0],
+    async requestAccess() {
+      validTokens = ['token-3'];
+    },
+    async signOut() {
+      validTokens = [];
+    },
+    async getAccessToken() {
+      if (validTokens.length === 0) throw new CloudError('signedOut', 'validTokens is empty');
+      return validTokens[0];
+    },
     async invalidateAccessToken(accessToken) {
       validTokens = validTokens.filter((token) => token !== accessToken);
     },
@@ -55,22 +64,28 @@ describe('listFiles', () => {
     server.addFile('a.gz', CONTENT);
     server.addFile('a.gz', CONTENT);
     expect(await store.listFiles()).toEqual([
-      { id: 'file-1', name: 'a.gz', revision: CONTENT_MD5 },
-      { id: 'file-2', name: 'a.gz', revision: CONTENT_MD5 },
+      { id: 'file-1', name: 'a.gz', revision: CONTENT_MD5, byteCount: 3 },
+      { id: 'file-2', name: 'a.gz', revision: CONTENT_MD5, byteCount: 3 },
     ]);
   });
 
   it('follows nextPageToken through an empty page', async () => {
-    queueJson({ files: [{ id: 'first', name: 'a.gz', md5Checksum: '1' }], nextPageToken: '~!page+2=' });
+    queueJson({
+      files: [{ id: 'first', name: 'a.gz', md5Checksum: '1', size: '3' }],
+      nextPageToken: '~!page+2=',
+    });
     queueJson({ files: [], nextPageToken: 'page-3' });
-    queueJson({ files: [{ id: 'last', name: 'b.gz', md5Checksum: '2' }] });
+    queueJson({ files: [{ id: 'last', name: 'b.gz', md5Checksum: '2', size: '3' }] });
 
     expect((await store.listFiles()).map(({ id }) => id)).toEqual(['first', 'last']);
     expect(server.requests.map(({ query }) => query.get('pageToken'))).toEqual([null, '~!page+2=', 'page-3']);
   });
 
   it('rejects instead of returning a partial list when a later page fails', async () => {
-    queueJson({ files: [{ id: 'first', name: 'a.gz', md5Checksum: '1' }], nextPageToken: 'page-2' });
+    queueJson({
+      files: [{ id: 'first', name: 'a.gz', md5Checksum: '1', size: '3' }],
+      nextPageToken: 'page-2',
+    });
     queueError(500, 'backendError');
     await expect(store.listFiles()).rejects.toMatchObject({ reason: 'unavailable' });
   });
@@ -96,7 +111,7 @@ describe('readFile', () => {
 describe('writeFile', () => {
   it.each([null, 'deleted'])('creates a file when existingFileId is %p', async (existingFileId) => {
     const file = await store.writeFile('a.gz', CONTENT, existingFileId);
-    expect(file).toEqual({ id: 'file-1', name: 'a.gz', revision: CONTENT_MD5 });
+    expect(file).toEqual({ id: 'file-1', name: 'a.gz', revision: CONTENT_MD5, byteCount: 3 });
   });
 
   it('replaces the content of existingFileId only', async () => {
@@ -149,9 +164,16 @@ describe('deleteFile', () => {
 });
 
 describe('authorization', () => {
-  it('delegates requestAccess to the token provider', async () => {
+  it('rejects with signedOut after signOut', async () => {
+    await store.signOut();
+    await expect(store.listFiles()).rejects.toMatchObject({ reason: 'signedOut' });
+  });
+
+  it('lists the files of a signed-out user after requestAccess', async () => {
+    server.addFile('a.gz', CONTENT);
+    await store.signOut();
     await store.requestAccess();
-    expect(tokenProvider.requestAccess).toHaveBeenCalledTimes(1);
+    expect(await store.listFiles()).toHaveLength(1);
   });
 
   it('retries with a new token after status 401', async () => {
@@ -167,6 +189,33 @@ describe('authorization', () => {
     queueError(401, 'authError');
     queueError(401, 'authError');
     await expect(store.listFiles()).rejects.toMatchObject({ reason: 'signedOut' });
+  });
+});
+
+describe('a 3 MB file at 0.3 Mbit/s', () => {
+  const byteCount = 3_000_000;
+  const transferDurationMs = 80_000;
+
+  /** Resolves with the next response, once transferDurationMs has passed since its request. */
+  async function delayNextResponse() {
+    const response = await new Promise((resolve) => server.interceptNextRequest(resolve));
+    jest.advanceTimersByTime(transferDurationMs);
+    return response;
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+
+  it('uploads', async () => {
+    queueUploadLocation(`${server.baseUrl}/upload`);
+    const result = store.writeFile('a.gz', new Uint8Array(byteCount), null);
+    sendJson(await delayNextResponse(), 200, { id: 'a', name: 'a.gz', md5Checksum: '1', size: '3000000' });
+    expect(await result).toMatchObject({ byteCount });
+  });
+
+  it('downloads', async () => {
+    const result = store.readFile({ id: 'a', byteCount });
+    (await delayNextResponse()).end(Buffer.alloc(byteCount));
+    expect((await result).length).toBe(byteCount);
   });
 });
 

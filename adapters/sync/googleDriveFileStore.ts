@@ -5,11 +5,17 @@ import { CloudError, type CloudFile, type CloudFileStore } from './CloudFileStor
 import { parseJsonBody, sendDriveRequest } from './sendDriveRequest';
 
 const APP_DATA_FOLDER_ID = 'appDataFolder';
-const FILE_FIELDS = 'id,name,md5Checksum';
+const FILE_FIELDS = 'id,name,md5Checksum,size';
 
+// Drive returns `size`, an int64, as a string.
 const fileSchema = z
-  .object({ id: z.string(), name: z.string(), md5Checksum: z.string() })
-  .transform(({ id, name, md5Checksum }): CloudFile => ({ id, name, revision: md5Checksum }));
+  .object({ id: z.string(), name: z.string(), md5Checksum: z.string(), size: z.coerce.number() })
+  .transform(({ id, name, md5Checksum, size }): CloudFile => ({
+    id,
+    name,
+    revision: md5Checksum,
+    byteCount: size,
+  }));
 
 const filePageSchema = z.object({ files: z.array(fileSchema), nextPageToken: z.string().optional() });
 
@@ -62,6 +68,7 @@ export function createGoogleDriveFileStore(
       url,
       headers: { 'Content-Type': 'application/octet-stream' },
       body: new Uint8Array(content),
+      byteCount: content.length,
     });
     const file = response && parseJsonBody(response, fileSchema);
     if (!file) throw new CloudError('unavailable', 'Google Drive returned no valid file for the upload');
@@ -72,6 +79,8 @@ export function createGoogleDriveFileStore(
     provider: 'googleDrive',
 
     requestAccess: () => tokenProvider.requestAccess(),
+
+    signOut: () => tokenProvider.signOut(),
 
     async listFiles() {
       const files: CloudFile[] = [];
@@ -85,10 +94,11 @@ export function createGoogleDriveFileStore(
       return files;
     },
 
-    async readFile({ id }) {
+    async readFile({ id, byteCount }) {
       const response = await sendDriveRequest(tokenProvider, {
         method: 'GET',
         url: `${filesUrl}/${id}?alt=media`,
+        byteCount,
       });
       return response?.body ?? null;
     },

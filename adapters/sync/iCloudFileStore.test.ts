@@ -8,7 +8,8 @@ jest.mock('react-native-cloud-storage', () => ({
 }));
 
 const GZIP_HEADER = Uint8Array.of(0x1f, 0x8b, 0x08, 0x00);
-const FILE = { id: 'a.gz', name: 'a.gz', revision: '1772400600123.5:8' };
+const FILE = { id: 'a.gz', name: 'a.gz', revision: '1772400600123.5:8', byteCount: 8 };
+const PENDING_FILE = { ...FILE, revision: 'pending', byteCount: 0 };
 
 /** The container's local directory: each entry's text by name, or null for a subdirectory. */
 let entries;
@@ -64,7 +65,7 @@ describe('listFiles', () => {
 
   it('lists a placeholder under the name of its file', async () => {
     entries.set('.a.gz.icloud', '');
-    expect(await iCloudFileStore.listFiles()).toEqual([{ id: 'a.gz', name: 'a.gz', revision: 'pending' }]);
+    expect(await iCloudFileStore.listFiles()).toEqual([PENDING_FILE]);
   });
 
   it('starts the download of a placeholder', async () => {
@@ -86,18 +87,55 @@ describe('listFiles', () => {
 
   it.each([
     ['ERR_DIRECTORY_NOT_FOUND', 'signedOut'],
+    ['ERR_NETWORK_ERROR', 'timeout'],
     ['ERR_READ_ERROR', 'unavailable'],
   ])('maps %s to the reason %s', async (code, reason) => {
     CloudStorage.readdir.mockRejectedValue(createError(code));
     await expect(iCloudFileStore.listFiles()).rejects.toMatchObject({ name: 'CloudError', reason });
   });
 
-  it('rejects with timeout after 15 seconds', async () => {
+  it('rejects with timeout after 45 seconds', async () => {
     jest.useFakeTimers();
     CloudStorage.readdir.mockReturnValue(new Promise(() => {}));
     const result = iCloudFileStore.listFiles().catch((error) => error);
-    await jest.advanceTimersByTimeAsync(15_000);
+    await jest.advanceTimersByTimeAsync(45_000);
     expect(await result).toMatchObject({ reason: 'timeout' });
+  });
+});
+
+describe('with version 3.1.1 of the library', () => {
+  const resolveAfter = (delayMs, value) => new Promise((resolve) => setTimeout(resolve, delayMs, value));
+
+  it('waits for a listing that takes 30 seconds', async () => {
+    jest.useFakeTimers();
+    entries.set('a.gz', 'H4sIAA==');
+    CloudStorage.readdir.mockReturnValue(resolveAfter(30_000, ['a.gz']));
+    const result = iCloudFileStore.listFiles();
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(await result).toEqual([FILE]);
+  });
+
+  it.each(['ERR_FILE_NOT_FOUND', 'ERR_STAT_ERROR'])(
+    'lists a file that is not on the disk as pending when stat fails with %s',
+    async (code) => {
+      CloudStorage.readdir.mockResolvedValue(['Documents', 'a.gz']);
+      CloudStorage.stat.mockRejectedValue(createError(code));
+      expect(await iCloudFileStore.listFiles()).toEqual([PENDING_FILE]);
+    },
+  );
+
+  it('lists a file that is deleted before its download starts', async () => {
+    CloudStorage.readdir.mockResolvedValue(['a.gz']);
+    CloudStorage.triggerSync.mockRejectedValue(createError('ERR_FILE_NOT_FOUND'));
+    expect(await iCloudFileStore.listFiles()).toEqual([PENDING_FILE]);
+  });
+
+  it('waits for a read that downloads 3 MB in 80 seconds', async () => {
+    jest.useFakeTimers();
+    CloudStorage.readFile.mockReturnValue(resolveAfter(80_000, 'H4sIAA=='));
+    const result = iCloudFileStore.readFile({ ...FILE, byteCount: 3_000_000 });
+    await jest.advanceTimersByTimeAsync(80_000);
+    expect(await result).toEqual(GZIP_HEADER);
   });
 });
 
@@ -109,7 +147,7 @@ describe('readFile', () => {
 
   it('returns null for a file that was listed as a placeholder', async () => {
     entries.set('a.gz', 'H4sIAA==');
-    expect(await iCloudFileStore.readFile({ ...FILE, revision: 'pending' })).toBeNull();
+    expect(await iCloudFileStore.readFile(PENDING_FILE)).toBeNull();
   });
 
   it.each(['ERR_FILE_NOT_FOUND', 'ERR_READ_ERROR'])('returns null on %s', async (code) => {

@@ -1,6 +1,6 @@
 import { TimeoutError, withTimeout } from '@/lib/withTimeout';
 
-import { CloudError, SYNC_TIMEOUT_MS, type CloudErrorReason } from './CloudFileStore';
+import { CloudError, getRequestTimeoutMs, type CloudErrorReason } from './CloudFileStore';
 
 type ErrorClassifier = (error: unknown) => CloudErrorReason;
 
@@ -13,13 +13,14 @@ export function toCloudError(error: unknown, classifyError: ErrorClassifier): Cl
   });
 }
 
-/** Applies SYNC_TIMEOUT_MS to `sendRequest` and converts every failure to a CloudError. */
+/** Applies `timeoutMs` to `sendRequest` and converts every failure to a CloudError. */
 export async function runCloudRequest<Result>(
   sendRequest: () => Promise<Result>,
   classifyError: ErrorClassifier,
+  timeoutMs = getRequestTimeoutMs(),
 ): Promise<Result> {
   try {
-    return await withTimeout(sendRequest(), SYNC_TIMEOUT_MS);
+    return await withTimeout(sendRequest(), timeoutMs);
   } catch (error) {
     throw toCloudError(error, classifyError);
   }

@@ -2,7 +2,7 @@ import { fetch } from 'expo/fetch';
 import { z } from 'zod';
 
 import type { AccessTokenProvider } from './AccessTokenProvider';
-import { CloudError, type CloudErrorReason } from './CloudFileStore';
+import { CloudError, getRequestTimeoutMs, type CloudErrorReason } from './CloudFileStore';
 import { runCloudRequest } from './runCloudRequest';
 
 type DriveRequest = {
@@ -10,6 +10,8 @@ type DriveRequest = {
   url: string;
   headers?: Record<string, string>;
   body?: string | Uint8Array<ArrayBuffer>;
+  /** The size of the file content that the request uploads or downloads. */
+  byteCount?: number;
 };
 
 type DriveResponse = { ok: boolean; status: number; headers: Headers; body: Uint8Array };
@@ -63,6 +65,7 @@ async function fetchWithTimeout(request: DriveRequest, accessToken: string): Pro
     return await runCloudRequest(
       () => fetchResponse(request, accessToken, abortController.signal),
       () => 'offline',
+      getRequestTimeoutMs(request.byteCount),
     );
   } catch (error) {
     abortController.abort();

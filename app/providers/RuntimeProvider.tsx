@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import type { Adapters } from '@/adapters/Adapters';
-import { ErrorScreen } from '@/app/ErrorScreen';
+import { StartupErrorScreen } from '@/app/ErrorScreen';
 import { useAppStateListener } from '@/hooks/common/useAppStateListener';
 import { RuntimeContext, type Runtime } from '@/hooks/common/useRuntime';
 
@@ -28,12 +28,9 @@ export function RuntimeProvider({ adapters, children }: PropsWithChildren<{ adap
     };
   }, [adapters, retryCount]);
 
-  useAppStateListener((isForeground) => {
-    if (isForeground) void runtime?.syncEngine.runSync();
-  });
+  useAppStateListener((isForeground) => runtime?.syncEngine.handleAppStateChange(isForeground));
 
-  if (!runtime)
-    return hasFailed && <ErrorScreen cause="startup" onRetry={() => setRetryCount(retryCount + 1)} />;
+  if (!runtime) return hasFailed && <StartupErrorScreen onRetry={() => setRetryCount(retryCount + 1)} />;
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>

@@ -4,6 +4,7 @@ import { notifyManager, QueryClient } from '@tanstack/react-query';
 import type { Adapters } from '@/adapters/Adapters';
 import { openDatabase } from '@/database/openDatabase';
 import type { Runtime } from '@/hooks/common/useRuntime';
+import { finishPendingDeletion } from '@/services/backup/deleteAllData';
 import { createSyncEngine } from '@/services/sync/createSyncEngine';
 import { observeSettingsStorage, reloadSettings } from '@/store/settingsStore';
 import { setSyncStatus } from '@/store/syncStatusStore';
@@ -18,6 +19,7 @@ function createQueryClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries } });
 }
 
+/** Rejects only when the database does not open. Any other failure is logged, so that it cannot lock the user out. */
 export async function startRuntime(adapters: Adapters): Promise<Runtime> {
   const { generateId, getCurrentTime, cloudFileStore, connectivity, syncFileNameStorage } = adapters;
   const [database] = await Promise.all([
@@ -26,10 +28,11 @@ export async function startRuntime(adapters: Adapters): Promise<Runtime> {
       .openSqlDriver()
       .then(openDatabase)
       .finally(() => reloadSettings(adapters)),
-    MaterialIcons.loadFont(),
+    MaterialIcons.loadFont().catch(console.warn),
   ]);
   const settingsStorage = observeSettingsStorage(adapters.settingsStorage);
   const serviceContext = { database, settingsStorage, generateId, getCurrentTime };
+  await finishPendingDeletion(serviceContext, adapters.fileSharing).catch(console.warn);
   const queryClient = createQueryClient();
   const reloadData = createDataReloader(queryClient);
   const syncEngine = createSyncEngine({
@@ -40,7 +43,7 @@ export async function startRuntime(adapters: Adapters): Promise<Runtime> {
     onStatusChange: setSyncStatus,
     onMerge: reloadData,
   });
-  void syncEngine.runSync();
+  syncEngine.startSync();
   return { adapters, serviceContext, queryClient, syncEngine, reloadData };
 }
 

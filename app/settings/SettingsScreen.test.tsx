@@ -1,8 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
+import { CloudError } from '@/adapters/sync/CloudFileStore';
+import { updateSettings } from '@/services/settings/settings';
 import { buildPractice, buildTheme } from '@/test/builders';
-import { listLiveRecords } from '@/test/createTestContext';
-import { advanceTimers, openTab, pressButton, pressControl, renderApp, selectOption } from '@/test/renderApp';
+import { captureWarnings } from '@/test/captureWarnings';
+import { createTestContext, listLiveRecords } from '@/test/createTestContext';
+import { createFakeCloudFileStore } from '@/test/fakes/fakeCloudFileStore';
+import {
+  advanceTimers,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  selectOption,
+  dispatchEvent,
+} from '@/test/renderApp';
+import { exportJson } from '@/test/transfer';
 
 const RECORDS = { practices: [buildPractice({ id: 'practice' })], themes: [buildTheme({ text: '攻め 🥋' })] };
 
@@ -15,6 +28,13 @@ async function openSettings(options = {}) {
 async function chooseRestoreFile({ filePicker }, text) {
   filePicker.pickFile.mockResolvedValue({ byteCount: text.length, readText: async () => text });
   await pressButton('Restore from a file');
+}
+
+async function chooseExportOnEmptyPhone(settings = {}) {
+  const source = await createTestContext({ records: RECORDS });
+  await updateSettings(source, settings);
+  const json = await exportJson(source);
+  await chooseRestoreFile((await openSettings({ records: {} })).adapters, json);
 }
 
 it('keeps the appearance after a restart', async () => {
@@ -32,20 +52,48 @@ it('names the cloud provider on the Privacy screen', async () => {
 });
 
 describe('export and restore', () => {
-  it('brings the log back after Delete all data', async () => {
+  it('shares the log on Export', async () => {
     const { adapters } = await openSettings();
     await pressButton('Export as JSON');
-    const [, json] = adapters.fileSharing.shareJsonFile.mock.lastCall;
-    await pressButton('Delete all data');
-    await pressButton('Delete');
-    expect(screen.getByText('No practices yet — start your first one.')).toBeOnTheScreen();
+    expect(adapters.fileSharing.shareJsonFile).toHaveBeenCalledWith(
+      'keikocho-2027-01-09.json',
+      expect.stringContaining('攻め 🥋'),
+    );
+  });
 
-    await openTab('Settings');
-    await chooseRestoreFile(adapters, json);
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])('follows a saveJsonFile result of %p with %i confirmation', async (isSaved, expectedToastCount) => {
+    await openSettings({ adapters: { fileSharing: { saveJsonFile: async () => isSaved } } });
+    await pressButton('Export as JSON');
+    await pressButton(/^Save to this phone/);
+    expect(screen.queryAllByText('Export file saved')).toHaveLength(expectedToastCount);
+  });
+
+  it("shows the file's counts before restoring it", async () => {
+    await chooseExportOnEmptyPhone();
     expect(screen.getByText(/^Practices: 1 /)).toBeOnTheScreen();
+  });
+
+  it('shows the restored log on Home', async () => {
+    await chooseExportOnEmptyPhone();
     await pressButton('Restore');
     await openTab('Home');
     expect(screen.getByText('攻め 🥋')).toBeOnTheScreen();
+  });
+
+  it('confirms a restore in the language that the file sets', async () => {
+    await chooseExportOnEmptyPhone({ language: 'ja' });
+    await pressButton('Restore');
+    expect(screen.getByText('記録を復元しました')).toBeOnTheScreen();
+  });
+
+  it('logs a failed restore with its cause', async () => {
+    const warnings = captureWarnings();
+    const { adapters } = await openSettings();
+    await chooseRestoreFile(adapters, '{"format"');
+    expect(warnings).toMatchObject([{ reason: 'invalidJson', cause: { name: 'SyntaxError' } }]);
   });
 
   it.each([
@@ -53,6 +101,7 @@ describe('export and restore', () => {
     ['{"workouts":[]}', /^This file was not made by Keikocho/],
     ['{"format":"keikocho","formatVersion":99}', /^This file was made by a newer version/],
   ])('names the cause for the file %s', async (text, expectedMessage) => {
+    captureWarnings();
     const { adapters } = await openSettings();
     await chooseRestoreFile(adapters, text);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -63,6 +112,34 @@ describe('export and restore', () => {
     adapters.fileSharing.shareJsonFile.mockRejectedValue(new Error('Injected write failure'));
     await pressButton('Export as JSON');
     expect(screen.getByText(/^Could not export/)).toBeOnTheScreen();
+  });
+});
+
+describe('Delete all data', () => {
+  it('shows the empty Home', async () => {
+    await openSettings();
+    await pressButton('Delete all data');
+    await pressButton('Delete');
+    expect(screen.getByText('No practices yet — start your first one.')).toBeOnTheScreen();
+  });
+
+  it("clears the Log's search", async () => {
+    await renderApp({ records: RECORDS });
+    await openTab('Log');
+    await dispatchEvent(screen.getByPlaceholderText(/^Search/), 'changeText', 'seme');
+    await openTab('Settings');
+    await pressButton('Delete all data');
+    await pressButton('Delete');
+    await openTab('Log');
+    expect(screen.getByText('Your log is empty')).toBeOnTheScreen();
+  });
+
+  it("confirms in the device's language once the language setting is gone", async () => {
+    await renderApp({ settings: { language: 'ja' } });
+    await openTab('設定');
+    await pressButton('すべてのデータを削除');
+    await pressButton('削除');
+    expect(screen.getByText('All data deleted')).toBeOnTheScreen();
   });
 });
 
@@ -77,10 +154,18 @@ describe('cloud sync', () => {
   it('uploads nothing before the user agrees', async () => {
     const { adapters } = await openSettings();
     await pressControl('switch', 'Cloud sync');
-    expect(screen.getByText(/including heart rate and calories/)).toBeOnTheScreen();
     await pressButton('Cancel');
     await advanceTimers(60_000);
     expect(await adapters.cloudFileStore.listFiles()).toEqual([]);
+  });
+
+  it.each([
+    ['iCloud', /Heart rate and calories are left out/],
+    ['googleDrive', /including heart rate and calories/],
+  ])('says what is uploaded to %s', async (provider, expectedText) => {
+    await openSettings({ adapters: { cloudFileStore: createFakeCloudFileStore(provider) } });
+    await pressControl('switch', 'Cloud sync');
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('runs at launch', async () => {
@@ -114,9 +199,21 @@ describe('cloud sync', () => {
   });
 
   it('resumes on Retry', async () => {
-    const isOnline = jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true);
-    await enableSync({ adapters: { connectivity: { isOnline } } });
+    const cloudFileStore = createFakeCloudFileStore();
+    cloudFileStore.setFault('refused');
+    await enableSync({ adapters: { cloudFileStore } });
+    cloudFileStore.setFault(null);
     await pressButton('Retry');
+    expect(screen.getByText(/^Last synced/)).toBeOnTheScreen();
+  });
+
+  it('resumes when the network returns', async () => {
+    const { adapters } = await enableSync();
+    adapters.connectivity.setOnline(false);
+    await advanceTimers(10_000);
+    expect(screen.getByText('Sync paused · You are offline')).toBeOnTheScreen();
+    adapters.connectivity.setOnline(true);
+    await advanceTimers(0);
     expect(screen.getByText(/^Last synced/)).toBeOnTheScreen();
   });
 
@@ -145,6 +242,28 @@ describe('cloud sync', () => {
       const { adapters } = await enableSync();
       await deleteWithCloudCopy();
       expect(await adapters.cloudFileStore.listFiles()).toEqual([]);
+    });
+
+    it('offers to delete the cloud copy after sync was turned off', async () => {
+      const { adapters } = await enableSync();
+      await pressControl('switch', 'Cloud sync');
+      await deleteWithCloudCopy();
+      expect(await adapters.cloudFileStore.listFiles()).toEqual([]);
+    });
+
+    it('mentions no cloud copy when this installation has never synced', async () => {
+      await openSettings();
+      await pressButton('Delete all data');
+      expect(screen.queryByText('Delete the cloud copy too')).toBeNull();
+    });
+
+    it('says that part of the cloud copy may be deleted when a deletion fails', async () => {
+      const { adapters } = await enableSync();
+      jest
+        .spyOn(adapters.cloudFileStore, 'deleteFile')
+        .mockRejectedValue(new CloudError('timeout', 'Injected fault'));
+      await deleteWithCloudCopy();
+      expect(screen.getByText(/^iCloud is not responding. Part of the cloud copy/)).toBeOnTheScreen();
     });
 
     it('says that nothing was deleted when the cloud is unreachable', async () => {

@@ -13,8 +13,8 @@ import { useSync } from '@/hooks/sync/useSync';
 
 export function DeleteAllButton({ disabled }: { disabled: boolean }) {
   const { t } = useTranslation();
-  const { status, provider } = useSync();
-  const { isDeleting, deleteData } = useDeleteAllData();
+  const { provider } = useSync();
+  const { isDeleting, hasCloudCopy, deleteData } = useDeleteAllData();
   const dialog = useOverlay();
   const [includesCloudCopy, setIncludesCloudCopy] = useState(false);
 
@@ -41,7 +41,7 @@ export function DeleteAllButton({ disabled }: { disabled: boolean }) {
         control={dialog}
         onChoice={(choice) => choice === 'confirm' && deleteData(includesCloudCopy)}
       >
-        {status.state !== 'off' && (
+        {hasCloudCopy && (
           <>
             <AppText isCentered color="secondary">
               {t('backup.cloudCopyRemains', { provider })}

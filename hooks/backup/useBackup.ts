@@ -9,27 +9,36 @@ import { readBackupFile, restoreBackup } from '@/services/backup/restoreBackup';
 import { requestConfirmation } from '@/store/dialogStore';
 import { reportFailure, showToast } from '@/store/toastStore';
 
-export type BackupTask = 'export' | 'restore';
+import { useFailureDialog } from './useFailureDialog';
+
+type BackupTask = 'export' | 'restore';
+
+export type BackupControl = ReturnType<typeof useBackup>;
 
 export function useBackup() {
   const { t } = useTranslation();
   const { adapters, serviceContext, syncEngine, reloadData } = useRuntime();
+  const { fileSharing, filePicker } = adapters;
+  const showFailureDialog = useFailureDialog();
   const runExclusively = useExclusiveAction();
   const [activeTask, setActiveTask] = useState<BackupTask | null>(null);
   const [percent, setPercent] = useState(0);
   const reportProgress = (fraction: number) => setPercent(Math.floor(fraction * 100));
 
-  async function exportFile() {
-    try {
-      await exportBackup(serviceContext, adapters.fileSharing, reportProgress);
-      showToast('success', t('backup.exportedToast'));
-    } catch (error) {
-      reportFailure(error, t('backup.exportFailed'));
-    }
+  async function shareExport() {
+    const { fileName, json } = await exportBackup(serviceContext, reportProgress);
+    await fileSharing.shareJsonFile(fileName, json);
+    showToast('success', t('backup.exportedToast'));
+  }
+
+  async function saveExport() {
+    const { fileName, json } = await exportBackup(serviceContext, reportProgress);
+    const isSaved = await fileSharing.saveJsonFile?.(fileName, json);
+    if (isSaved) showToast('success', t('backup.savedToast'));
   }
 
   async function restoreFile() {
-    const file = await adapters.filePicker.pickFile();
+    const file = await filePicker.pickFile();
     if (!file) return;
     const backup = await readBackupFile(file, reportProgress);
     const isConfirmed = await requestConfirmation({
@@ -43,27 +52,33 @@ export function useBackup() {
     await restoreBackup(serviceContext, backup, reportProgress);
     syncEngine.scheduleSync();
     await reloadData();
-    showToast('success', t('backup.restoredToast'));
+    showToast('success', (translate) => translate('backup.restoredToast'));
   }
 
-  function showRestoreError(error: unknown) {
-    void requestConfirmation({
-      icon: 'error-outline',
-      tone: 'warning',
-      title: t('backup.restoreFailedTitle'),
-      message: t(`backup.errors.${error instanceof DocumentError ? error.reason : 'unknown'}`),
-      confirmLabel: t('common.ok'),
-      cancelLabel: null,
-    });
+  function reportExportFailure(error: unknown) {
+    reportFailure(error, t('backup.exportFailed'));
   }
 
-  const runTask = (task: BackupTask) =>
+  function reportRestoreFailure(error: unknown) {
+    const reason = error instanceof DocumentError ? error.reason : 'unknown';
+    showFailureDialog(error, t('backup.restoreFailedTitle'), t(`backup.errors.${reason}`));
+  }
+
+  const runTask = (task: BackupTask, operation: () => Promise<void>, onError: (error: unknown) => void) =>
     runExclusively(async () => {
       setPercent(0);
       setActiveTask(task);
-      await (task === 'export' ? exportFile() : restoreFile().catch(showRestoreError));
+      await operation().catch(onError);
       setActiveTask(null);
     });
 
-  return { activeTask, percent, runTask };
+  return {
+    isBusy: activeTask !== null,
+    /** Returns null unless `task` is running. */
+    getPercent: (task: BackupTask) => (task === activeTask ? percent : null),
+    canSaveExport: fileSharing.saveJsonFile !== undefined,
+    shareExport: () => runTask('export', shareExport, reportExportFailure),
+    saveExport: () => runTask('export', saveExport, reportExportFailure),
+    restoreFile: () => runTask('restore', restoreFile, reportRestoreFailure),
+  };
 }

@@ -17,7 +17,7 @@ export function useSync() {
       icon: 'cloud-upload',
       tone: 'accent',
       title: t('sync.enableTitle'),
-      message: t('sync.enableMessage', { provider }),
+      message: t(`sync.enableMessages.${adapters.cloudFileStore.provider}`),
       confirmLabel: t('sync.enableConfirm'),
     });
 

@@ -1,5 +1,11 @@
 export const backup = {
   export: 'Export as JSON',
+  exportAfterCrash: 'If this keeps happening, keep a copy of your log.',
+  save: 'Save to this phone',
+  saveDetail: 'Choose a folder, such as Documents',
+  share: 'Share',
+  shareDetail: 'Send it by email or to another app',
+  savedToast: 'Export file saved',
   exportedToast: 'Export file created',
   exportFailed: 'Could not export. Check that this phone has free storage.',
   restore: 'Restore from a file',
@@ -11,7 +17,7 @@ export const backup = {
   restoredToast: 'Your log is restored',
   restoreFailedTitle: 'Nothing was restored',
   errors: {
-    tooLarge: 'This file is larger than 100 MB, the most that Keikocho can open.',
+    tooLarge: 'This file is larger than 40 MB, the most that Keikocho can open.',
     invalidJson: 'This file is incomplete or is not a JSON file. Choose a file made with Export as JSON.',
     foreignFile: 'This file was not made by Keikocho. Choose a file made with Export as JSON.',
     newerVersion: 'This file was made by a newer version of Keikocho. Update the app to open it.',
@@ -23,10 +29,13 @@ export const backup = {
   deleting: 'Deleting…',
   deleteTitle: 'Delete all data?',
   deleteMessage: 'Every record and setting on this phone will be erased. This cannot be undone.',
-  cloudCopyRemains: 'Sync will be turned off. The copy in {{provider}} remains unless you delete it too.',
+  cloudCopyRemains: 'The copy in {{provider}} remains unless you delete it too.',
   deleteCloudCopy: 'Delete the cloud copy too',
   deleteCloudCopyDetail: 'Turn sync off on your other phones first, or they will upload it again.',
   deletedToast: 'All data deleted',
+  cloudDeleteFailedTitle: 'Could not delete the cloud copy',
   cloudDeleteFailed: 'Nothing was deleted. {{reason}}.',
+  cloudDeleteIncomplete:
+    '{{reason}}. Part of the cloud copy may already be deleted. Your log is still on this phone. Try again to finish.',
   deleteFailed: 'Could not delete everything. Please try again.',
 };

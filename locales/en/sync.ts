@@ -18,7 +18,11 @@ export const sync = {
     localError: 'Could not update the log on this phone',
   },
   enableTitle: 'Turn on cloud sync?',
-  enableMessage:
-    'Your whole log and your rank, including heart rate and calories, will be copied to a private area of your own {{provider}}. The developer cannot see it.',
+  enableMessages: {
+    iCloud:
+      'Your log and your rank will be copied to a private area of your own iCloud. Heart rate and calories are left out. The developer cannot see any of it.',
+    googleDrive:
+      'Your log and your rank, including heart rate and calories, will be copied to a private area of your own Google Drive. The developer cannot see any of it.',
+  },
   enableConfirm: 'Turn on',
 };

@@ -1,5 +1,11 @@
 export const backup = {
   export: 'JSONで書き出す',
+  exportAfterCrash: '問題が続くときは、記録のコピーを保存してください。',
+  save: 'この端末に保存',
+  saveDetail: '保存先のフォルダを選びます',
+  share: '共有',
+  shareDetail: 'メールやほかのアプリに送ります',
+  savedToast: '書き出しファイルを保存しました',
   exportedToast: '書き出しファイルを作成しました',
   exportFailed: '書き出せませんでした。端末の空き容量を確認してください。',
   restore: 'ファイルから復元',
@@ -11,7 +17,7 @@ export const backup = {
   restoredToast: '記録を復元しました',
   restoreFailedTitle: '復元できませんでした',
   errors: {
-    tooLarge: 'ファイルが上限の100MBを超えています。',
+    tooLarge: 'ファイルが上限の40MBを超えています。',
     invalidJson:
       'ファイルが途中で切れているか、JSON形式ではありません。「JSONで書き出す」で作ったファイルを選んでください。',
     foreignFile: '稽古帳のファイルではありません。「JSONで書き出す」で作ったファイルを選んでください。',
@@ -24,10 +30,13 @@ export const backup = {
   deleting: '削除中…',
   deleteTitle: 'すべて削除しますか？',
   deleteMessage: 'この端末の記録と設定をすべて消去します。元に戻すことはできません。',
-  cloudCopyRemains: '同期はオフになります。{{provider}}のコピーは、あわせて削除しない限り残ります。',
+  cloudCopyRemains: '{{provider}}のコピーは、あわせて削除しない限り残ります。',
   deleteCloudCopy: 'クラウドのコピーも削除',
   deleteCloudCopyDetail: '先にほかの端末の同期をオフにしてください。オンのままだと再びアップロードされます。',
   deletedToast: 'すべてのデータを削除しました',
-  cloudDeleteFailed: '削除できませんでした。{{reason}}。',
+  cloudDeleteFailedTitle: '削除できませんでした',
+  cloudDeleteFailed: '何も削除されていません。{{reason}}。',
+  cloudDeleteIncomplete:
+    '{{reason}}。クラウドのコピーは一部が削除された可能性があります。この端末の記録は残っています。もう一度お試しください。',
   deleteFailed: '削除を完了できませんでした。もう一度お試しください。',
 };

@@ -1,12 +1,20 @@
+import type { z } from 'zod';
+
 import type { RecordsByTable } from '@/lib/schemas/entities';
-import type { Rank, Settings } from '@/lib/schemas/settings';
+import { settingsSchema, type Rank } from '@/lib/schemas/settings';
 
 import { DocumentError } from './DocumentError';
 
 export const FORMAT_NAME = 'keikocho';
 export const FORMAT_VERSION = 2;
 
-export const MAX_DOCUMENT_BYTE_COUNT = 100_000_000;
+export const MAX_DOCUMENT_BYTE_COUNT = 40_000_000;
+
+export const exportedSettingsSchema = settingsSchema.pick({
+  language: true,
+  appearance: true,
+  workoutTypes: true,
+});
 
 /** The content of an export or sync file. */
 export type LogDocument = {
@@ -14,7 +22,7 @@ export type LogDocument = {
   formatVersion: typeof FORMAT_VERSION;
   rank: Rank;
   /** Present in an export only. */
-  settings?: Pick<Settings, 'language' | 'workoutTypes'>;
+  settings?: z.infer<typeof exportedSettingsSchema>;
   /** Includes tombstones. */
   records: RecordsByTable;
 };

@@ -1,6 +1,8 @@
+import { CloudError } from '@/adapters/sync/CloudFileStore';
+import { resetDatabase } from '@/database/resetDatabase';
 import { updateRecord } from '@/database/writes';
 import { DEFAULT_SETTINGS } from '@/lib/schemas/settings';
-import { readSettings } from '@/services/settings/settings';
+import { readSettings, updateSettings } from '@/services/settings/settings';
 import { buildDojo } from '@/test/builders';
 import { createTestContext, listLiveRecords } from '@/test/createTestContext';
 import { createFakeCloudFileStore } from '@/test/fakes/fakeCloudFileStore';
@@ -13,7 +15,8 @@ import {
   suspendNextCall,
 } from '@/test/transfer';
 
-import { deleteAllData } from './deleteAllData';
+import { createDocument } from './createDocument';
+import { deleteAllData, finishPendingDeletion } from './deleteAllData';
 
 const EXPORT_JSON = readFixture('version1/export.json').toString();
 
@@ -23,7 +26,7 @@ let fileSharing;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  cloud = createFakeCloudFileStore();
+  cloud = createFakeCloudFileStore('googleDrive');
   fileSharing = { deleteCachedFiles: jest.fn() };
   phone = await createSyncedInstallation(cloud);
   await restoreJson(phone, EXPORT_JSON);
@@ -61,6 +64,34 @@ it('discards the sync file name', async () => {
   expect(await phone.syncFileNameStorage.readFileName()).toBeNull();
 });
 
+it('signs out of the cloud account, also when sync is already off', async () => {
+  await phone.syncEngine.enableSync();
+  await phone.syncEngine.disableSync();
+  await deletePhoneData();
+  expect(cloud.isSignedIn()).toBe(false);
+});
+
+it('deletes the log when the sign-out fails', async () => {
+  jest.spyOn(cloud, 'signOut').mockRejectedValue(new Error('Injected failure'));
+  await deletePhoneData();
+  expect(await listLiveRecords(phone, 'dojos')).toEqual([]);
+});
+
+describe('finishPendingDeletion', () => {
+  it('resets every setting when the process was killed after the database reset', async () => {
+    await resetDatabase(phone.database);
+    await finishPendingDeletion(phone, fileSharing);
+    expect(await readSettings(phone)).toEqual(DEFAULT_SETTINGS);
+  });
+
+  it('keeps the settings that were saved after a complete deletion', async () => {
+    await deletePhoneData();
+    await updateSettings(phone, { language: 'en' });
+    await finishPendingDeletion(phone, fileSharing);
+    expect((await readSettings(phone)).language).toBe('en');
+  });
+});
+
 it('cancels a scheduled sync', async () => {
   phone.syncEngine.scheduleSync();
   await deletePhoneData();
@@ -90,7 +121,7 @@ it('gets everything back from a kept cloud copy when sync is turned on again', a
   await deletePhoneData();
   await phone.syncEngine.enableSync();
   const { records, rank } = JSON.parse(EXPORT_JSON);
-  expect(await exportDocument(phone)).toMatchObject({ records, rank });
+  expect(await createDocument(phone)).toMatchObject({ records, rank });
 });
 
 describe('with includesCloudCopy', () => {
@@ -124,8 +155,16 @@ describe('with includesCloudCopy', () => {
     expect(await exportJson(phone)).toBe(json);
   });
 
+  it.each([
+    ['listFiles', false],
+    ['deleteFile', true],
+  ])('rejects after a failure of %s with hasStarted %p', async (methodName, hasStarted) => {
+    jest.spyOn(cloud, methodName).mockRejectedValue(new CloudError('timeout', 'Injected fault'));
+    await expect(deletePhoneData({ includesCloudCopy: true })).rejects.toMatchObject({ hasStarted });
+  });
+
   it('rejects offline although the store accepts deletions', async () => {
-    phone.connectivity.isOnline.mockResolvedValue(false);
+    phone.connectivity.setOnline(false);
     await expect(deletePhoneData({ includesCloudCopy: true })).rejects.toMatchObject({ reason: 'offline' });
   });
 

@@ -1,13 +1,26 @@
 import type { FileSharing } from '@/adapters/files/FileSharing';
-import { resetDatabase } from '@/database/resetDatabase';
+import { finishDatabaseReset, resetDatabase } from '@/database/resetDatabase';
+import { readSyncState } from '@/database/syncState';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { SyncEngine } from '@/services/sync/createSyncEngine';
 
 type DeleteAllOptions = { syncEngine: SyncEngine; fileSharing: FileSharing; includesCloudCopy: boolean };
 
+/** Runs the steps that follow a reset of the database. It also runs at launch, in case the process was killed. */
+export async function finishPendingDeletion(
+  context: ServiceContext,
+  fileSharing: FileSharing,
+): Promise<void> {
+  const { isResetPending } = await readSyncState(context.database);
+  if (!isResetPending) return;
+  await context.settingsStorage.removeAllItems();
+  await fileSharing.deleteCachedFiles();
+  await finishDatabaseReset(context.database);
+}
+
 /**
- * Returns the app to a fresh install. When the cloud copy cannot be deleted, rejects with the CloudError and
- * deletes nothing local.
+ * Returns the app to a fresh install. When the cloud copy cannot be deleted, rejects with a CloudDeletionError
+ * and deletes nothing local.
  */
 export function deleteAllData(
   context: ServiceContext,
@@ -16,9 +29,8 @@ export function deleteAllData(
   return syncEngine.resetSync({
     includesCloudCopy,
     async deleteLocalData() {
-      await fileSharing.deleteCachedFiles();
       await resetDatabase(context.database);
-      await context.settingsStorage.removeAllItems();
+      await finishPendingDeletion(context, fileSharing);
     },
   });
 }

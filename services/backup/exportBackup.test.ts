@@ -8,9 +8,7 @@ import { exportBackup } from './exportBackup';
 it('names the file after the local date', async () => {
   setTimeZone('Asia/Tokyo');
   const context = await createTestContext({ now: '2027-01-08T21:30:00Z' });
-  const shareJsonFile = jest.fn();
-  await exportBackup(context, { shareJsonFile });
-  expect(shareJsonFile).toHaveBeenCalledWith('keikocho-2027-01-09.json', expect.any(String));
+  expect((await exportBackup(context)).fileName).toBe('keikocho-2027-01-09.json');
 });
 
 it('includes tombstones', async () => {
@@ -18,10 +16,14 @@ it('includes tombstones', async () => {
   expect((await exportDocument(context)).records.dojos).toMatchObject([{ deletedAt: 1 }]);
 });
 
-it('includes language and workoutTypes, and no other setting', async () => {
+it('includes language, appearance and workoutTypes, and no other setting', async () => {
   const context = await createTestContext();
-  await updateSettings(context, { language: 'ja', syncEnabled: true });
-  expect((await exportDocument(context)).settings).toEqual({ language: 'ja', workoutTypes: ['fencing'] });
+  await updateSettings(context, { language: 'ja', appearance: 'dark', syncEnabled: true });
+  expect((await exportDocument(context)).settings).toEqual({
+    language: 'ja',
+    appearance: 'dark',
+    workoutTypes: ['fencing'],
+  });
 });
 
 it.each([500, 1201])('includes each of %i records once', async (recordCount) => {
@@ -30,11 +32,10 @@ it.each([500, 1201])('includes each of %i records once', async (recordCount) => 
   expect((await exportDocument(context)).records.dojos).toHaveLength(recordCount);
 });
 
-it('reports progress 1 before the share sheet opens', async () => {
-  const events = [];
-  const fileSharing = { shareJsonFile: () => events.push('share') };
-  await exportBackup(await createTestContext(), fileSharing, (fraction) => events.push(fraction));
-  expect(events.slice(-2)).toEqual([1, 'share']);
+it('reports progress that ends at 1', async () => {
+  const fractions = [];
+  await exportBackup(await createTestContext(), (fraction) => fractions.push(fraction));
+  expect(fractions.at(-1)).toBe(1);
 });
 
 it('rejects when a stored record violates its schema', async () => {

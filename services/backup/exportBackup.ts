@@ -1,21 +1,21 @@
-import type { FileSharing } from '@/adapters/files/FileSharing';
 import type { ProgressListener } from '@/lib/progress';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
 import { readSettings } from '@/services/settings/settings';
 
 import { createDocument } from './createDocument';
-import type { LogDocument } from './LogDocument';
+import { exportedSettingsSchema, type LogDocument } from './LogDocument';
+import { removeDeletedText } from './removeDeletedText';
 
-/** Opens the share sheet with the whole log as a JSON file. Progress reaches 1 before the sheet opens. */
+/** Returns the whole log, without deleted text, as a file to share or save. */
 export async function exportBackup(
   context: ServiceContext,
-  fileSharing: FileSharing,
   onProgress?: ProgressListener,
-): Promise<void> {
-  const { language, workoutTypes } = await readSettings(context);
+): Promise<{ fileName: string; json: string }> {
+  const { records, ...header } = await createDocument(context, onProgress);
   const logDocument: LogDocument = {
-    ...(await createDocument(context, onProgress)),
-    settings: { language, workoutTypes },
+    ...header,
+    records: await removeDeletedText(records),
+    settings: exportedSettingsSchema.parse(await readSettings(context)),
   };
-  await fileSharing.shareJsonFile(`keikocho-${getToday(context)}.json`, JSON.stringify(logDocument));
+  return { fileName: `keikocho-${getToday(context)}.json`, json: JSON.stringify(logDocument) };
 }

@@ -66,6 +66,12 @@ describe('with two practices that hold one workoutId', () => {
     ]);
   });
 
+  it('moves the metrics to an earlier one that has none', async () => {
+    const context = await createTestContext({ records: { practices: [later] } });
+    await mergeRecords(context, { practices: [earlier] });
+    expect(await getRecord(context, 'practices', 'earlier')).toMatchObject({ avgHr: 130 });
+  });
+
   it('keeps the link when the earlier one is deleted', async () => {
     const context = await createTestContext({ records: { practices: [later] } });
     await mergeRecords(context, { practices: [{ ...earlier, deletedAt: 1 }] });

@@ -2,7 +2,7 @@ import { toMetadataDatabase, type Database } from '@/database/Database';
 import { defineTransaction } from '@/database/defineTransaction';
 import { readSyncState } from '@/database/syncState';
 import { pickFields } from '@/lib/collections';
-import { isNewerVersion, mergeRecord, type MergeRule } from '@/lib/mergeRule';
+import { mergeRecord, SYNC_RULE, type MergeRule } from '@/lib/mergeRule';
 import { scaleProgress, type ProgressListener } from '@/lib/progress';
 import type { RecordMetadata, TableName } from '@/lib/schemas/entities';
 import type { Rank, Settings } from '@/lib/schemas/settings';
@@ -11,7 +11,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { readSettings, updateSettings } from '@/services/settings/settings';
 
 import type { LogDocument } from './LogDocument';
-import { forEachRecordBatch, mapTables } from './recordBatches';
+import { forEachRecordBatch, listRecordsById, mapTables } from './recordBatches';
 import { unlinkDuplicateWorkouts } from './unlinkDuplicateWorkouts';
 
 type IncomingRecords = Record<TableName, RecordMetadata[]>;
@@ -25,11 +25,7 @@ type MergeOptions = {
 
 async function readCurrentVersions(database: Database, tableName: TableName, batch: RecordMetadata[]) {
   const ids = batch.map(({ id }) => id);
-  const rows = await toMetadataDatabase(database)
-    .selectFrom(`main.${tableName}`)
-    .selectAll()
-    .where('id', 'in', ids)
-    .execute();
+  const rows = await listRecordsById(database, tableName, ids);
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -43,7 +39,9 @@ async function findCandidates(
   const candidates = mapTables((): RecordMetadata[] => []);
   await forEachRecordBatch(records, onProgress, async (tableName, batch) => {
     const currentById = await readCurrentVersions(database, tableName, batch);
-    candidates[tableName].push(...batch.filter((record) => mergeRule(record, currentById.get(record.id))));
+    candidates[tableName].push(
+      ...batch.filter((record) => mergeRecord(mergeRule, record, currentById.get(record.id))),
+    );
   });
   return candidates;
 }
@@ -58,7 +56,7 @@ async function writeCandidates(
   const { changeCount: initialChangeCount } = await readSyncState(transaction);
   await forEachRecordBatch(candidates, onProgress, async (tableName, batch) => {
     const currentById = await readCurrentVersions(transaction, tableName, batch);
-    const rows = batch.flatMap((record) => mergeRule(record, currentById.get(record.id)) ?? []);
+    const rows = batch.flatMap((record) => mergeRecord(mergeRule, record, currentById.get(record.id)) ?? []);
     if (rows.length > 0)
       await toMetadataDatabase(transaction).replaceInto(`main.${tableName}`).values(rows).execute();
   });
@@ -79,7 +77,7 @@ const commitMerge = defineTransaction(async (context: ServiceContext, merge: Pen
   const { candidates, rank, mergeRule, settings, previousSettings, onProgress } = merge;
   const hasChangedRows = await writeCandidates(context.database, candidates, mergeRule, onProgress);
   const currentSettings = await readSettings(context);
-  const changes = isNewerVersion(rank, currentSettings.rank) ? { ...settings, rank } : settings;
+  const changes = mergeRule.isNewerRank(rank, currentSettings.rank) ? { ...settings, rank } : settings;
   const changedKeys = Object.keys(changes);
   Object.assign(
     previousSettings,
@@ -93,7 +91,7 @@ const commitMerge = defineTransaction(async (context: ServiceContext, merge: Pen
 export async function mergeDocument(
   context: ServiceContext,
   { records, rank }: LogDocument,
-  { mergeRule = mergeRecord, settings = {}, onProgress }: MergeOptions = {},
+  { mergeRule = SYNC_RULE, settings = {}, onProgress }: MergeOptions = {},
 ): Promise<boolean> {
   const onFindProgress = scaleProgress(onProgress, 0, 0.3);
   const onWriteProgress = scaleProgress(onProgress, 0.3, 1);

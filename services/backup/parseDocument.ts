@@ -7,10 +7,10 @@ import {
   type RecordsByTable,
   type TableName,
 } from '@/lib/schemas/entities';
-import { rankSchema, settingsSchema } from '@/lib/schemas/settings';
+import { rankSchema } from '@/lib/schemas/settings';
 
 import { DocumentError } from './DocumentError';
-import { FORMAT_NAME, FORMAT_VERSION, type LogDocument } from './LogDocument';
+import { exportedSettingsSchema, FORMAT_NAME, FORMAT_VERSION, type LogDocument } from './LogDocument';
 import { forEachRecordBatch, mapTables } from './recordBatches';
 import { upgradeDocument, versionedDocumentSchema } from './upgradeDocument';
 
@@ -22,7 +22,7 @@ const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z
 const envelopeSchema = headerSchema.extend({
   formatVersion: z.literal(FORMAT_VERSION),
   rank: rankSchema,
-  settings: settingsSchema.pick({ language: true, workoutTypes: true }).optional(),
+  settings: exportedSettingsSchema.optional(),
   records: z.object(mapTables(() => z.custom<unknown[]>(Array.isArray, 'Expected an array'))),
 });
 

@@ -1,4 +1,4 @@
-import { buildDojo, buildMatch } from '@/test/builders';
+import { buildDojo, buildMatch, buildTheme } from '@/test/builders';
 import { readFixture } from '@/test/readFixture';
 import { toPickedFile } from '@/test/transfer';
 
@@ -33,6 +33,7 @@ it.each([
   ['CRLF line endings', JSON.stringify(EXPORT, null, 2).replaceAll('\n', '\r\n')],
   ['tab indentation', JSON.stringify(EXPORT, null, '\t')],
   ['reordered keys', JSON.stringify(EXPORT, reverseKeys)],
+  ['U+0000 in a name', EXPORT_JSON.replace('誠心館', '\\u0000誠心館')],
   ['unknown fields', EXPORT_JSON.replaceAll('"createdAt"', '"comment":"x","createdAt"')],
 ])('returns the same backup for a file with %s', async (_title, json) => {
   expect(await readJson(json)).toEqual(await readJson(EXPORT_JSON));
@@ -58,6 +59,12 @@ it.each([
     replaceTables({ dojos: [buildDojo({ id: 'a' }), buildDojo({ id: 'a' })] }),
   ],
   ['a 9th dan', 'invalidRecord', replaceFields({ rank: { currentDan: 9, danDate: null, updatedAt: 1 } })],
+  ['danDate 9999-12-31', 'invalidRecord', replaceFields({ rank: { ...EXPORT.rank, danDate: '9999-12-31' } })],
+  ['date 0000-01-01', 'invalidRecord', replaceTables({ matches: [buildMatch({ date: '0000-01-01' })] })],
+  ['updatedAt 2^53 - 1', 'invalidRecord', replaceTables({ dojos: [buildDojo({ updatedAt: 2 ** 53 - 1 })] })],
+  ['createdAt 2^53 - 1', 'invalidRecord', replaceTables({ dojos: [buildDojo({ createdAt: 2 ** 53 - 1 })] })],
+  ['order 2^53 - 1', 'invalidRecord', replaceTables({ themes: [buildTheme({ order: 2 ** 53 - 1 })] })],
+  ['an id with U+0000', 'invalidRecord', replaceTables({ dojos: [buildDojo({ id: '\0a' })] })],
 ])('refuses %s with reason %s', async (_title, reason, json) => {
   await expect(readJson(json)).rejects.toMatchObject({ name: 'DocumentError', reason });
 });
@@ -67,9 +74,9 @@ it('names the table and index of an invalid record', async () => {
   await expect(readJson(json)).rejects.toThrow('records.dojos[1]');
 });
 
-it('refuses a file over 100 MB without reading it', async () => {
+it('refuses a file over 40 MB without reading it', async () => {
   const readText = jest.fn();
-  await expect(readBackupFile({ byteCount: 100_000_001, readText })).rejects.toMatchObject({
+  await expect(readBackupFile({ byteCount: 40_000_001, readText })).rejects.toMatchObject({
     reason: 'tooLarge',
   });
   expect(readText).not.toHaveBeenCalled();

@@ -1,6 +1,8 @@
+import { toMetadataDatabase, type Database } from '@/database/Database';
+import { isInList } from '@/database/reads';
 import { splitIntoBatches, sumBy } from '@/lib/collections';
 import type { ProgressListener } from '@/lib/progress';
-import { TABLE_NAMES, type TableName } from '@/lib/schemas/entities';
+import { TABLE_NAMES, type RecordMetadata, type TableName } from '@/lib/schemas/entities';
 import { createTimeSlicer } from '@/lib/timeSlicer';
 
 /** One batch is one SQL statement, so this times the column count must stay below 32,766 parameters. */
@@ -9,6 +11,19 @@ export const RECORD_BATCH_SIZE = 500;
 export function mapTables<Value>(getValue: (tableName: TableName) => Value): Record<TableName, Value> {
   const entries = TABLE_NAMES.map((tableName) => [tableName, getValue(tableName)]);
   return Object.fromEntries(entries) as Record<TableName, Value>;
+}
+
+/** Includes tombstones. */
+export function listRecordsById(
+  database: Database,
+  tableName: TableName,
+  ids: string[],
+): Promise<RecordMetadata[]> {
+  return toMetadataDatabase(database)
+    .selectFrom(`main.${tableName}`)
+    .selectAll()
+    .where(isInList('id', ids))
+    .execute();
 }
 
 /** Calls `processBatch` for each batch of each table, and yields to the event loop between batches. */

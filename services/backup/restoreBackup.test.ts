@@ -3,13 +3,14 @@ import { sql } from 'kysely';
 import { openDatabase } from '@/database/openDatabase';
 import { getRecord } from '@/database/reads';
 import { deleteRecord, updateRecord } from '@/database/writes';
+import { updatePractice } from '@/services/practices/practices';
 import { reconcileReferences } from '@/services/registry/reconcileReferences';
 import { readSettings, updateSettings } from '@/services/settings/settings';
-import { buildDojo, buildTheme } from '@/test/builders';
+import { buildDojo, buildPractice, buildTheme } from '@/test/builders';
 import { createTestContext, listLiveRecords } from '@/test/createTestContext';
 import { openNodeSqlDriver } from '@/test/nodeSqlDriver';
 import { readFixture } from '@/test/readFixture';
-import { exportJson, restoreJson, toPickedFile } from '@/test/transfer';
+import { exportDocument, exportJson, restoreJson, toPickedFile } from '@/test/transfer';
 
 import { readBackupFile, restoreBackup } from './restoreBackup';
 
@@ -58,6 +59,42 @@ it('keeps a newer local edit', async () => {
   await updateRecord(context, 'dojos', 'dojo-1', { area: 'Nara' });
   await restoreJson(context, EXPORT_JSON);
   expect(await getRecord(context, 'dojos', 'dojo-1')).toMatchObject({ area: 'Nara' });
+});
+
+it("keeps the phone's text when a copy of its export has a damaged character", async () => {
+  const context = await createRestoredContext();
+  await restoreJson(context, EXPORT_JSON.replace('京都', '京\uFFFD'));
+  expect(await getRecord(context, 'dojos', 'dojo-1')).toMatchObject({ area: '京都' });
+});
+
+it("keeps the phone's rank when a copy of its export has a damaged digit", async () => {
+  const context = await createRestoredContext();
+  await restoreJson(context, EXPORT_JSON.replace('"currentDan":3', '"currentDan":7'));
+  expect((await readSettings(context)).rank.currentDan).toBe(3);
+});
+
+it('still exports after an edit of a record with the greatest valid updatedAt', async () => {
+  const updatedAt = Date.UTC(2200, 0, 1) + 1_000_000;
+  const context = await createRestoredContext(EXPORT_JSON.replaceAll('1799400001000', String(updatedAt)));
+  await updateRecord(context, 'dojos', 'dojo-1', { area: 'Nara' });
+  expect((await exportDocument(context)).records.dojos[0].area).toBe('Nara');
+});
+
+it('still adds a theme after one with the greatest valid order', async () => {
+  const records = {
+    practices: [buildPractice({ id: 'practice' })],
+    themes: [buildTheme({ order: 1_001_000_000 })],
+  };
+  const context = await createRestoredContext(await exportJson(await createTestContext({ records })));
+  await updatePractice(context, 'practice', { themeEdits: [{ id: 'new', text: 'Seme' }] });
+  expect(await listLiveRecords(context, 'themes')).toHaveLength(2);
+});
+
+it("takes the file's appearance when the phone has the default", async () => {
+  const source = await createTestContext();
+  await updateSettings(source, { appearance: 'dark' });
+  const context = await createRestoredContext(await exportJson(source));
+  expect((await readSettings(context)).appearance).toBe('dark');
 });
 
 it('keeps a newer local rank', async () => {

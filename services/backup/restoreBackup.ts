@@ -1,4 +1,5 @@
 import type { PickedFile } from '@/adapters/files/FilePicker';
+import { pickFields } from '@/lib/collections';
 import { createRestoreRule } from '@/lib/mergeRule';
 import { scaleProgress, type ProgressListener } from '@/lib/progress';
 import type { RecordMetadata, TableName } from '@/lib/schemas/entities';
@@ -7,7 +8,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { readSettings } from '@/services/settings/settings';
 
 import { DocumentError } from './DocumentError';
-import { assertDocumentSize, type LogDocument } from './LogDocument';
+import { assertDocumentSize, exportedSettingsSchema, type LogDocument } from './LogDocument';
 import { mergeDocument } from './mergeDocument';
 import { parseDocument } from './parseDocument';
 import { mapTables } from './recordBatches';
@@ -35,13 +36,10 @@ export async function readBackupFile(file: PickedFile, onProgress?: ProgressList
 
 /** These settings have no updatedAt, so the file replaces only a value that is still the default. */
 function getRestorableSettings({ settings }: LogDocument, current: Settings): Partial<Settings> {
-  if (settings === undefined) return {};
-  const hasDefaultLanguage = current.language === DEFAULT_SETTINGS.language;
-  const hasDefaultWorkoutTypes = current.workoutTypes.join() === DEFAULT_SETTINGS.workoutTypes.join();
-  return {
-    ...(hasDefaultLanguage && { language: settings.language }),
-    ...(hasDefaultWorkoutTypes && { workoutTypes: settings.workoutTypes }),
-  };
+  const defaultKeys: string[] = exportedSettingsSchema
+    .keyof()
+    .options.filter((key) => String(current[key]) === String(DEFAULT_SETTINGS[key]));
+  return pickFields(settings ?? {}, (key) => defaultKeys.includes(key));
 }
 
 /** Merges `backup` into the log, all or nothing. */

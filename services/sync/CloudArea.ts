@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { CloudFile, CloudFileStore } from '@/adapters/sync/CloudFileStore';
+import { EMPTY_METRICS } from '@/lib/fillMetrics';
 import { runAbortable } from '@/lib/runAbortable';
 import { DocumentError } from '@/services/backup/DocumentError';
 import type { LogDocument } from '@/services/backup/LogDocument';
@@ -27,17 +28,25 @@ export type FileChange = { file: CloudFile; readContent(): Promise<FileContent> 
 export type CloudArea = {
   pull(since: SyncCursor): Promise<{ files: CloudFile[]; changes: FileChange[] }>;
   push(records: LogDocument, fileName: string, existingFileId: string | null): Promise<CloudFile>;
-  deleteAllFiles(): Promise<void>;
+  /** Calls `onDeleteRequest` before the request for each file. */
+  deleteAllFiles(onDeleteRequest: () => void): Promise<void>;
 };
 
-async function decodeContent(content: Uint8Array | null): Promise<FileContent> {
+async function decodeContent(file: CloudFile, content: Uint8Array | null): Promise<FileContent> {
   if (content === null) return { status: 'pending' };
   try {
     return { status: 'valid', logDocument: await parseDocument(await decompressText(content)) };
   } catch (error) {
     if (!(error instanceof DocumentError)) throw error;
+    console.warn(new Error(`Ignoring the cloud file ${file.name}: ${error.message}`, { cause: error }));
     return { status: error.reason === 'newerVersion' ? 'newerVersion' : 'invalid' };
   }
+}
+
+/** App Review Guideline 5.1.3 forbids health values in iCloud. */
+export function omitMetrics({ records, ...header }: LogDocument): LogDocument {
+  const practices = records.practices.map((practice) => ({ ...practice, ...EMPTY_METRICS }));
+  return { ...header, records: { ...records, practices } };
 }
 
 /**
@@ -49,7 +58,7 @@ export function createCloudArea(
   signal = new AbortController().signal,
 ): CloudArea {
   function readContent(file: CloudFile): Promise<FileContent> {
-    return runAbortable(signal, () => cloudFileStore.readFile(file).then(decodeContent));
+    return runAbortable(signal, async () => decodeContent(file, await cloudFileStore.readFile(file)));
   }
 
   return {
@@ -61,11 +70,15 @@ export function createCloudArea(
       return { files, changes };
     },
     async push(records, fileName, existingFileId) {
-      const content = await runAbortable(signal, () => compressText(JSON.stringify(records)));
+      const logDocument = cloudFileStore.provider === 'iCloud' ? omitMetrics(records) : records;
+      const content = await runAbortable(signal, () => compressText(JSON.stringify(logDocument)));
       return cloudFileStore.writeFile(fileName, content, existingFileId);
     },
-    async deleteAllFiles() {
-      for (const file of await cloudFileStore.listFiles()) await cloudFileStore.deleteFile(file);
+    async deleteAllFiles(onDeleteRequest) {
+      for (const file of await cloudFileStore.listFiles()) {
+        onDeleteRequest();
+        await cloudFileStore.deleteFile(file);
+      }
     },
   };
 }

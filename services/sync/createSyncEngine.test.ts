@@ -1,5 +1,6 @@
 import { readSettings, updateSettings } from '@/services/settings/settings';
 import { buildDojo } from '@/test/builders';
+import { captureWarnings } from '@/test/captureWarnings';
 import { listLiveRecords } from '@/test/createTestContext';
 import { createFakeCloudFileStore } from '@/test/fakes/fakeCloudFileStore';
 import { createInstallation, createSyncedInstallation, suspendNextCall, syncInOrder } from '@/test/transfer';
@@ -79,15 +80,31 @@ describe('when sync is on', () => {
   });
 
   it('reports one steady paused status while the phone is offline', async () => {
-    phone.connectivity.isOnline.mockResolvedValue(false);
+    phone.connectivity.setOnline(false);
     await syncInOrder(phone, phone);
     expect(phone.onStatusChange.mock.calls.flat()).toEqual([{ state: 'paused', reason: 'offline' }]);
   });
 
   it('pauses with reason localError when the database fails', async () => {
-    await phone.database.destroy();
+    jest.spyOn(phone.sqlDriver, 'executeStatement').mockRejectedValue(new Error('Injected failure'));
     await syncEngine.runSync();
     expect(phone.getStatus()).toEqual({ state: 'paused', reason: 'localError' });
+  });
+
+  it('logs a failure with its cause', async () => {
+    const warnings = captureWarnings();
+    cloud.setFault('refused');
+    await syncEngine.runSync();
+    expect(warnings).toMatchObject([{ reason: 'refused', message: 'Injected fault refused' }]);
+  });
+
+  it('keeps the paused status until a run succeeds', async () => {
+    cloud.setFault('refused');
+    await syncInOrder(phone, phone);
+    cloud.setFault(null);
+    await syncEngine.runSync();
+    const states = phone.onStatusChange.mock.calls.map(([{ state }]) => state);
+    expect(states).toEqual(['syncing', 'paused', 'synced']);
   });
 
   it('requests access and resumes on retrySync', async () => {
@@ -97,16 +114,6 @@ describe('when sync is on', () => {
     await syncEngine.retrySync();
     expect(cloud.requestAccess).toHaveBeenCalledTimes(1);
     expect(phone.getStatus().state).toBe('synced');
-  });
-
-  it('runs once, 3 s after the last scheduleSync', async () => {
-    syncEngine.scheduleSync();
-    await jest.advanceTimersByTimeAsync(2000);
-    syncEngine.scheduleSync();
-    await jest.advanceTimersByTimeAsync(2999);
-    expect(cloud.listFiles).toHaveBeenCalledTimes(0);
-    await jest.advanceTimersByTimeAsync(1);
-    expect(cloud.listFiles).toHaveBeenCalledTimes(1);
   });
 
   it('calls onMerge only for a merge that changed the log', async () => {
@@ -128,6 +135,7 @@ describe('when sync is on', () => {
   });
 
   it('leaves no timer after stopSync', async () => {
+    syncEngine.startSync();
     await syncEngine.retrySync();
     syncEngine.scheduleSync();
     syncEngine.stopSync();

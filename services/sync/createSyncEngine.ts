@@ -1,17 +1,13 @@
-import { CloudError } from '@/adapters/sync/CloudFileStore';
 import type { Connectivity } from '@/adapters/sync/Connectivity';
 import { runAbortable, throwIfAborted } from '@/lib/runAbortable';
 import { readSettings, updateSettings } from '@/services/settings/settings';
 
-import { createCloudArea } from './CloudArea';
 import { createRunQueue } from './createRunQueue';
-import { synchronizeLog, type SyncDependencies, type SyncOutcome } from './synchronizeLog';
+import { createStatusReporter } from './createStatusReporter';
+import { createSyncScheduler } from './createSyncScheduler';
+import { deleteCloudCopy } from './deleteCloudCopy';
+import { synchronizeLog, type SyncDependencies } from './synchronizeLog';
 import type { SyncStatus } from './SyncStatus';
-
-const EDIT_DEBOUNCE_MS = 3000;
-// iCloud lists and downloads files some time after it is first asked for them.
-const FOLLOW_UP_DELAY_MS = 10_000;
-const MAX_PENDING_RUN_COUNT = 6;
 
 type SyncEngineOptions = SyncDependencies & {
   connectivity: Connectivity;
@@ -19,95 +15,73 @@ type SyncEngineOptions = SyncDependencies & {
 };
 
 export type SyncEngine = {
+  /** Call once at launch. Runs now, when the network returns, and every minute in the foreground. */
+  startSync(): void;
+  /** Runs on foreground, and on background when an edit is waiting for its run. */
+  handleAppStateChange(isForeground: boolean): void;
   /** A user action: saves the setting, requests access and runs. Rejects only if the setting is not saved. */
   enableSync(): Promise<void>;
   /** Keeps the local log and the cloud copy. */
   disableSync(): Promise<void>;
   /** Never prompts and never rejects; a failure becomes the paused status. */
   runSync(): Promise<void>;
-  /** Runs EDIT_DEBOUNCE_MS after the last call. */
+  /** Call after an edit. Runs 3 s after the last call, or at once in the background. */
   scheduleSync(): void;
   /** A user action: requests access again and runs. Never rejects. */
   retrySync(): Promise<void>;
   /** Permanent: the engine starts no further run and calls no callback. */
   stopSync(): void;
   /**
-   * Cancels all runs, deletes the cloud copy if asked to, turns sync off, discards the file name and calls
-   * `deleteLocalData`. No run overlaps these steps, and a failed step rejects without the later ones.
+   * Cancels all runs, deletes the cloud copy if asked to, turns sync off, signs out, discards the file name and
+   * calls `deleteLocalData`. No run overlaps these steps, and a failed step rejects without the later ones.
    */
   resetSync(options: { includesCloudCopy: boolean; deleteLocalData(): Promise<void> }): Promise<void>;
 };
 
-function toPausedStatus(error: unknown): SyncStatus {
-  return { state: 'paused', reason: error instanceof CloudError ? error.reason : 'localError' };
-}
-
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { context, cloudFileStore, connectivity, syncFileNameStorage } = options;
-  const runQueue = createRunQueue();
   let queuedRun: Promise<void> | null = null;
-  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
-  let followUpTimer: ReturnType<typeof setTimeout> | undefined;
-  let pendingRunCount = 0;
-  let currentStatus: SyncStatus | null = null;
   let isStopped = false;
-
-  function reportStatus(status: SyncStatus): void {
-    if (isStopped || JSON.stringify(status) === JSON.stringify(currentStatus)) return;
-    currentStatus = status;
-    options.onStatusChange(status);
-  }
+  const runQueue = createRunQueue();
+  const scheduler = createSyncScheduler(connectivity, runSync);
+  const reporter = createStatusReporter(context, (status) => {
+    if (!isStopped) options.onStatusChange(status);
+  });
 
   function reportMerge(): void {
     if (!isStopped) options.onMerge();
   }
 
   function cancelRuns(): void {
-    clearTimeout(debounceTimer);
-    clearTimeout(followUpTimer);
+    scheduler.cancelScheduledRuns();
     runQueue.abortOperations();
     queuedRun = null;
-    pendingRunCount = 0;
-  }
-
-  function scheduleFollowUp(): void {
-    clearTimeout(followUpTimer);
-    followUpTimer = setTimeout(runSync, FOLLOW_UP_DELAY_MS);
-  }
-
-  /** iCloud accepts writes and deletions offline, so its errors alone do not reveal a missing network. */
-  async function assertOnline(): Promise<void> {
-    if (!(await connectivity.isOnline())) throw new CloudError('offline', 'isOnline returned false');
-  }
-
-  async function recordOutcome(outcome: SyncOutcome): Promise<SyncStatus> {
-    pendingRunCount = outcome === 'pending' ? pendingRunCount + 1 : 0;
-    if (pendingRunCount > MAX_PENDING_RUN_COUNT) return { state: 'paused', reason: 'unavailable' };
-    if (outcome === 'pending') return { state: 'syncing' };
-    if (outcome === 'newerVersion') return { state: 'paused', reason: 'newerVersion' };
-    const lastSyncAt = context.getCurrentTime();
-    await updateSettings(context, { lastSyncAt });
-    return { state: 'synced', lastSyncAt };
   }
 
   async function attemptSync(signal: AbortSignal, isUserAction: boolean): Promise<SyncStatus> {
     const { syncEnabled } = await readSettings(context);
     if (!syncEnabled) return { state: 'off' };
-    await assertOnline();
+    // iCloud accepts writes offline, so its errors alone do not reveal a missing network.
+    if (!(await connectivity.isOnline())) return { state: 'paused', reason: 'offline' };
     throwIfAborted(signal);
-    reportStatus({ state: 'syncing' });
+    reporter.reportRunStart();
     if (isUserAction) await runAbortable(signal, () => cloudFileStore.requestAccess());
     const outcome = await synchronizeLog({ ...options, onMerge: reportMerge }, signal);
     throwIfAborted(signal);
-    return recordOutcome(outcome);
+    return reporter.recordOutcome(outcome);
   }
 
   async function executeRun(signal: AbortSignal, { isUserAction }: { isUserAction: boolean }): Promise<void> {
     if (isStopped) return;
-    const status = await attemptSync(signal, isUserAction).catch(toPausedStatus);
-    if (signal.aborted) return;
-    if (status.state === 'syncing' || (isUserAction && status.state === 'synced')) scheduleFollowUp();
-    reportStatus(status);
+    try {
+      const status = await attemptSync(signal, isUserAction);
+      if (signal.aborted) return;
+      if (status.state === 'syncing' || (isUserAction && status.state === 'synced'))
+        scheduler.scheduleFollowUp();
+      reporter.reportStatus(status);
+    } catch (error) {
+      if (!signal.aborted) reporter.reportFailure(error);
+    }
   }
 
   /** Calls share one queued run. A running one is not shared, because it may have missed the latest edit. */
@@ -120,24 +94,18 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   function retrySync(): Promise<void> {
-    reportStatus({ state: 'syncing' });
+    reporter.reportStatus({ state: 'syncing' });
     return runQueue.enqueueOperation((signal) => executeRun(signal, { isUserAction: true }));
   }
 
   async function disableSync(): Promise<void> {
     await updateSettings(context, { syncEnabled: false });
     cancelRuns();
-    reportStatus({ state: 'off' });
-  }
-
-  async function deleteCloudCopy(): Promise<void> {
-    await assertOnline();
-    await createCloudArea(cloudFileStore).deleteAllFiles();
+    reporter.reportStatus({ state: 'off' });
   }
 
   function scheduleSync(): void {
-    clearTimeout(debounceTimer);
-    if (!isStopped) debounceTimer = setTimeout(runSync, EDIT_DEBOUNCE_MS);
+    if (!isStopped) scheduler.handleEdit();
   }
 
   return {
@@ -145,20 +113,25 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     retrySync,
     scheduleSync,
     disableSync,
+    startSync: scheduler.startScheduler,
+    handleAppStateChange: scheduler.handleAppStateChange,
     async enableSync() {
       await updateSettings(context, { syncEnabled: true });
       await retrySync();
     },
     stopSync() {
       isStopped = true;
+      scheduler.stopScheduler();
       cancelRuns();
     },
     async resetSync({ includesCloudCopy, deleteLocalData }) {
       cancelRuns();
       try {
         await runQueue.enqueueOperation(async () => {
-          if (includesCloudCopy) await deleteCloudCopy();
+          if (includesCloudCopy) await deleteCloudCopy(cloudFileStore, connectivity);
           await disableSync();
+          // A failed sign-out must not stop the user from deleting the data on this phone.
+          await cloudFileStore.signOut().catch(console.warn);
           await syncFileNameStorage.deleteFileName();
           await deleteLocalData();
         });

@@ -21,8 +21,8 @@ it.each([
   await expect(decompressText(content)).rejects.toMatchObject({ name: 'DocumentError' });
 });
 
-describe('with content that expands past 100 MB', () => {
-  const content = gzipSync(Buffer.alloc(100_000_001), { level: 1 });
+describe('with content that expands past 40 MB', () => {
+  const content = gzipSync(Buffer.alloc(40_000_001), { level: 1 });
 
   it('refuses it with reason tooLarge', async () => {
     await expect(decompressText(content)).rejects.toMatchObject({ reason: 'tooLarge' });

@@ -1,15 +1,18 @@
+import { CloudError } from '@/adapters/sync/CloudFileStore';
 import { getRecord } from '@/database/reads';
+import { updateSyncState } from '@/database/syncState';
 import { deleteRecord, updateRecord } from '@/database/writes';
 import { reconcileReferences } from '@/services/registry/reconcileReferences';
 import { readSettings, updateSettings } from '@/services/settings/settings';
 import { buildJigeiko, buildPerson } from '@/test/builders';
+import { captureWarnings } from '@/test/captureWarnings';
 import { createTestContext } from '@/test/createTestContext';
 import { createFakeCloudFileStore } from '@/test/fakes/fakeCloudFileStore';
 import {
   createInstallation,
   createSyncedInstallation,
   exportJson,
-  getOwnFile,
+  findOwnFile,
   readOwnDocument,
   restoreJson,
   startInstallation,
@@ -45,8 +48,8 @@ async function getMemo(phone) {
   return (await getRecord(phone, 'persons', 'person'))?.memo;
 }
 
-async function getPushedMemo(phone) {
-  return (await readOwnDocument(cloud, phone)).records.persons[0]?.memo;
+async function getPushedMemo(phone, kind) {
+  return (await readOwnDocument(cloud, phone, kind)).records.persons[0]?.memo;
 }
 
 describe('merging', () => {
@@ -104,7 +107,7 @@ describe('merging', () => {
   });
 
   it('uploads no setting besides the rank', async () => {
-    expect(Object.keys(await readOwnDocument(cloud, phoneA))).toEqual([
+    expect(Object.keys(await readOwnDocument(cloud, phoneA, 'snapshot'))).toEqual([
       'format',
       'formatVersion',
       'rank',
@@ -132,7 +135,7 @@ describe('pushing', () => {
     request.resumeCall();
     await run;
     await syncInOrder(phoneA);
-    expect(await getPushedMemo(phoneA)).toBe('Concurrent');
+    expect(await getPushedMemo(phoneA, 'delta')).toBe('Concurrent');
   });
 
   it('transfers no file once an edit has reached both phones', async () => {
@@ -148,23 +151,27 @@ describe('pushing', () => {
   it('pushes when only the rank changed', async () => {
     await updateSettings(phoneA, { rank: { currentDan: 3, danDate: null, updatedAt: 1 } });
     await syncInOrder(phoneA);
-    expect((await readOwnDocument(cloud, phoneA)).rank.currentDan).toBe(3);
+    expect((await readOwnDocument(cloud, phoneA, 'delta')).rank.currentDan).toBe(3);
   });
 
-  it('pushes again when the own file is missing', async () => {
-    await cloud.deleteFile(await getOwnFile(cloud, phoneA));
+  it.each(['snapshot', 'delta'])('pushes again when the own %s is missing', async (kind) => {
+    await setMemo(phoneA, 'Edited');
     await syncInOrder(phoneA);
-    expect(await getPushedMemo(phoneA)).toBe('Initial');
+    await cloud.deleteFile(await findOwnFile(cloud, phoneA, kind));
+    await syncInOrder(phoneA);
+    expect(await getPushedMemo(phoneA, kind)).toBe('Edited');
   });
 
   it('pushes again when an older upload replaces the confirmed one', async () => {
-    const file = await getOwnFile(cloud, phoneA);
+    await setMemo(phoneA, 'First');
+    await syncInOrder(phoneA);
+    const file = await findOwnFile(cloud, phoneA, 'delta');
     const oldContent = await cloud.readFile(file);
-    await setMemo(phoneA, 'Edited');
+    await setMemo(phoneA, 'Second');
     await syncInOrder(phoneA);
     await cloud.writeFile(file.name, oldContent, file.id);
     await syncInOrder(phoneA);
-    expect(await getPushedMemo(phoneA)).toBe('Edited');
+    expect(await getPushedMemo(phoneA, 'delta')).toBe('Second');
   });
 
   it('writes a new file when the cache directory was purged', async () => {
@@ -173,11 +180,37 @@ describe('pushing', () => {
     expect(await cloud.listFiles()).toHaveLength(3);
   });
 
+  it.each(['{"formatVer', '[]'])('pushes an edit when checkpointJson is %s', async (checkpointJson) => {
+    captureWarnings();
+    await setMemo(phoneA, 'Edited');
+    await updateSyncState(phoneA.database, { checkpointJson });
+    await syncInOrder(phoneA, phoneB);
+    expect(await getMemo(phoneB)).toBe('Edited');
+  });
+
+  describe("when the download of another installation's file fails", () => {
+    beforeEach(async () => {
+      await updateRecord(phoneB, 'jigeiko', 'jigeiko', { notes: 'Remote' });
+      await syncInOrder(phoneB);
+      await setMemo(phoneA, 'Edited');
+      jest.spyOn(cloud, 'readFile').mockRejectedValueOnce(new CloudError('timeout', 'Injected fault'));
+      await syncInOrder(phoneA);
+    });
+
+    it('still uploads', async () => {
+      expect(await getPushedMemo(phoneA, 'delta')).toBe('Edited');
+    });
+
+    it('pauses with the reason of the failure', () => {
+      expect(phoneA.getStatus()).toEqual({ state: 'paused', reason: 'timeout' });
+    });
+  });
+
   describe('when the file name outlives the database', () => {
     let emptyPhone;
 
     beforeEach(async () => {
-      await cloud.deleteFile(await getOwnFile(cloud, phoneB));
+      await cloud.deleteFile(await findOwnFile(cloud, phoneB, 'snapshot'));
       emptyPhone = startInstallation(cloud, await createTestContext(), phoneA.syncFileNameStorage);
     });
 
@@ -189,7 +222,7 @@ describe('pushing', () => {
     it('keeps the own file while it is not readable', async () => {
       jest.spyOn(cloud, 'readFile').mockResolvedValueOnce(null);
       await emptyPhone.syncEngine.enableSync();
-      expect(await getPushedMemo(emptyPhone)).toBe('Initial');
+      expect(await getPushedMemo(emptyPhone, 'snapshot')).toBe('Initial');
     });
   });
 });
@@ -199,8 +232,10 @@ describe.each([
   ['violates the schema', toSyncContent({ format: 'keikocho', formatVersion: 1, records: {} })],
 ])('with a file that %s', (_title, content) => {
   let file;
+  let warnings;
 
   beforeEach(async () => {
+    warnings = captureWarnings();
     file = await cloud.writeFile('other.json.gz', content, null);
     jest.spyOn(cloud, 'readFile');
     await syncInOrder(phoneA);
@@ -208,6 +243,12 @@ describe.each([
 
   it('completes the run', () => {
     expect(phoneA.getStatus().state).toBe('synced');
+  });
+
+  it('logs the file name and the cause', () => {
+    expect(warnings).toMatchObject([
+      { message: expect.stringContaining('other.json.gz'), cause: { name: 'DocumentError' } },
+    ]);
   });
 
   it('does not download the same revision again', async () => {
@@ -226,6 +267,7 @@ describe('with a file of a newer formatVersion', () => {
   let file;
 
   beforeEach(async () => {
+    captureWarnings();
     file = await cloud.writeFile(
       'other.json.gz',
       toSyncContent({ format: 'keikocho', formatVersion: 99 }),

@@ -22,7 +22,7 @@ it('acceptance 11: an offline edit is saved locally and shows "Sync paused"', as
     records: { practices: [buildPractice()] },
     settings: { syncEnabled: true },
   });
-  adapters.connectivity.isOnline.mockResolvedValue(false);
+  adapters.connectivity.setOnline(false);
 
   await pressButton('Next practice');
   await typeText('Duration (min)', '120');

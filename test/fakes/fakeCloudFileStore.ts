@@ -1,6 +1,6 @@
 import {
   CloudError,
-  SYNC_TIMEOUT_MS,
+  getRequestTimeoutMs,
   type CloudFile,
   type CloudFileStore,
 } from '@/adapters/sync/CloudFileStore';
@@ -8,26 +8,38 @@ import {
 type CloudFault = 'offline' | 'signedOut' | 'refused' | 'timeout';
 
 type FakeCloudFileStore = CloudFileStore & {
-  /** Every later request rejects with `fault` as its reason; `timeout` rejects after SYNC_TIMEOUT_MS. */
+  /** Every later request rejects with `fault` as its reason; `timeout` rejects after 15 s. */
   setFault(fault: CloudFault | null): void;
+  /** True between requestAccess and signOut. */
+  isSignedIn(): boolean;
 };
 
 /** An in-memory store. Like Google Drive, it allows several files with one name. */
-export function createFakeCloudFileStore(): FakeCloudFileStore {
+export function createFakeCloudFileStore(
+  provider: CloudFileStore['provider'] = 'iCloud',
+): FakeCloudFileStore {
   const entriesById = new Map<string, { file: CloudFile; content: Uint8Array }>();
   let currentFault: CloudFault | null = null;
   let writeCount = 0;
+  let hasAccount = false;
 
   async function simulateRequest(): Promise<void> {
     const fault = currentFault;
     if (fault === null) return;
-    if (fault === 'timeout') await new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS));
+    if (fault === 'timeout') await new Promise((resolve) => setTimeout(resolve, getRequestTimeoutMs()));
     throw new CloudError(fault, `Injected fault ${fault}`);
   }
 
   return {
-    provider: 'iCloud',
-    requestAccess: simulateRequest,
+    provider,
+    async requestAccess() {
+      await simulateRequest();
+      hasAccount = true;
+    },
+    async signOut() {
+      hasAccount = false;
+    },
+    isSignedIn: () => hasAccount,
     async listFiles() {
       await simulateRequest();
       return [...entriesById.values()].map(({ file }) => file);
@@ -41,7 +53,7 @@ export function createFakeCloudFileStore(): FakeCloudFileStore {
       writeCount += 1;
       const id =
         existingFileId !== null && entriesById.has(existingFileId) ? existingFileId : `file-${writeCount}`;
-      const file = { id, name, revision: `revision-${writeCount}` };
+      const file = { id, name, revision: `revision-${writeCount}`, byteCount: content.length };
       entriesById.set(id, { file, content });
       return file;
     },

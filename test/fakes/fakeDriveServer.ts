@@ -11,10 +11,15 @@ export function sendDriveError(response, status, reason) {
   sendJson(response, status, { error: { code: status, message: reason, errors: [{ reason }] } });
 }
 
-/** Like Drive, omits md5Checksum unless the `fields` parameter names it. */
+/** Like Drive, omits md5Checksum and size unless the `fields` parameter names them. */
 function serializeFile({ id, name, content }, query) {
-  if (!query.get('fields')?.includes('md5Checksum')) return { id, name };
-  return { id, name, md5Checksum: createHash('md5').update(content).digest('hex') };
+  const fields = query.get('fields') ?? '';
+  return {
+    id,
+    name,
+    ...(fields.includes('md5Checksum') && { md5Checksum: createHash('md5').update(content).digest('hex') }),
+    ...(fields.includes('size') && { size: String(Buffer.byteLength(content)) }),
+  };
 }
 
 /** Serves the app data folder's part of Drive REST v3 on a loopback port. */
