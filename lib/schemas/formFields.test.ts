@@ -1,5 +1,6 @@
 import {
   createRecordDateField,
+  dateField,
   durationField,
   optionalNameField,
   requiredNameField,
@@ -60,8 +61,22 @@ describe('name fields', () => {
     expect(getErrorKey(requiredNameField, '  ')).toBe('nameRequired');
   });
 
+  it('drops U+0000 before trimming', () => {
+    expect(requiredNameField.parse('\0 Mo\0ri')).toBe('Mori');
+  });
+
+  it('rejects a required name of only U+0000', () => {
+    expect(getErrorKey(requiredNameField, '\0')).toBe('nameRequired');
+  });
+
   it('converts a blank optional name to null', () => {
     expect(optionalNameField.parse('  ')).toBeNull();
+  });
+});
+
+describe('dateField', () => {
+  it.each(['1899-12-31', '2200-01-01'])('rejects %s', (date) => {
+    expect(getErrorKey(dateField, date)).toBe('dateOutOfRange');
   });
 });
 

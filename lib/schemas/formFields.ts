@@ -12,6 +12,8 @@ import {
 } from '@/lib/limits';
 import { isWithinLength } from '@/lib/text';
 
+import { freeTextSchema, isSupportedDate } from './values';
+
 const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}(,\d{3})+)$/;
 const DIGIT_PATTERN = /\p{Nd}/gu;
 const ARABIC_THOUSANDS_SEPARATOR = '\u066c';
@@ -35,10 +37,7 @@ function parseCount(text: string): number | null {
 }
 
 function createTextField(maxLength: number, errorKey: string) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => isWithinLength(text, maxLength), errorKey);
+  return freeTextSchema.trim().refine((text) => isWithinLength(text, maxLength), errorKey);
 }
 
 function createCountField(minCount: number, maxCount: number, errorKey: string) {
@@ -61,7 +60,9 @@ export const durationField = createCountField(
 );
 export const suburiCountField = createCountField(0, MAX_SUBURI_COUNT, 'countOutOfRange');
 
+export const dateField = z.iso.date().refine(isSupportedDate, 'dateOutOfRange');
+
 /** The date of any record except a planned practice. */
 export function createRecordDateField(today: IsoDate) {
-  return z.iso.date().refine((date) => date <= getMaxRecordDate(today), 'futureDate');
+  return dateField.refine((date) => date <= getMaxRecordDate(today), 'futureDate');
 }

@@ -6,6 +6,7 @@ import type { IsoDate } from '@/lib/dates';
 import { ENTITY_SCHEMAS, type Practice } from './entities';
 import {
   createRecordDateField,
+  dateField,
   durationField,
   longTextField,
   nameField,
@@ -25,7 +26,7 @@ const themeEditSchema = z.object({
 
 export function createPracticeFormSchema(status: Practice['status'], today: IsoDate) {
   return ENTITY_SCHEMAS.practices.pick({ startTime: true, dojoId: true, isVisiting: true }).extend({
-    date: status === 'planned' ? z.iso.date() : createRecordDateField(today),
+    date: status === 'planned' ? dateField : createRecordDateField(today),
     durationMin: durationField,
     themeEdits: z.array(themeEditSchema),
     newThemeText: themeField,

@@ -64,6 +64,7 @@ export const validation = {
   noteNotSaved: 'This note is not saved yet. Tap outside it to try again.',
   durationOutOfRange: 'Enter a whole number from 1 to 1,440.',
   countOutOfRange: 'Enter a whole number from 0 to 99,999.',
+  dateOutOfRange: 'Choose a year from 1900 to 2199.',
   futureDate: 'Choose a date no later than tomorrow.',
 };
 

@@ -63,6 +63,7 @@ export const validation = {
   noteNotSaved: 'メモを保存できませんでした。欄の外をタップすると再試行します。',
   durationOutOfRange: '1〜1,440の整数で入力してください。',
   countOutOfRange: '0〜99,999の整数で入力してください。',
+  dateOutOfRange: '1900年から2199年の日付を選んでください。',
   futureDate: '明日までの日付を選んでください。',
 };
 
