@@ -1,10 +1,15 @@
 // PROPERTY_RUN_COUNT and PROPERTY_SEED set the number of generated histories and their seed.
+import { randomUUID } from 'node:crypto';
+
 import * as fc from 'fast-check';
 
+import { openDatabase } from '@/database/openDatabase';
 import { groupBy } from '@/lib/collections';
 import { EMPTY_METRICS } from '@/lib/fillMetrics';
 import { createDocument } from '@/services/backup/createDocument';
-import { updateSettings } from '@/services/settings/settings';
+import { createFakeClock } from '@/test/fakes/fakeClock';
+import { createFakeSettingsStorage } from '@/test/fakes/fakeSettingsStorage';
+import { openNodeSqlDriver } from '@/test/nodeSqlDriver';
 import {
   commandArbitrary,
   COMMANDS,
@@ -12,7 +17,7 @@ import {
   LINKED_PRACTICE_ID,
   METRICS,
 } from '@/test/syncHistory';
-import { createInstallation, fromSyncContent, syncInOrder } from '@/test/transfer';
+import { fromSyncContent, startInstallation, syncInOrder } from '@/test/transfer';
 
 import { omitMetrics } from './CloudArea';
 
@@ -77,13 +82,29 @@ function expectNoUploadedMetrics({ uploads }) {
   expect(metricValues).toEqual([]);
 }
 
-async function checkHistory(provider, clockSkewsMs, commands) {
-  const cloud = createRecordingCloud(provider);
-  const phones = await Promise.all(clockSkewsMs.map(() => createInstallation(cloud)));
-  for (const [index, phone] of phones.entries()) {
-    phone.clock.advanceTime(clockSkewsMs[index]);
-    await updateSettings(phone, { syncEnabled: true });
+/** Empties `database` and starts an installation on it, with sync on. Its new file name discards the checkpoint. */
+async function startPhone(cloud, database, clockSkewMs) {
+  for (const tableName of ['persons', 'jigeiko', 'practices', 'changedRecords']) {
+    await database.deleteFrom(`main.${tableName}`).execute();
   }
+  const clock = createFakeClock();
+  clock.advanceTime(clockSkewMs);
+  return startInstallation(cloud, {
+    database,
+    clock,
+    getCurrentTime: clock.getCurrentTime,
+    generateId: randomUUID,
+    settingsStorage: createFakeSettingsStorage({ syncEnabled: 'true' }),
+  });
+}
+
+async function checkHistory(databases, provider, clockSkewsMs, commands) {
+  // A follow-up run of the previous history would merge its cloud into the same databases.
+  jest.clearAllTimers();
+  const cloud = createRecordingCloud(provider);
+  const phones = await Promise.all(
+    databases.map((database, index) => startPhone(cloud, database, clockSkewsMs[index])),
+  );
 
   const writes = [];
   for (const command of commands) {
@@ -107,9 +128,6 @@ async function checkHistory(provider, clockSkewsMs, commands) {
   expectConsistentReferences(logDocument);
   expectImportedMetrics(logDocuments, commands);
   if (provider === 'iCloud') expectNoUploadedMetrics(cloud);
-
-  jest.clearAllTimers();
-  await Promise.all(phones.map(({ database }) => database.destroy()));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -118,12 +136,18 @@ afterEach(() => jest.useRealTimers());
 it(
   'converges three installations on the last-writer-wins version of each record',
   async () => {
+    // Migrating new databases and preparing their statements would take most of each history's time.
+    const databases = await Promise.all(
+      Array.from({ length: 3 }, () =>
+        openDatabase(openNodeSqlDriver(':memory:', { cachesStatements: true })),
+      ),
+    );
     const clockSkewArbitrary = fc.constantFrom(0, 0, -3_600_000, 86_400_000);
     const property = fc.asyncProperty(
       fc.constantFrom('iCloud', 'googleDrive'),
       fc.tuple(clockSkewArbitrary, clockSkewArbitrary, clockSkewArbitrary),
       fc.array(commandArbitrary, { maxLength: 60, size: 'max' }),
-      checkHistory,
+      (...history) => checkHistory(databases, ...history),
     );
     await fc.assert(property, { numRuns: RUN_COUNT, seed: SEED });
   },
