@@ -93,3 +93,11 @@ it('opens the history of a theme', async () => {
   await pressButton('1 of 3 achieved');
   expect(screen.getByText('Rated 3 times since November 2026')).toBeOnTheScreen();
 });
+
+it('links Home to the themes that it hides', async () => {
+  await renderApp({
+    records: { longTermThemes: [...'ABCDEFG'].map((text) => buildLongTermTheme({ text })) },
+  });
+  await pressButton('2 more themes');
+  expect(screen.getByLabelText('Archive “A”')).toBeOnTheScreen();
+});

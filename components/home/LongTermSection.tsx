@@ -8,7 +8,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { LongTermThemeRow } from '@/components/longTermThemes/LongTermThemeRow';
 import type { LongTermOverview } from '@/services/longTermThemes/longTermThemes';
 
-export function LongTermSection({ themes = [], hiddenCount = 0 }: Partial<LongTermOverview>) {
+export function LongTermSection({ themes, hiddenCount }: LongTermOverview) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const openList = () => navigation.navigate('LongTermThemes');
@@ -24,7 +24,6 @@ export function LongTermSection({ themes = [], hiddenCount = 0 }: Partial<LongTe
         ))}
         {hiddenCount > 0 && (
           <ListRow
-            icon="more-horiz"
             title={t('longTerm.more', { count: hiddenCount })}
             titleColor="accent"
             onPress={openList}

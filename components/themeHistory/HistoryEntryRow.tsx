@@ -18,21 +18,27 @@ const MAX_NOTE_LENGTH = 300;
 export function HistoryEntryRow({ entry }: { entry: HistoryEntry }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { formatDay, formatReference, joinDetails, joinList } = useFormatters();
-  const title = joinDetails([formatDay(entry.date), formatReference(entry.dojoName, entry.deletedDojoId)]);
+  const { formatDay, formatReference, joinList } = useFormatters();
+  const dayText = formatDay(entry.date);
+  const dojoText = formatReference(entry.dojoName, entry.deletedDojoId);
   const noteText = truncateText(entry.noteText.trim(), MAX_NOTE_LENGTH);
   return (
     <Touchable
-      label={joinList([title, t(`rating.${entry.rating}`), noteText])}
+      label={joinList([dayText, dojoText, t(`rating.${entry.rating}`), noteText])}
       onPress={() => navigation.navigate('PracticePage', { practiceId: entry.practiceId })}
       style={styles.row}
     >
       <RatingMark rating={entry.rating} size="md" />
       <View style={styles.content}>
         <View style={LAYOUT.row}>
-          <AppText variant="label" style={LAYOUT.fill}>
-            {title}
-          </AppText>
+          <View style={[LAYOUT.wrappingRow, styles.title]}>
+            <AppText variant="label">{dayText}</AppText>
+            {dojoText !== null && (
+              <AppText variant="bodyStrong" color="secondary" style={LAYOUT.shrink}>
+                {dojoText}
+              </AppText>
+            )}
+          </View>
           <Icon name="chevron-right" />
         </View>
         {noteText !== '' && <AppText color="secondary">{noteText}</AppText>}
@@ -44,4 +50,5 @@ export function HistoryEntryRow({ entry }: { entry: HistoryEntry }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   content: { flex: 1, gap: 2, paddingTop: SPACING.xs },
+  title: { flex: 1, rowGap: 0 },
 });

@@ -10,7 +10,7 @@ import { useFontScale } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { Rating } from '@/lib/schemas/entities';
 
-/** In dp at 100% text size. In a narrower window, marks beside the title would leave it a word per line. */
+/** In dp at 100% text size. In a narrower window, marks or an icon beside the title leave it too little width. */
 const MIN_INLINE_WINDOW_WIDTH = 360;
 
 export type RatedRowProps = Pick<ListRowProps, 'title' | 'maxTitleLines' | 'icon' | 'onPress'> & {
@@ -32,7 +32,7 @@ export function RatedRow({ subtitle, ratings, isStacked, ...rowProps }: RatedRow
     return <ListRow {...rowProps} label={label} subtitle={subtitle} trailing={marks} />;
 
   return (
-    <ListRow {...rowProps} label={label} trailing={null}>
+    <ListRow {...rowProps} icon={isNarrow ? undefined : rowProps.icon} label={label} trailing={null}>
       <View style={[LAYOUT.wrappingRow, LAYOUT.spaceBetween, styles.subtitleRow]}>
         <AppText variant="caption" color="secondary" style={LAYOUT.shrink}>
           {subtitle}

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Card, Divider } from '@/components/common/Card';
+import { Divider } from '@/components/common/Card';
 import { EmptyHint } from '@/components/common/EmptyState';
-import { QueryFallback } from '@/components/common/QueryFallback';
-import { SectionHeader } from '@/components/common/SectionHeader';
+import { StatsCard } from '@/components/stats/StatsCard';
 import { SPACING } from '@/components/theme/metrics';
 import { useThemeSummaries } from '@/hooks/themeHistory/useThemeHistory';
 import type { ThemeSortOrder } from '@/lib/themeHistory';
@@ -23,23 +22,21 @@ export function ThemesCard() {
   const { t } = useTranslation();
   const [sortOrder, setSortOrder] = useState<ThemeSortOrder>('recent');
   const { query, themes } = useThemeSummaries(sortOrder);
-  if (!query.data) return <QueryFallback query={query} cardCount={1} />;
+  const openList = () => navigation.navigate('ThemeList', { sortOrder });
   if (themes.length === 0) {
     return (
-      <Card style={styles.card}>
-        <SectionHeader title={t('themeHistory.listTitle')} />
+      <StatsCard title={t('themeHistory.listTitle')} query={query}>
         <EmptyHint icon="insights" message={t('themeHistory.emptyListMessage')} />
-      </Card>
+      </StatsCard>
     );
   }
 
-  const openList = () => navigation.navigate('ThemeList', { sortOrder });
   return (
-    <Card style={styles.card}>
-      <SectionHeader
-        title={t('themeHistory.listTitle')}
-        action={<Button variant="text" size="sm" label={t('common.seeAll')} onPress={openList} />}
-      />
+    <StatsCard
+      title={t('themeHistory.listTitle')}
+      action={<Button variant="text" size="sm" label={t('common.seeAll')} onPress={openList} />}
+      query={query}
+    >
       {themes.length > MAX_ROW_COUNT && <SortOrderControl value={sortOrder} onChange={setSortOrder} />}
       <View style={styles.rows}>
         {themes.slice(0, MAX_ROW_COUNT).map((theme, index) => (
@@ -49,11 +46,10 @@ export function ThemesCard() {
           </Fragment>
         ))}
       </View>
-    </Card>
+    </StatsCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.sm },
   rows: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

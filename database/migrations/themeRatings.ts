@@ -2,8 +2,8 @@
 // history by date. Triggers derive it from `themes` and `practices`; it is never exported or synced.
 // SQLite cannot compute `themeKey`, so the triggers leave it null, and fillThemeKeys sets it before a read.
 const INSERT_RATINGS = `
-  insert into themeRatings (themeId, rating, date, reviewedAt)
-  select themes.id, rating, date, coalesce(reviewedAt, 0)
+  insert into themeRatings (themeId, text, rating, "order", date, reviewedAt)
+  select themes.id, text, rating, "order", date, coalesce(reviewedAt, 0)
   from themes cross join practices on practices.id = themes.practiceId
   where themes.deletedAt is null and rating != 'none' and practices.deletedAt is null and status = 'reviewed'`;
 
@@ -22,11 +22,14 @@ export const THEME_RATINGS_STATEMENTS = [
   `create table themeRatings (
     themeId text primary key not null,
     themeKey text,
+    text text not null,
     rating text not null,
+    "order" integer not null,
     date text not null,
     reviewedAt integer not null) without rowid`,
   INSERT_RATINGS,
-  'create index themeRatingsByKey on themeRatings (themeKey, date, reviewedAt, themeId, rating)',
+  // The index has every column, so that the theme list is one sequential scan.
+  'create index themeRatingsByKey on themeRatings (themeKey, date, reviewedAt, themeId, rating, "order", text)',
   ...createRefreshTriggers('themes', 'id'),
   ...createRefreshTriggers('practices', 'practiceId'),
 ];

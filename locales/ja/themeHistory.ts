@@ -21,8 +21,7 @@ export const themeHistory = {
   addedToast: '次の稽古に追加しました',
   planned: '{{date}}に追加済み',
   rename: '名前を変更',
-  renameNotice:
-    'すべての稽古と長期課題で名前が変わります。ほかの課題と同じ名前にすると、1つにまとめられます。',
+  renameNotice: 'すべての稽古と長期課題で名前が変わります。別の課題と同じ名前にすると1つにまとまります。',
   mergeTitle: '課題をまとめますか？',
   mergeMessage:
     '「{{text}}」はすでにあります。「{{oldText}}」の評価をその履歴にまとめます。元には戻せません。',

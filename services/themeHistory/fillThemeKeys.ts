@@ -7,15 +7,15 @@ import { toThemeKey } from '@/lib/themeKey';
 const BATCH_SIZE = 500;
 
 async function listThemesWithoutKey({ database }: DatabaseContext, limit: number) {
-  const { rows } = await sql<{ id: string; text: string }>`
-    select id, text from themeRatings cross join themes on id = themeId where themeKey is null limit ${limit}
+  const { rows } = await sql<{ themeId: string; text: string }>`
+    select themeId, text from themeRatings where themeKey is null limit ${limit}
   `.execute(database);
   return rows;
 }
 
 const fillBatch = defineTransaction(async (context: DatabaseContext) => {
   const themes = await listThemesWithoutKey(context, BATCH_SIZE);
-  const idKeyPairs = themes.map(({ id, text }) => [id, toThemeKey(text)]);
+  const idKeyPairs = themes.map(({ themeId, text }) => [themeId, toThemeKey(text)]);
   await sql`
     update themeRatings set themeKey = value ->> 1
     from json_each(${JSON.stringify(idKeyPairs)}) where themeId = value ->> 0

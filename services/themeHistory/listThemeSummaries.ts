@@ -25,18 +25,15 @@ export type ThemeSummary = LatestRating &
 /** Returns each theme that has a rating in a reviewed practice, the most recently rated first. */
 export async function listThemeSummaries(context: ServiceContext): Promise<ThemeSummary[]> {
   await fillThemeKeys(context);
+  // In a query with one max(), SQLite takes the columns outside an aggregate from the row that has the maximum.
   const { rows } = await sql<LatestRating & { ratingsJson: string }>`
-    select histories.themeKey, text, latest.rating as latestRating, latest.date as latestDate, ratingsJson
+    select themeKey, text, rating as latestRating, date as latestDate, ratingsJson
     from (
-      select themeKey, json_group_array(rating order by date, reviewedAt, themeId) as ratingsJson
-      from themeRatings group by themeKey
-    ) as histories
-    cross join themeRatings as latest on latest.themeId = (
-      select themeId from themeRatings where themeKey = histories.themeKey
-      order by date desc, reviewedAt desc, themeId desc limit 1
+      select *, max(format('%s %016d %s', date, reviewedAt, themeId)) as sortKey,
+        json_group_array(rating order by date, reviewedAt, themeId) as ratingsJson
+      from themeRatings where themeKey is not null group by themeKey
     )
-    cross join themes on id = latest.themeId
-    order by latest.date desc, latest.reviewedAt desc, "order", id
+    order by date desc, reviewedAt desc, "order", sortKey
   `.execute(context.database);
   return rows.map(({ ratingsJson, ...latestRating }) => {
     const ratings: Rating[] = JSON.parse(ratingsJson);

@@ -3,7 +3,6 @@ import { sql, type SqlBool } from 'kysely';
 import { defineTransaction } from '@/database/defineTransaction';
 import { isInList } from '@/database/reads';
 import { deleteRecord, updateTexts } from '@/database/writes';
-import { groupBy } from '@/lib/collections';
 import { toThemeKey } from '@/lib/themeKey';
 import { listThemes } from '@/services/practices/carryOver';
 import { storeTheme } from '@/services/practices/themes';
@@ -55,21 +54,18 @@ async function replaceText(
 
 /** A plan hides its duplicates when it is read, but a reviewed practice shows every stored row. */
 async function deleteUnratedDuplicates(context: ServiceContext, text: string): Promise<void> {
-  // The order keeps the row that decides carry-over: a rated one, else a deferred one, else a copy.
-  const themes = await context.database
-    .selectFrom('themes')
-    .innerJoin('practices', 'practices.id', 'practiceId')
-    .select(['themes.id', 'practiceId', 'rating'])
-    .where('text', '=', text)
-    .where('status', '=', 'reviewed')
-    .orderBy(sql`rating = 'none', isDeferred desc, carriedFromId is null, themes.id`)
-    .execute();
-  const duplicates = [...groupBy(themes, (theme) => theme.practiceId).values()].flatMap((group) =>
-    group.slice(1),
-  );
-  for (const { id, rating } of duplicates) {
-    if (rating === 'none') await deleteRecord(context, 'themes', id);
-  }
+  // The first row is the one that decides carry-over: a rated one, else a deferred one, else a copy.
+  const { rows: duplicates } = await sql<{ id: string }>`
+    select id from (
+      select themes.id, rating, row_number() over (
+        partition by practiceId order by rating = 'none', isDeferred desc, carriedFromId is null, themes.id
+      ) as rowNumber
+      from themes cross join practices on practices.id = practiceId
+      where text = ${text} and status = 'reviewed'
+    )
+    where rowNumber > 1 and rating = 'none'
+  `.execute(context.database);
+  for (const { id } of duplicates) await deleteRecord(context, 'themes', id);
 }
 
 /**
