@@ -52,7 +52,7 @@ describe('the Themes card', () => {
 describe('the theme list', () => {
   beforeEach(async () => {
     await renderStats(buildThemeHistory({ 'Left hand': '○', 'Snap the left foot': '×', ザンシン: '△' }));
-    await pressButton('See all');
+    await pressButton('See all themes');
   });
 
   it.each([

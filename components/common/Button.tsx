@@ -20,6 +20,8 @@ const CONTENT_COLORS = {
 
 type ButtonProps = {
   label: string;
+  /** Defaults to `label`. Set it when a screen has several buttons with one label. */
+  accessibilityLabel?: string;
   onPress(): void;
   variant?: keyof typeof CONTENT_COLORS;
   size?: 'sm' | 'md';
@@ -30,6 +32,7 @@ type ButtonProps = {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   size = 'md',
@@ -41,7 +44,7 @@ export function Button({
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       onPress={() => onPress()}
       disabled={disabled}
       style={[LAYOUT.center, styles.button, styles[size], styles[variant], style]}

@@ -34,7 +34,15 @@ export function ThemesCard() {
   return (
     <StatsCard
       title={t('themeHistory.listTitle')}
-      action={<Button variant="text" size="sm" label={t('common.seeAll')} onPress={openList} />}
+      action={
+        <Button
+          variant="text"
+          size="sm"
+          label={t('common.seeAll')}
+          accessibilityLabel={t('themeHistory.seeAll')}
+          onPress={openList}
+        />
+      }
       query={query}
     >
       {themes.length > MAX_ROW_COUNT && <SortOrderControl value={sortOrder} onChange={setSortOrder} />}

@@ -40,14 +40,6 @@ test('Review', async ({ app, page, captureScreen }) => {
   await captureScreen('review-late');
 });
 
-test('long-term themes', async ({ app, captureScreen }) => {
-  const { t } = app;
-  await app.tapControl(t('common.seeAll'));
-  await captureScreen('long-term-list');
-  await app.tapLocator(app.findText(t('grading.danTitle', { dan: t('dan.third') })));
-  await captureScreen('long-term-editor');
-});
-
 test('Log', async ({ app, page, captureScreen }) => {
   const { t } = app;
   const findFirstRow = (name) => page.getByRole('button', { name }).first();

@@ -13,7 +13,7 @@ test('theme history', async ({ app, page, captureScreen }) => {
   await app.openTab('Stats');
   await findThemeRows(page, t).first().waitFor();
   await captureScreen('themes-card');
-  await app.tapLocator(page.getByRole('button', { name: t('common.seeAll') }).first());
+  await app.tapControl(t('themeHistory.seeAll'));
   await captureScreen('theme-list');
   await app.tapControl(t('themeHistory.sortOrders.hardest'), 'radio');
   await captureScreen('theme-list-hardest');

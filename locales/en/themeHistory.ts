@@ -1,5 +1,6 @@
 export const themeHistory = {
   listTitle: 'Themes',
+  seeAll: 'See all themes',
   search: 'Search themes',
   sortOrder: 'Order',
   sortOrders: { recent: 'Recent', hardest: 'Hardest' },

@@ -1,5 +1,6 @@
 export const themeHistory = {
   listTitle: '課題',
+  seeAll: '課題をすべて見る',
   search: '課題を検索',
   sortOrder: '並び順',
   sortOrders: { recent: '最近', hardest: '苦手' },
