@@ -2,7 +2,7 @@ export const jigeiko = {
   title: '地稽古',
   explanation: '',
   partner: 'お相手',
-  partnersQuestion: 'どなたと稽古しましたか？',
+  partnersQuestion: '稽古したお相手は？',
   partnersHint: 'お相手とご指導を記録',
   addPartners: 'お相手を追加',
   addSelected: '{{count}}人を追加',
