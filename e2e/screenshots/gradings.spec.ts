@@ -6,6 +6,7 @@ test('a grading of the sample log', async ({ app, captureScreen }) => {
   await app.openTab('Log');
   await app.tapControl(t('log.filters.grading'), 'radio');
   await app.tapLocator(app.findText(t('grading.attempt', { number: 2 })));
+  await app.findText(t('grading.examParts')).waitFor();
   await captureScreen('grading');
 });
 
@@ -31,6 +32,7 @@ test('the first grading and its rank offers', async ({ app, page, captureScreen 
   await captureScreen('grading-hint', app.findText(t('grading.examParts')));
   await app.tapControl(t('grading.results.failed'), 'radio');
   await app.saveForm();
+  await app.findText(t('rank.offerCancel')).waitFor();
   await captureScreen('grading-correction-dialog');
 });
 

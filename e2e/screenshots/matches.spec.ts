@@ -7,8 +7,10 @@ test('a match of the sample log', async ({ app, page, captureScreen }) => {
   await app.openTab('Log');
   await app.tapControl(t('log.filters.match'), 'radio');
   await tapFirstRow(t('match.kinds.tournament'));
+  await app.findControl(t('bout.add')).waitFor();
   await captureScreen('match');
   await tapFirstRow(t('bout.conceded'));
+  await app.findText(t('bout.teamPosition')).waitFor();
   await captureScreen('match-bout');
 });
 
@@ -24,5 +26,5 @@ test('the first match', async ({ app, captureScreen }) => {
   await app.tapControl(t('bout.addPoint', { side: t('bout.conceded'), technique: t('bout.techniques.men') }));
   await captureScreen('match-bout-hint');
   await app.saveForm();
-  await captureScreen('match-one-bout');
+  await captureScreen('match-one-bout', app.findText(t('bout.noOpponent')));
 });

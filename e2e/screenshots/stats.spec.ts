@@ -4,8 +4,10 @@ test('Stats', async ({ app, page, captureScreen }) => {
   const { t } = app;
   await app.launchApp({ dataset: 'sample' });
   await app.openTab('Stats');
+  await page.getByRole('heading', { name: t('themeHistory.listTitle'), exact: true }).waitFor();
   await captureScreen('stats');
   await app.tapLocator(page.getByRole('button', { name: /^(Sat 9 Jan|Sat, Jan 9|1月9日)/ }));
+  await page.getByRole('dialog').getByText(t('stats.quickSuburi')).waitFor();
   await captureScreen('stats-day-sheet');
   await app.closeOverlay();
   await app.tapControl(t('stats.intervals.month'), 'radio');
@@ -22,6 +24,7 @@ test('Stats with Quick suburi alone', async ({ app, captureScreen }) => {
   await app.tapControl(t('suburi.increase', { name: t('suburi.types.men') }));
   await app.tapControl(t('common.done'));
   await app.openTab('Stats');
+  await app.findText(t('stats.noTechniques')).waitFor();
   await captureScreen('stats-empty-cards');
   await captureScreen('stats-empty-cards-end', app.findText(t('stats.ranking')));
 });

@@ -22,7 +22,7 @@ export const stats = {
   jigeikoCount: '地稽古{{count}}回',
   noRanking: 'この期間のお相手はいません。稽古に追加できます。',
   stances: 'お相手の構え',
-  noStances: 'この期間の地稽古はありません。',
+  noStances: 'この期間の地稽古の記録はありません。',
   techniques: '決まり技',
   techniqueSummary: '{{technique}}：取得本数{{scoredCount}}、失本数{{concededCount}}',
   noTechniques: 'この期間の一本はありません。試合の対戦に記録できます。',
