@@ -1,15 +1,12 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { useEditor } from '@/hooks/common/useEditor';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
-import { themeField } from '@/lib/schemas/formFields';
+import { themeRenameFormSchema } from '@/lib/schemas/forms';
 import { toThemeKey } from '@/lib/themeKey';
 import { listThemeTexts, renameTheme, type ThemeText } from '@/services/themeHistory/renameTheme';
 import { requestConfirmation } from '@/store/dialogStore';
-
-const themeRenameFormSchema = z.object({ text: themeField.min(1, 'themeRequired') });
 
 export function useThemeTexts() {
   return useServiceQuery(['themeTexts'], listThemeTexts);

@@ -37,6 +37,8 @@ export const jigeikoFormSchema = ENTITY_SCHEMAS.jigeiko
   .pick({ personId: true, stance: true })
   .extend({ notes: longTextField, advice: longTextField });
 
+export const themeRenameFormSchema = z.object({ text: themeField.min(1, 'themeRequired') });
+
 export const longTermThemeFormSchema = z.object({ text: longTextField.min(1, 'themeRequired') });
 
 export const suburiTypeFormSchema = z.object({ name: requiredNameField });
