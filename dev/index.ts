@@ -8,7 +8,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-import { browserAdapters } from './browser/browserAdapters';
+import { androidFileSharing, browserAdapters } from './browser/browserAdapters';
 import { openDatasetDriver } from './datasets/openDatasetDriver';
 import { buildFixedWorkouts, createFakeWorkoutSource } from './fakes/fakeWorkoutSource';
 import { loadFonts } from './loadFonts';
@@ -16,7 +16,9 @@ import { readOptions } from './options';
 
 const isBrowser = Platform.OS === 'web';
 const isAndroid = Platform.OS === 'android';
-const { dataset, workoutScenario, cloudScenario } = readOptions(isBrowser ? window.location.search : '');
+const { dataset, workoutScenario, cloudScenario, storageScenario } = readOptions(
+  isBrowser ? window.location.search : '',
+);
 
 const commonAdapters = createCommonAdapters(`dev-${dataset}`);
 const workouts = buildFixedWorkouts(commonAdapters.getCurrentTime());
@@ -31,10 +33,14 @@ const adapters: Adapters = {
     workouts,
     isAndroid ? 'healthConnect' : 'healthKit',
   ),
-  cloudFileStore: { ...cloudFileStore, provider: isAndroid ? 'googleDrive' : 'iCloud' },
+  cloudFileStore: {
+    ...cloudFileStore,
+    provider: isAndroid || storageScenario === 'android' ? 'googleDrive' : 'iCloud',
+  },
   syncFileNameStorage: createFakeSyncFileNameStorage(),
   systemSettings: appSystemSettings,
   ...(isBrowser && browserAdapters),
+  ...(isBrowser && storageScenario === 'android' && { fileSharing: androidFileSharing }),
 };
 
 registerRootComponent(() => createElement(App, { adapters }));

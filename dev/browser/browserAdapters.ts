@@ -2,6 +2,7 @@ import './preview.css';
 
 import type { Adapters } from '@/adapters/Adapters';
 import type { PickedFile } from '@/adapters/files/FilePicker';
+import type { FileSharing } from '@/adapters/files/FileSharing';
 import { renderPrivacyPolicy } from '@/plugins/renderPrivacyPolicy';
 
 import { BrowserPicker } from './BrowserPicker';
@@ -39,3 +40,9 @@ export const browserAdapters = {
   storeReview: { requestReview: async () => console.info('requestReview was called') },
   privacyPolicyUrl: URL.createObjectURL(new Blob([renderPrivacyPolicy()], { type: 'text/html' })),
 } satisfies Partial<Adapters>;
+
+/** Like Android's adapter, it can also save a file. */
+export const androidFileSharing: FileSharing = {
+  ...browserAdapters.fileSharing,
+  saveJsonFile: (fileName, json) => downloadJsonFile(fileName, json).then(() => true),
+};

@@ -32,6 +32,7 @@ const SCREENS = [
   ['Settings', 'Settings', [], 'Cloud sync'],
   ['the rank editor', 'Settings', ['Current rank'], 'Date gained'],
   ['the suburi types', 'Settings', ['Suburi types'], 'Wrist cuts'],
+  ['the export sheet', 'Settings', ['Export as JSON'], 'Save to this phone'],
   ['a dialog', 'Settings', ['Delete all data'], 'Delete all data?'],
 ];
 
@@ -39,7 +40,7 @@ test.use({ reducedMotion: 'reduce' });
 
 for (const [screenName, tabName, buttonNames, loadedText] of SCREENS) {
   test(`${screenName} has no WCAG A or AA violation`, async ({ app, page }) => {
-    await app.launchApp({ dataset: 'sample' });
+    await app.launchApp({ dataset: 'sample', storageScenario: 'android' });
     await app.openTab(tabName);
     for (const buttonName of buttonNames) await app.tapControl(buttonName);
     await expect(app.findText(loadedText)).toBeVisible();

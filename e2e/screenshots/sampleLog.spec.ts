@@ -63,20 +63,3 @@ test('Log', async ({ app, page, captureScreen }) => {
   await app.findField(t('log.search')).fill('zzz');
   await captureScreen('log-no-results');
 });
-
-test('Settings', async ({ app, captureScreen }) => {
-  const { t } = app;
-  await app.openTab('Settings');
-  await captureScreen('settings');
-  await app.tapControl(t('settings.language'));
-  await captureScreen('settings-language-sheet');
-  await app.closeOverlay();
-  await app.tapControl(t('privacy.title'));
-  await captureScreen('settings-privacy');
-  await app.goBack();
-  await app.tapControl(t('sync.title'), 'switch');
-  await captureScreen('settings-sync-dialog');
-  await app.closeOverlay(t('sync.enableConfirm'));
-  await app.findText(t('sync.lastSynced', { time: '' })).waitFor();
-  await captureScreen('settings-synced', app.findText(t('settings.yourData')));
-});

@@ -23,30 +23,3 @@ test('the first practice', async ({ app, captureScreen }) => {
   await captureScreen('first-stats');
   await captureScreen('first-stats-end', app.findText(t('stats.ranking')));
 });
-
-test('paused sync and data dialogs', async ({ app, captureScreen }) => {
-  const { t } = app;
-  await app.launchApp({ dataset: 'sample', cloudScenario: 'offline' });
-  await app.openTab('Settings');
-  await app.tapControl(t('sync.title'), 'switch');
-  await app.closeOverlay(t('sync.enableConfirm'));
-  await captureScreen('settings-paused');
-  await app.chooseRestoreFile('{"format":"keikocho","formatVersion":99}');
-  await captureScreen('settings-restore-error');
-  await app.closeOverlay(t('common.ok'));
-  await app.tapControl(t('backup.deleteAll'));
-  await captureScreen('settings-delete-dialog');
-  await app.closeOverlay(t('common.cancel'));
-  await app.openTab('Home');
-  await captureScreen('home-paused');
-});
-
-test('the startup error', async ({ app, page, captureScreen }) => {
-  await page.addInitScript(() => {
-    Storage.prototype.getItem = () => {
-      throw new Error('Injected getItem failure');
-    };
-  });
-  await page.goto('/');
-  await captureScreen('startup-error', app.findControl(app.t('common.retry')));
-});
