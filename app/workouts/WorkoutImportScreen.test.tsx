@@ -183,6 +183,13 @@ describe('Import all', () => {
     expect(screen.getByText('13 workouts imported')).toBeOnTheScreen();
   });
 
+  it('leads to the Log once no workout is left', async () => {
+    await openImport();
+    await pressButton('Import all');
+    await pressButton('Open the Log');
+    expect(screen.getByText('19:02 · 90 min')).toBeOnTheScreen();
+  });
+
   it('is absent once only the workouts that need a choice are left', async () => {
     await openImport({
       workouts: [buildWorkout(), buildWorkout({ id: 'earlier', start: '2027-01-05T19:00:00+09:00' })],

@@ -20,13 +20,26 @@ export function WorkoutImportScreen({ navigation, route }: ScreenProps<'WorkoutI
   const { workouts, healthQuery, listQuery } = useImportableWorkouts();
   const importAllWorkouts = useImportAllWorkouts();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const canImportAll =
-    !practiceId && healthQuery.isSuccess && listQuery.data?.some(({ action }) => action.type !== 'choose');
 
   async function refreshWorkouts() {
     setIsRefreshing(true);
     await healthQuery.refetch();
     setIsRefreshing(false);
+  }
+
+  function renderFooter() {
+    if (practiceId || healthQuery.isError || workouts.length === 0) return null;
+    if (listQuery.data?.some(({ action }) => action.type !== 'choose')) {
+      const importAll = () => importAllWorkouts(workouts);
+      return (
+        <Button icon="done-all" label={t('workout.importAll')} onPress={importAll} style={LAYOUT.grow} />
+      );
+    }
+    if (listQuery.data?.length === 0 && !listQuery.isPlaceholderData) {
+      const openLog = () => navigation.popTo('Tabs', { screen: 'Log' });
+      return <Button label={t('workout.openLog')} onPress={openLog} style={LAYOUT.grow} />;
+    }
+    return null;
   }
 
   return (
@@ -43,16 +56,7 @@ export function WorkoutImportScreen({ navigation, route }: ScreenProps<'WorkoutI
           }
         />
       }
-      footer={
-        canImportAll && (
-          <Button
-            icon="done-all"
-            label={t('workout.importAll')}
-            onPress={() => importAllWorkouts(workouts)}
-            style={LAYOUT.grow}
-          />
-        )
-      }
+      footer={renderFooter()}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

@@ -10,7 +10,7 @@ export function UnlinkButton({ practiceId }: { practiceId: string }) {
     <Button
       variant="text"
       size="sm"
-      label={t('workout.unlinkShort')}
+      label={t('workout.unlink')}
       onPress={() => confirmAndUnlink(practiceId)}
     />
   );

@@ -26,10 +26,10 @@ test("Review's workout", async ({ app, page, captureScreen }) => {
   await app.tapControl(t('review.start'));
   await captureScreen('workout-review-offer', app.findControl(t('workout.link')));
   await app.tapControl(t('workout.link'));
-  await app.findControl(t('workout.unlinkShort')).waitFor();
+  await app.findControl(t('workout.unlink')).waitFor();
   await page.clock.fastForward(TOAST_DURATION_MS);
   await captureScreen('workout-review-linked');
-  await app.tapControl(t('workout.unlinkShort'));
+  await app.tapControl(t('workout.unlink'));
   await captureScreen('workout-unlink-dialog');
 });
 
@@ -45,7 +45,7 @@ test("linking another day's workout", async ({ app, captureScreen }) => {
   await app.tapLocator(app.findText('642'));
   await captureScreen('workout-move-dialog');
   await app.closeOverlay(t('workout.moveConfirm'));
-  await captureScreen('workout-linked', app.findControl(t('workout.unlinkShort')));
+  await captureScreen('workout-linked', app.findControl(t('workout.unlink')));
 });
 
 test('every workout imported', async ({ app, captureScreen }) => {

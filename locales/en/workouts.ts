@@ -27,7 +27,7 @@ export const workout = {
   otherDays: 'Other days',
   moveTitle: 'Move this practice?',
   moveMessage:
-    'This practice is on {{practiceDate}}. Linking moves it to {{workoutDate}} at {{workoutTime}}, when the workout started.',
+    'This practice is on {{practiceDate}}. Linking moves it to {{workoutDate}} at {{workoutTime}}.',
   moveConfirm: 'Move and link',
   importAll: 'Import all',
   metrics: { durationMin: 'min', avgHr: 'avg bpm', maxHr: 'max bpm', kcal: 'kcal' },
@@ -37,7 +37,6 @@ export const workout = {
   importedToast_other: '{{count}} workouts imported',
   linkedToast: 'Workout linked',
   unlink: 'Unlink',
-  unlinkShort: 'Unlink',
   unlinkTitle: 'Unlink this workout?',
   unlinkMessage:
     'Heart rate and calories are removed from this practice. The workout stays in your health app.',
@@ -49,6 +48,7 @@ export const workout = {
   accessHelp: 'Missing a workout? Check access',
   allImportedTitle: 'All caught up',
   allImportedMessage: 'Every {{types}} workout from the last 30 days is in your log.',
+  openLog: 'Open the Log',
   checkAgain: 'Check again',
   deniedTitle: 'Health access is off',
   openSettings: 'Open settings',
