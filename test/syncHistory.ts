@@ -158,5 +158,6 @@ export const COMMANDS = {
     await Promise.all([phone.syncEngine.runSync(), fault === 'timeout' && jest.runAllTimersAsync()]);
     cloud.setFault(null);
     Object.assign(cloud, originalMethods);
+    if (!fault && !requestFault) expect(phone.getStatus().state).toBe('synced');
   },
 };

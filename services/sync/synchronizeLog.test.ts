@@ -148,6 +148,14 @@ describe('pushing', () => {
     expect(cloud.writeFile).not.toHaveBeenCalled();
   });
 
+  it('reports synced after replacing an own file', async () => {
+    for (const memo of ['First', 'Second']) {
+      await setMemo(phoneA, memo);
+      await syncInOrder(phoneA);
+    }
+    expect(phoneA.getStatus().state).toBe('synced');
+  });
+
   it('pushes when only the rank changed', async () => {
     await updateSettings(phoneA, { rank: { currentDan: 3, danDate: null, updatedAt: 1 } });
     await syncInOrder(phoneA);

@@ -60,7 +60,9 @@ export async function synchronizeLog(
       downloadError ??= error;
     }
   }
+  // The push replaces a listed revision in the cursor, which would then count as pending.
+  const outcome = getOutcome(files, checkpoint);
   await pushChanges(context, cloudArea, checkpoint, files);
   if (downloadError) throw downloadError;
-  return getOutcome(files, checkpoint);
+  return outcome;
 }
