@@ -3,14 +3,14 @@
 import { toCachedProseKey } from '@/lib/searchKey';
 
 // Widths count a Latin character as 1 and a Japanese one as 2. A line of a result holds about 40.
-const EXCERPT_WIDTH = 76;
-const LEADING_CONTEXT_WIDTH = 28;
+const EXCERPT_WIDTH = 72;
+const LEADING_CONTEXT_WIDTH = 36;
 const MAX_UNCUT_WIDTH = 100;
 
 const CHARACTER_PATTERN = /[^][\u0300-\u036f\u3099\u309a\ufe00-\ufe0f\u{e0100}-\u{e01ef}ﾞﾟ]*/gu;
 const WIDE_CHARACTERS_PATTERN = /[\u3000-\u9fff\uff01-\uff60]+/g;
 const WORD_BREAK_PATTERN = /[\s\u3000-\uffff]/;
-const SENTENCE_END_PATTERN = /([。！？]|[.!?] )$/;
+const SENTENCE_END_PATTERN = /[。！？.!?] ?$/;
 
 export type TextSegment = { text: string; isMatch: boolean };
 export type SearchableText = { text: string; searchKey: string };
@@ -18,8 +18,6 @@ export type SearchableText = { text: string; searchKey: string };
 /** `end` is exclusive. */
 type Range = { start: number; end: number };
 type WordMatch = Range & { word: string };
-
-const ELLIPSIS: TextSegment = { text: '…', isMatch: false };
 
 function splitIntoCharacters(text: string): string[] {
   return text.match(CHARACTER_PATTERN) ?? [];
@@ -83,19 +81,22 @@ function isWordBreak(characters: string[], index: number): boolean {
   return WORD_BREAK_PATTERN.test((characters[index - 1] ?? ' ') + (characters[index] ?? ' '));
 }
 
-/** Widens `match` to whole words, and to the start of its sentence when that is near. */
+/** Returns whether a sentence ends before `index`, with at most one space between them. */
+function isSentenceBreak(characters: string[], index: number): boolean {
+  const precedingText = characters.slice(Math.max(0, index - 2), index).join('');
+  return SENTENCE_END_PATTERN.test(precedingText) && isWordBreak(characters, index);
+}
+
+/** Widens `match` to its sentence, or to the whole words of it that fit. */
 function addContext(characters: string[], match: Range, characterWidth: number): Range {
   const minStart = Math.max(0, match.start - Math.round(LEADING_CONTEXT_WIDTH / characterWidth));
-  const startsSentence = (index: number) =>
-    SENTENCE_END_PATTERN.test(characters.slice(Math.max(0, index - 2), index).join(''));
   let start = match.start;
-  while (start > minStart && !startsSentence(start)) start -= 1;
+  while (start > minStart && !isSentenceBreak(characters, start)) start -= 1;
   while (start < match.start && (!isWordBreak(characters, start) || characters[start] === ' ')) start += 1;
 
-  let end = Math.min(
-    characters.length,
-    Math.max(match.end, start + Math.round(EXCERPT_WIDTH / characterWidth)),
-  );
+  const maxEnd = Math.min(characters.length, start + Math.round(EXCERPT_WIDTH / characterWidth));
+  let end = match.end;
+  while (end < maxEnd && !isSentenceBreak(characters, end)) end += 1;
   while (end > match.end && (!isWordBreak(characters, end) || characters[end - 1] === ' ')) end -= 1;
   return { start, end };
 }
@@ -138,7 +139,7 @@ export function highlightWords({ text, searchKey }: SearchableText, words: strin
   );
 }
 
-/** Like highlightWords, but cuts a long text around the matches and marks each cut with an ellipsis. */
+/** Like highlightWords, but cuts a long text down to the sentences with the matches. */
 export function createExcerpt({ text, searchKey }: SearchableText, words: string[]): TextSegment[] {
   const textWidth = 2 * text.length - text.replace(WIDE_CHARACTERS_PATTERN, '').length;
   if (textWidth <= MAX_UNCUT_WIDTH) return highlightWords({ text, searchKey }, words);
@@ -149,11 +150,14 @@ export function createExcerpt({ text, searchKey }: SearchableText, words: string
     characters,
     selectExcerptRanges(characters, matches, textWidth / characters.length),
   );
-  const segments = ranges.flatMap((range) => [
-    ...(range.start > 0 ? [ELLIPSIS] : []),
+  const segments = ranges.flatMap((range, index) => [
+    ...(range.start > 0 ? toPlainSegments(index === 0 ? '…' : ' … ') : []),
     ...toSegments(characters, range, matches),
   ]);
-  return ranges.some(({ end }) => end === characters.length) ? segments : [...segments, ELLIPSIS];
+  const end = ranges.at(-1)?.end ?? 0;
+  return end === characters.length || isSentenceBreak(characters, end)
+    ? segments
+    : [...segments, ...toPlainSegments('…')];
 }
 
 export function toPlainSegments(text: string): TextSegment[] {

@@ -10,7 +10,15 @@ import {
   buildReviewedPractice,
   buildTheme,
 } from '@/test/builders';
-import { dispatchEvent, openTab, pressButton, renderApp, selectOption, typeText } from '@/test/renderApp';
+import {
+  dispatchEvent,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  selectOption,
+  typeText,
+} from '@/test/renderApp';
 
 const getTextContent = (node) => node.children?.map(getTextContent).join('') ?? node;
 const listTitles = () =>
@@ -74,6 +82,14 @@ it('labels matching advice with its speaker, and matching notes with their field
   await searchLog('hips');
   expect(screen.getByRole('button', { name: 'Seishinkan' })).toHaveAccessibleName(
     /Mori, Start from the hips\., Mori · Notes, My hips were late\.$/,
+  );
+});
+
+it('narrows a search to advice', async () => {
+  await searchLog('mori hips');
+  await pressControl('checkbox', 'Advice only');
+  expect(screen.getByRole('button', { name: 'Seishinkan' })).toHaveAccessibleName(
+    /Mori, Start from the hips\.$/,
   );
 });
 

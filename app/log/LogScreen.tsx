@@ -1,7 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/ScreenHeader';
@@ -13,34 +14,41 @@ import { SyncPausedLine } from '@/components/sync/SyncPausedLine';
 import { useOverlay } from '@/hooks/common/useOverlay';
 import { useHiddenEntryListener } from '@/hooks/log/useHiddenEntryListener';
 import { useOpenLogEditor } from '@/hooks/log/useLog';
-import { LOG_RECORD_TYPES } from '@/services/log/logFilter';
-
-const FILTER_OPTIONS = ['all', ...LOG_RECORD_TYPES] as const;
+import { FILTER_OPTIONS, useLogFilter } from '@/hooks/log/useLogFilter';
 
 export function LogScreen() {
   const { t } = useTranslation();
   const openEditor = useOpenLogEditor();
-  const [filterOption, setFilterOption] = useState<(typeof FILTER_OPTIONS)[number]>('all');
-  const [searchText, setSearchText] = useState('');
   const addSheet = useOverlay();
-  const recordType = filterOption === 'all' ? undefined : filterOption;
-  const filter = { recordType, searchText: searchText.trim() };
-
-  function clearFilter() {
-    setFilterOption('all');
-    setSearchText('');
-  }
+  const { filter, controls, canFilterAdvice, updateControls, clearFilter } = useLogFilter();
+  const { recordType, isAdviceOnly } = filter;
+  const { filterOption } = controls;
+  const searchScope = isAdviceOnly ? 'advice' : filterOption;
   useHiddenEntryListener(filter, clearFilter);
+
+  const adviceChip = (
+    <Chip
+      role="checkbox"
+      text={t('log.adviceOnly')}
+      trailingIcon={isAdviceOnly ? 'check' : 'filter-list'}
+      isSelected={isAdviceOnly}
+      onPress={() => updateControls({ isAdviceOnly: !isAdviceOnly })}
+      style={styles.adviceChip}
+    />
+  );
 
   const noResultsState = (
     <EmptyState
       isInline
       icon="search-off"
       title={t('common.noResultsTitle')}
-      message={t(`log.noResultsMessage.${filterOption}`)}
+      message={t(`log.noResultsMessage.${searchScope}`)}
       action={
-        recordType
-          ? { label: t('log.searchAll'), onPress: () => setFilterOption('all') }
+        searchScope !== 'all'
+          ? {
+              label: t('log.searchAll'),
+              onPress: () => updateControls({ filterOption: 'all', isAdviceOnly: false }),
+            }
           : { label: t('common.showAll'), onPress: clearFilter }
       }
     />
@@ -72,21 +80,27 @@ export function LogScreen() {
           <SearchField
             autoCapitalize="none"
             label={t('log.search')}
-            searchText={searchText}
-            onChangeText={setSearchText}
+            searchText={controls.searchText}
+            onChangeText={(searchText) => updateControls({ searchText })}
           />
           <SegmentedControl
             label={t('log.filter')}
             options={FILTER_OPTIONS}
             getOptionLabel={(option) => t(`log.filters.${option}`)}
             value={filterOption}
-            onChange={setFilterOption}
+            onChange={(option) => updateControls({ filterOption: option })}
           />
         </>
       }
     >
-      <PagedEntryList filter={filter} emptyState={filter.searchText ? noResultsState : emptyState} />
+      <PagedEntryList
+        filter={filter}
+        header={canFilterAdvice ? adviceChip : undefined}
+        emptyState={filter.searchText ? noResultsState : emptyState}
+      />
       <AddRecordSheet control={addSheet} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ adviceChip: { alignSelf: 'flex-start' } });

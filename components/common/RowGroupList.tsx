@@ -19,6 +19,7 @@ export function RowGroupList<Item>({ data, renderRow, ...listProps }: RowGroupLi
   return (
     <ScreenList
       data={data}
+      ItemSeparatorComponent={null}
       renderItem={({ item, index }) => (
         <View
           style={[styles.row, index === 0 && styles.firstRow, index === data.length - 1 && styles.lastRow]}
@@ -35,7 +36,6 @@ export function RowGroupList<Item>({ data, renderRow, ...listProps }: RowGroupLi
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     row: {
-      marginTop: -SPACING.md,
       paddingHorizontal: SPACING.lg,
       borderLeftWidth: 1,
       borderRightWidth: 1,
@@ -43,7 +43,6 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.cardBackground,
     },
     firstRow: {
-      marginTop: 0,
       borderTopWidth: 1,
       borderTopLeftRadius: RADIUS.card,
       borderTopRightRadius: RADIUS.card,

@@ -1,6 +1,6 @@
 import { FlatList } from 'react-native';
 
-import { LAYOUT } from '@/components/theme/layout';
+import { ListSeparator } from '@/components/common/ScreenList';
 import type { LogEntry } from '@/services/log/logEntries';
 
 import { PressableEntryCard } from './EntryCard';
@@ -25,7 +25,7 @@ export function SheetEntryList({ entries, hasMonthHeadings, onPressEntry }: Shee
           </MonthGroupItem>
         );
       }}
-      contentContainerStyle={LAYOUT.stack}
+      ItemSeparatorComponent={ListSeparator}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Rating } from '@/lib/schemas/entities';
 import { joinSegments, toPlainSegments, type TextSegment } from '@/lib/searchHighlight';
-import type { SearchLine } from '@/services/log/searchResults';
+import type { SearchLine } from '@/services/log/searchLines';
 import type { PracticeSummary } from '@/services/practices/practiceSummaries';
 
 const MAX_THEME_COUNT = 3;

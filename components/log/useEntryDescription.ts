@@ -57,8 +57,9 @@ function describePractice(practice: PracticeSummary, context: TextContext): Entr
     details: joinDetails([
       startTime && formatTime(startTime),
       formatQuantity(practice.durationMin, 'minutes'),
-      status !== 'reviewed' && themeCount > 0 && t('units.themes', { count: themeCount }),
-      partnerCount > 0 && t('units.partners', { count: partnerCount }),
+      status !== 'reviewed' && themeCount > 0
+        ? t('units.themes', { count: themeCount })
+        : partnerCount > 0 && t('units.partners', { count: partnerCount }),
     ]),
     tone: 'neutral',
     lines,

@@ -1,20 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useConfirmedDelete } from '@/hooks/common/useConfirmedDelete';
-import { useRuntime } from '@/hooks/common/useRuntime';
-import { useDatabaseQueryOptions, useServiceQuery } from '@/hooks/common/useServiceQuery';
+import { usePagedServiceQuery } from '@/hooks/common/usePagedServiceQuery';
+import { useServiceQuery } from '@/hooks/common/useServiceQuery';
 import { getPracticeRouteName } from '@/hooks/practices/practiceNavigation';
 import type { IsoDate } from '@/lib/dates';
 import type { Practice } from '@/lib/schemas/entities';
 import { deleteGrading } from '@/services/gradings/gradings';
-import {
-  getLogPage,
-  listDayEntries,
-  type LogCursor,
-  type LogEntry,
-  type LogPage,
-} from '@/services/log/logEntries';
+import { getLogPage, listDayEntries, type LogCursor, type LogEntry } from '@/services/log/logEntries';
 import type { LogFilter, LogRecordType } from '@/services/log/logFilter';
 import { deleteMatch } from '@/services/matches/matches';
 import { deletePractice } from '@/services/practices/practices';
@@ -23,20 +16,10 @@ import { useDeletePrompts } from './useDeletePrompts';
 
 const DELETE_SERVICES = { practice: deletePractice, match: deleteMatch, grading: deleteGrading };
 
-function flattenPages({ pages }: { pages: LogPage[] }): LogEntry[] {
-  return pages.flatMap((page) => page.entries);
-}
-
 export function useLogEntries(filter: LogFilter) {
-  const { serviceContext } = useRuntime();
-  const query = useInfiniteQuery({
-    ...useDatabaseQueryOptions(['log', filter]),
-    queryFn: ({ pageParam }) => getLogPage(serviceContext, filter, pageParam),
-    initialPageParam: null as LogCursor | null,
-    getNextPageParam: (page: LogPage) => page.nextCursor,
-    select: flattenPages,
-  });
-  return { query, loadNextPage: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }) };
+  return usePagedServiceQuery(['log', filter], (context, cursor: LogCursor | null) =>
+    getLogPage(context, filter, cursor),
+  );
 }
 
 export function useDayEntries(date: IsoDate) {

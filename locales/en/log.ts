@@ -17,10 +17,12 @@ export const log = {
   emptyMessage: 'Everything that you record appears here, newest first.',
   noResultsMessage: {
     all: 'Check the spelling, or try fewer or shorter words.',
+    advice: 'Only advice from your partners was searched.',
     practice: 'Only your practices were searched.',
     match: 'Only your matches were searched.',
     grading: 'Only your gradings were searched.',
   },
+  adviceOnly: 'Advice only',
   searchAll: 'Search all records',
   addRecord: 'Add a record',
 };

@@ -16,11 +16,13 @@ export const log = {
   },
   emptyMessage: '記録は新しい順にここに並びます。',
   noResultsMessage: {
-    all: '表記を確かめるか、言葉を減らしたり短くしたりしてみてください。',
+    all: '表記を確かめるか、もっと短い言葉で検索してください。',
+    advice: 'ご指導・気づきだけを検索しました。',
     practice: '稽古の記録だけを検索しました。',
     match: '試合の記録だけを検索しました。',
     grading: '審査の記録だけを検索しました。',
   },
+  adviceOnly: 'ご指導・気づきのみ',
   searchAll: 'すべての記録を検索',
   addRecord: '記録を追加',
 };

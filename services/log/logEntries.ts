@@ -3,13 +3,18 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { NO_LIMIT } from '@/database/reads';
 import { compareStrings } from '@/lib/collections';
 import type { IsoDate } from '@/lib/dates';
-import { toSearchWords } from '@/lib/searchKey';
 import { listGradingSummaries, type GradingSummary } from '@/services/gradings/gradings';
 import { listMatchSummaries, type MatchSummary } from '@/services/matches/matches';
 import { listPracticeSummaries, type PracticeSummary } from '@/services/practices/practiceSummaries';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-import { buildFilterConditions, LOG_RECORD_TYPES, type LogFilter, type LogRecordType } from './logFilter';
+import {
+  buildFilterConditions,
+  LOG_RECORD_TYPES,
+  toLogSearch,
+  type LogFilter,
+  type LogRecordType,
+} from './logFilter';
 import { addSearchResults, type SearchResult } from './searchResults';
 
 const LOG_PAGE_SIZE = 25;
@@ -29,7 +34,7 @@ export type LogEntry = (PracticeSummary | MatchSummary | GradingSummary) & { sea
 /** The sort key of an entry. `startTime` is empty for an entry without one. */
 export type LogCursor = { date: IsoDate; startTime: string; createdAt: number; id: string };
 
-export type LogPage = { entries: LogEntry[]; nextCursor: LogCursor | null };
+type LogPage = { entries: LogEntry[]; nextCursor: LogCursor | null };
 
 function toCursor(entry: LogEntry): LogCursor {
   const startTime = entry.recordType === 'practice' ? entry.startTime : null;
@@ -82,7 +87,7 @@ export async function getLogPage(
   const entries = candidates.slice(0, LOG_PAGE_SIZE);
   const lastEntry = entries.at(-1);
   return {
-    entries: await addSearchResults(context, entries, toSearchWords(filter.searchText ?? '')),
+    entries: await addSearchResults(context, entries, toLogSearch(filter)),
     nextCursor: lastEntry && candidates.length > LOG_PAGE_SIZE ? toCursor(lastEntry) : null,
   };
 }

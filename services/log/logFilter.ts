@@ -4,7 +4,7 @@ import type { IsoDate } from '@/lib/dates';
 import { toSearchWords } from '@/lib/searchKey';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-import { buildSearchConditions } from './searchConditions';
+import { buildSearchConditions, type LogSearch } from './searchConditions';
 
 export const LOG_RECORD_TYPES = ['practice', 'match', 'grading'] as const;
 
@@ -14,12 +14,17 @@ export type LogRecordType = (typeof LOG_RECORD_TYPES)[number];
 export type LogFilter = {
   recordType?: LogRecordType;
   searchText?: string;
+  isAdviceOnly?: boolean;
   date?: IsoDate;
   dojoId?: string;
   minCreatedAt?: number;
 };
 
 type ConditionByRecordType = Record<LogRecordType, Expression<SqlBool>>;
+
+export function toLogSearch({ searchText = '', isAdviceOnly = false }: LogFilter): LogSearch {
+  return { words: toSearchWords(searchText), isAdviceOnly };
+}
 
 function buildDateCondition(date: IsoDate): ConditionByRecordType {
   return { practice: sql`date = ${date}`, match: sql`date = ${date}`, grading: sql`date = ${date}` };
@@ -39,9 +44,10 @@ function buildCreatedCondition(minCreatedAt: number): ConditionByRecordType {
 
 export async function buildFilterConditions(
   context: ServiceContext,
-  { searchText = '', date, dojoId, minCreatedAt }: LogFilter,
+  filter: LogFilter,
 ): Promise<ConditionByRecordType[]> {
-  const conditions: ConditionByRecordType[] = await buildSearchConditions(context, toSearchWords(searchText));
+  const { date, dojoId, minCreatedAt } = filter;
+  const conditions: ConditionByRecordType[] = await buildSearchConditions(context, toLogSearch(filter));
   if (date) conditions.push(buildDateCondition(date));
   if (dojoId) conditions.push(buildDojoCondition(dojoId));
   if (minCreatedAt !== undefined) conditions.push(buildCreatedCondition(minCreatedAt));

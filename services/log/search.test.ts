@@ -153,6 +153,28 @@ describe('the lines of a result', () => {
   });
 });
 
+describe('with isAdviceOnly', () => {
+  const searchAdvice = async (searchText) =>
+    (await getLogPage(await createContext(), { searchText, isAdviceOnly: true }, null)).entries;
+
+  it.each([
+    ['mori hips', ['friday']],
+    ['mori', ['friday', 'monday']],
+    ['mori level', []],
+    ['ざんしん', []],
+    ['championship', []],
+  ])('finds for %j the entries %j', async (searchText, expectedIds) => {
+    expect((await searchAdvice(searchText)).map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  it('shows only the advice that matches every word', async () => {
+    const [{ searchResult }] = await searchAdvice('mori hips');
+    expect(searchResult.lines.map(({ segments }) => formatSegments(segments))).toEqual([
+      'Start from the [hips].',
+    ]);
+  });
+});
+
 describe('carried themes', () => {
   it('finds a plan by a theme that is carried into it', async () => {
     const context = await createContext({});

@@ -1,3 +1,5 @@
+// A practice condition starts with a unary plus, which keeps SQLite from using it as an index lookup. SQLite then
+// reads the practices by date and stops at a full page, instead of loading and sorting every match.
 import { sql, type SqlBool } from 'kysely';
 
 import { isInList } from '@/database/reads';
@@ -10,8 +12,11 @@ import { getToday, type ServiceContext } from '@/services/ServiceContext';
 
 import { fillSearchKeys, type SearchTextField } from './searchTexts';
 
-// Carry-over can hide such a copy or give it a newer text, so its stored text must not match.
-const UNTOUCHED_COPY_IDS = sql`
+/** With `isAdviceOnly`, one piece of advice and its speaker's name must hold all the words. */
+export type LogSearch = { words: string[]; isAdviceOnly: boolean };
+
+// A plan's stored copies that are neither rated nor reworded. Carry-over can hide them or replace their text.
+const UNMODIFIED_COPY_IDS = sql`
   select copy.id from practices as plan
   cross join themes as copy on copy.practiceId = plan.id
   cross join main.themes as parent on parent.id = copy.carriedFromId
@@ -23,14 +28,32 @@ function selectOwnerIds(word: string, fields: SearchTextField[]) {
   return sql`select ownerId from searchTexts where field in (${sql.join(fields)}) and instr(searchKey, ${word})`;
 }
 
+function buildPersonCondition(word: string) {
+  return sql`personId in (${selectOwnerIds(word, ['personName', 'phoneticName'])})`;
+}
+
+function buildAdviceCondition(words: string[]) {
+  const wordConditions = words.map(
+    (word) =>
+      sql`(instr(searchKey, ${word}) or recordId in (select id from jigeiko where ${buildPersonCondition(word)}))`,
+  );
+  return {
+    practice: sql<SqlBool>`+practices.id in (
+      select ownerId from searchTexts where field = 'advice' and ${sql.join(wordConditions, sql` and `)}
+    )`,
+    match: sql<SqlBool>`false`,
+    grading: sql<SqlBool>`false`,
+  };
+}
+
 /** `planIds` are the plans that show a theme with `word`. */
 function buildWordCondition(word: string, planIds: string[]) {
-  const hasPerson = sql`personId in (${selectOwnerIds(word, ['personName', 'phoneticName'])})`;
+  const hasPerson = buildPersonCondition(word);
   return {
     // Nearly every text belongs to a practice, so a table scan is faster than a lookup by field.
-    practice: sql<SqlBool>`(
+    practice: sql<SqlBool>`+(
       practices.id in (
-        select ownerId from searchTexts where instr(searchKey, ${word}) and recordId not in (${UNTOUCHED_COPY_IDS})
+        select ownerId from searchTexts where instr(searchKey, ${word}) and recordId not in (${UNMODIFIED_COPY_IDS})
       )
       or ${isInList('practices.id', planIds)}
       or practices.dojoId in (${selectOwnerIds(word, ['dojoName'])})
@@ -55,10 +78,11 @@ async function listCurrentPlanThemes(context: ServiceContext) {
   );
 }
 
-/** Returns, for each word, the conditions under which a practice, a match and a grading contain it. */
-export async function buildSearchConditions(context: ServiceContext, words: string[]) {
+/** Returns conditions for each record type, all of which an entry must satisfy to be found. */
+export async function buildSearchConditions(context: ServiceContext, { words, isAdviceOnly }: LogSearch) {
   if (words.length === 0) return [];
   await fillSearchKeys(context);
+  if (isAdviceOnly) return [buildAdviceCondition(words)];
   const planThemes = await listCurrentPlanThemes(context);
   return words.map((word) => {
     const planIds = planThemes
