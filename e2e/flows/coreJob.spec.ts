@@ -18,14 +18,22 @@ test('the unmet theme reaches the next plan and survives a restart', async ({ ap
   await app.rateTheme('Kiai', 'soso');
   await app.tapControl('Finish review');
 
-  await app.tapControl('New practice');
+  await app.tapControl('Plan next practice');
   await app.saveForm();
   await expect(app.findControl('Next practice')).toBeVisible();
   await app.launchApp();
 
   await expect(app.findControl('Next practice')).toHaveAccessibleName(
-    'Next practice, Today, 90 min, Seme, carried',
+    'Next practice, Tomorrow, 90 min, Seme, carried',
   );
+});
+
+test('the day strip shows the selected day', async ({ app }) => {
+  await app.tapControl('New practice');
+  await expect(app.findControl('Sat 9 Jan', 'radio')).toBeInViewport({ ratio: 1 });
+
+  await app.pickDateTime('Choose another date', '2027-01-22');
+  await expect(app.findControl('Fri 22 Jan', 'radio')).toBeInViewport({ ratio: 1 });
 });
 
 test('a theme over the limit stays in the add field', async ({ app }) => {

@@ -38,6 +38,19 @@ test.describe('the sample log', () => {
     await captureScreen('practice-discard-dialog');
   });
 
+  test('a skipped plan', async ({ app, captureScreen }) => {
+    await app.tapControl(app.t('practice.status.pendingReview'));
+    await app.tapControl(app.t('practice.skipped.title'));
+    await captureScreen('practice-skipped-sheet');
+  });
+
+  test('the form of a rated practice', async ({ app, page, captureScreen }) => {
+    await app.tapControl(app.t('review.start'));
+    await app.tapLocator(page.getByRole('radio', { name: app.t('rating.not') }).first());
+    await app.tapControl(app.t('review.editPractice'));
+    await captureScreen('practice-rated');
+  });
+
   test('Home through the week', async ({ app, page, captureScreen }) => {
     const { t } = app;
     await captureScreen('home');
