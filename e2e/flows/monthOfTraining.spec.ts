@@ -56,8 +56,8 @@ for (const locale of ['en-GB', 'ja-JP']) {
 
       await test.step('delete the skipped one', async () => {
         await app.tapControl(t('practice.status.pendingReview'));
-        await app.tapControl(t('review.skippedTitle'));
-        await app.tapControl(t('common.delete'));
+        await app.tapControl(t('practice.skipped.title'));
+        await app.closeOverlay(t('practice.skipped.delete'));
         await app.closeOverlay(t('common.delete'));
       });
 

@@ -25,7 +25,9 @@ async function finishReview(app, ratingsByText) {
 }
 
 function expectNextPractice(app, expectedDescription) {
-  return expect(app.findControl('Next practice')).toHaveAccessibleName(`Next practice, ${expectedDescription}`);
+  return expect(app.findControl('Next practice')).toHaveAccessibleName(
+    `Next practice, ${expectedDescription}`,
+  );
 }
 
 test('three weeks of practice on Tuesday, Thursday and Saturday, with a watch', async ({ app, page }) => {
@@ -136,6 +138,6 @@ test('three weeks of practice on Tuesday, Thursday and Saturday, with a watch', 
     await finishReview(app, { Footwork: 'achieved', 'Louder kiai': 'achieved' });
     await expect(app.findControl('To review')).toBeHidden();
     await app.openTab('Stats');
-    await expect(app.findText(/8\spractices/)).toBeVisible();
+    await expect(app.findText(/^8\s*practices$/)).toBeVisible();
   });
 });

@@ -40,6 +40,7 @@ test.describe('the sample log', () => {
 
   test('a skipped plan', async ({ app, captureScreen }) => {
     await app.tapControl(app.t('practice.status.pendingReview'));
+    await captureScreen('review-late');
     await app.tapControl(app.t('practice.skipped.title'));
     await captureScreen('practice-skipped-sheet');
   });
