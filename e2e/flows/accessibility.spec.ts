@@ -38,6 +38,16 @@ const SCREENS = [
 
 test.use({ reducedMotion: 'reduce' });
 
+async function expectNoViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .analyze();
+
+  expect(
+    violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join('\n')}`),
+  ).toEqual([]);
+}
+
 for (const [screenName, tabName, buttonNames, loadedText] of SCREENS) {
   test(`${screenName} has no WCAG A or AA violation`, async ({ app, page }) => {
     await app.launchApp({ dataset: 'sample', storageScenario: 'android' });
@@ -45,12 +55,19 @@ for (const [screenName, tabName, buttonNames, loadedText] of SCREENS) {
     for (const buttonName of buttonNames) await app.tapControl(buttonName);
     await expect(app.findText(loadedText)).toBeVisible();
 
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-      .analyze();
-
-    expect(
-      violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join('\n')}`),
-    ).toEqual([]);
+    await expectNoViolations(page);
   });
 }
+
+test('the first launch and the skipped plan sheet have no WCAG A or AA violation', async ({ app, page }) => {
+  await app.launchApp();
+  await expectNoViolations(page);
+
+  await app.tapControl('Plan your first practice');
+  await app.tapControl('Fri 8 Jan', 'radio');
+  await app.saveForm();
+  await app.tapControl('To review');
+  await app.tapControl('Could not make it?');
+  await expect(app.findText('Delete this plan')).toBeVisible();
+  await expectNoViolations(page);
+});

@@ -14,6 +14,18 @@ test('the first plan', async ({ app, captureScreen }) => {
   await captureScreen('practice-duplicate-theme');
 });
 
+test('a skipped plan', async ({ app, captureScreen }) => {
+  const { t } = app;
+  await app.launchApp();
+  await app.tapControl(t('home.planFirst'));
+  await app.pickDateTime(t('practice.pickDate'), '2027-01-08');
+  await app.saveForm();
+  await app.tapLocator(app.findText(t('home.reviewPrompt')));
+  await captureScreen('review-late');
+  await app.tapControl(t('practice.skipped.title'));
+  await captureScreen('practice-skipped-sheet');
+});
+
 test.describe('the sample log', () => {
   test.beforeEach(({ app }) => app.launchApp({ dataset: 'sample' }));
 
@@ -36,13 +48,6 @@ test.describe('the sample log', () => {
     await captureScreen('practice-invalid');
     await app.goBack();
     await captureScreen('practice-discard-dialog');
-  });
-
-  test('a skipped plan', async ({ app, captureScreen }) => {
-    await app.tapControl(app.t('practice.status.pendingReview'));
-    await captureScreen('review-late');
-    await app.tapControl(app.t('practice.skipped.title'));
-    await captureScreen('practice-skipped-sheet');
   });
 
   test('the form of a rated practice', async ({ app, page, captureScreen }) => {
