@@ -1,3 +1,4 @@
+import { insertRecord } from '@/database/writes';
 import { updateSettings } from '@/services/settings/settings';
 import { buildDojo } from '@/test/builders';
 import { createTestContext } from '@/test/createTestContext';
@@ -36,6 +37,12 @@ it('reports progress that ends at 1', async () => {
   const fractions = [];
   await exportBackup(await createTestContext(), (fraction) => fractions.push(fraction));
   expect(fractions.at(-1)).toBe(1);
+});
+
+it('exports a name that was written with a leading U+0000', async () => {
+  const context = await createTestContext();
+  await insertRecord(context, 'dojos', buildDojo({ name: '\0誠心館' }));
+  expect((await exportDocument(context)).records.dojos).toMatchObject([{ name: '誠心館' }]);
 });
 
 it('rejects when a stored record violates its schema', async () => {

@@ -2,8 +2,11 @@ import { CloudError } from '@/adapters/sync/CloudFileStore';
 import { getRecord } from '@/database/reads';
 import { insertRecord, toDerivedWriteContext, updateRecord } from '@/database/writes';
 import { seedDatabase } from '@/dev/datasets/seedDatabase';
+import { getLogPage } from '@/services/log/logEntries';
+import { listThemeSummaries } from '@/services/themeHistory/listThemeSummaries';
 import { buildDojo, buildPractice, buildTheme } from '@/test/builders';
 import { createFakeCloudFileStore } from '@/test/fakes/fakeCloudFileStore';
+import { logPractice } from '@/test/practiceActions';
 import { createSyncedInstallation, findOwnFile, readOwnDocument, syncInOrder } from '@/test/transfer';
 
 const DAY_MS = 86_400_000;
@@ -98,6 +101,14 @@ describe('a run uploads', () => {
   it('the delta for the first change after an old snapshot', async () => {
     phone.clock.advanceTime(90 * DAY_MS);
     expect(await listUploads(() => editAndSync('a'))).toEqual(['delta']);
+  });
+
+  it('nothing after reads that fill the derived key tables', async () => {
+    await logPractice(phone, '2027-01-08', { Seme: 'not' });
+    await syncInOrder(phone);
+    await getLogPage(phone, { searchText: 'seme' }, null);
+    await listThemeSummaries(phone);
+    expect(await listUploads(() => syncInOrder(phone))).toEqual([]);
   });
 
   it('nothing without a change, however old the delta is', async () => {
