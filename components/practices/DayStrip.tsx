@@ -104,7 +104,11 @@ export function DayStrip({ value, onChange }: DayStripProps) {
           );
         })}
       </ScrollView>
-      <Touchable label={t('practice.pickDate')} onPress={openPicker} style={styles.day}>
+      <Touchable
+        label={t('practice.pickDate')}
+        onPress={openPicker}
+        style={[styles.day, styles.pickerButton]}
+      >
         <Icon name="calendar-month" size="md" color="accent" />
         <AppText isCentered isCompact variant="caption" color="secondary">
           {formatShortMonth(value)}
@@ -128,5 +132,7 @@ const createStyles = (palette: Palette) =>
       borderRadius: RADIUS.card,
       backgroundColor: palette.cardBackground,
     },
+    // Outside the current year, its text includes the year.
+    pickerButton: { width: 'auto', minWidth: DAY_WIDTH, paddingHorizontal: SPACING.xs },
     selectedDay: { borderColor: palette.fill.accent, backgroundColor: palette.fill.accent },
   });

@@ -41,7 +41,7 @@ export function NewThemeRow({ editor }: { editor: PracticeEditor }) {
           onSubmitEditing={editor.commitNewTheme}
           style={styles.input}
         />
-        {text.trim() !== '' && (
+        {text.trim() !== '' && !editor.isNewThemeDuplicate && (
           <Button variant="text" size="sm" label={t('common.add')} onPress={editor.commitNewTheme} />
         )}
       </View>

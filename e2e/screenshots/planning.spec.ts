@@ -8,6 +8,7 @@ test('the first plan', async ({ app, captureScreen }) => {
   await app.launchApp();
   await captureScreen('empty-home');
   await app.tapControl(t('home.planFirst'));
+  await app.findText(starterText).waitFor();
   await captureScreen('first-practice');
   await app.tapControl(t('practice.addSuggestion', { text: starterText }));
   await app.findField(t('practice.addTheme')).fill(starterText);
@@ -54,6 +55,7 @@ test.describe('the sample log', () => {
     await app.tapControl(app.t('review.start'));
     await app.tapLocator(page.getByRole('radio', { name: app.t('rating.not') }).first());
     await app.tapControl(app.t('review.editPractice'));
+    await app.findField(app.t('practice.addTheme')).waitFor();
     await captureScreen('practice-rated');
   });
 
