@@ -33,11 +33,11 @@ function WorkoutSections({ workouts, practice }: { workouts: Workout[]; practice
 
   return (
     <>
-      <SectionLabel text={t('workout.sameDay')} />
+      <SectionLabel text={t('workout.sameDay', { date: formatDay(practice.date) })} />
       {sameDayWorkouts.map(renderCard)}
       {sameDayWorkouts.length === 0 && (
         <Card>
-          <EmptyHint icon="watch-off" message={t('workout.noneOnDate', { date: formatDay(practice.date) })} />
+          <EmptyHint icon="watch-off" message={t('workout.noneOnDate')} />
         </Card>
       )}
       {otherWorkouts.length > 0 && <SectionLabel text={t('workout.otherDays')} />}

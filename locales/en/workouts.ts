@@ -22,8 +22,8 @@ export const workout = {
   listCaption: '{{types}} workouts from the last 30 days',
   matches: { planned: 'Matches your plan', reviewed: 'Matches a practice' },
   needsChoice: 'Which practice?',
-  sameDay: 'Day of this practice',
-  noneOnDate: 'No workout to link on {{date}}.',
+  sameDay: 'This practice · {{date}}',
+  noneOnDate: 'There is no workout to link on this day.',
   otherDays: 'Other days',
   moveTitle: 'Move this practice?',
   moveMessage:

@@ -22,8 +22,8 @@ export const workout = {
   listCaption: '過去30日間（{{types}}）',
   matches: { planned: '予定と一致', reviewed: '記録と一致' },
   needsChoice: '稽古を選択',
-  sameDay: 'この稽古の日',
-  noneOnDate: '{{date}}にひも付けられるワークアウトはありません。',
+  sameDay: 'この稽古の日・{{date}}',
+  noneOnDate: 'この日にひも付けられる\nワークアウトはありません。',
   otherDays: 'ほかの日',
   moveTitle: '稽古を移動しますか？',
   moveMessage:
