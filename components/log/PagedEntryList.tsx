@@ -35,7 +35,8 @@ export function PagedEntryList({ filter, header, emptyState }: PagedEntryListPro
   const replaceSwipedRow = useReplaceSwipedRow();
   // While a changed filter loads, these are the previous filter's entries.
   const entries = query.data ?? [];
-  const showsEmptyState = query.data && (!query.isPlaceholderData || filter.searchText);
+  const hasNoResults = filter.searchText && entries.length === 0;
+  const showsEmptyState = query.data && (!query.isPlaceholderData || hasNoResults);
   return (
     <>
       <ScreenList
@@ -48,7 +49,7 @@ export function PagedEntryList({ filter, header, emptyState }: PagedEntryListPro
         )}
         onScrollBeginDrag={() => replaceSwipedRow(null)}
         onEndReached={loadNextPage}
-        ListHeaderComponent={header}
+        ListHeaderComponent={hasNoResults ? null : header}
         ListEmptyComponent={showsEmptyState ? emptyState : <QueryFallback query={query} />}
         ListFooterComponent={query.isError && entries.length > 0 ? <QueryFallback query={query} /> : null}
       />

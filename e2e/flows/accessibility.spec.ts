@@ -71,3 +71,12 @@ test('the first launch and the skipped plan sheet have no WCAG A or AA violation
   await expect(app.findText('Delete this plan')).toBeVisible();
   await expectNoViolations(page);
 });
+
+test('Log search results have no WCAG A or AA violation', async ({ app, page }) => {
+  await app.launchApp({ dataset: 'sample' });
+  await app.openTab('Log');
+  await app.findField('Search people, dojos and notes').fill('mori left foot');
+  await expect(app.findText('Practice note')).toBeVisible();
+
+  await expectNoViolations(page);
+});
