@@ -17,7 +17,7 @@ export type RatedRowProps = Pick<ListRowProps, 'title' | 'maxTitleLines' | 'icon
   subtitle: string;
   /** Oldest first. */
   ratings: Rating[];
-  /** Puts the marks below the title at any width. */
+  /** For a row beside a button: it has no chevron, and its marks are below the title at any width. */
   isStacked?: boolean;
 };
 
@@ -31,8 +31,14 @@ export function RatedRow({ subtitle, ratings, isStacked, ...rowProps }: RatedRow
   if (!isStacked && !isNarrow)
     return <ListRow {...rowProps} label={label} subtitle={subtitle} trailing={marks} />;
 
+  const hasChevron = !isStacked && ratings.length === 0;
   return (
-    <ListRow {...rowProps} icon={isNarrow ? undefined : rowProps.icon} label={label} trailing={null}>
+    <ListRow
+      {...rowProps}
+      icon={isNarrow ? undefined : rowProps.icon}
+      label={label}
+      trailing={hasChevron ? undefined : null}
+    >
       <View style={[LAYOUT.wrappingRow, LAYOUT.spaceBetween, styles.subtitleRow]}>
         <AppText variant="caption" color="secondary" style={LAYOUT.shrink}>
           {subtitle}

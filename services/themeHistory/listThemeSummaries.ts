@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { defineTransaction } from '@/database/defineTransaction';
 import type { IsoDate } from '@/lib/dates';
 import type { Rating } from '@/lib/schemas/entities';
 import {
@@ -22,8 +23,11 @@ export type ThemeSummary = LatestRating &
     recentUnmetCount: number;
   };
 
-/** Returns each theme that has a rating in a reviewed practice, the most recently rated first. */
-export async function listThemeSummaries(context: ServiceContext): Promise<ThemeSummary[]> {
+/**
+ * Returns each theme that has a rating in a reviewed practice, the most recently rated first. The transaction
+ * keeps the queries of the other Stats cards from running between its statements, so the top card loads first.
+ */
+export const listThemeSummaries = defineTransaction(async (context: ServiceContext) => {
   await fillThemeKeys(context);
   // In a query with one max(), SQLite takes the columns outside an aggregate from the row that has the maximum.
   const { rows } = await sql<LatestRating & { ratingsJson: string }>`
@@ -31,11 +35,11 @@ export async function listThemeSummaries(context: ServiceContext): Promise<Theme
     from (
       select *, max(format('%s %016d %s', date, reviewedAt, themeId)) as sortKey,
         json_group_array(rating order by date, reviewedAt, themeId) as ratingsJson
-      from themeRatings where themeKey is not null group by themeKey
+      from themeRatings group by themeKey
     )
     order by date desc, reviewedAt desc, "order", sortKey
   `.execute(context.database);
-  return rows.map(({ ratingsJson, ...latestRating }) => {
+  return rows.map(({ ratingsJson, ...latestRating }): ThemeSummary => {
     const ratings: Rating[] = JSON.parse(ratingsJson);
     return {
       ...latestRating,
@@ -44,4 +48,4 @@ export async function listThemeSummaries(context: ServiceContext): Promise<Theme
       recentUnmetCount: countRecentUnmet(ratings),
     };
   });
-}
+});
