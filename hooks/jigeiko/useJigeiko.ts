@@ -9,7 +9,7 @@ import { usePerson } from '@/hooks/registry/usePersons';
 import { jigeikoFormSchema } from '@/lib/schemas/forms';
 import { addPartners, deleteJigeiko, updateJigeiko } from '@/services/jigeiko/jigeiko';
 import {
-  findJigeikoEditorData,
+  getJigeikoEditorData,
   findJigeikoListData,
   getPartnerHistory,
   type JigeikoEditorData,
@@ -24,7 +24,7 @@ export function useAddPartners() {
 }
 
 export function useJigeikoEditorData(id: string) {
-  return useServiceQuery(['jigeikoEditor', id], (context) => findJigeikoEditorData(context, id));
+  return useServiceQuery(['jigeikoEditor', id], (context) => getJigeikoEditorData(context, id));
 }
 
 export function useJigeikoEditor({ entry, practice, hasDefaultStance }: JigeikoEditorData) {

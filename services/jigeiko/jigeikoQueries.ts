@@ -8,7 +8,7 @@ import { buildPartnerCountExpression } from './partnerCount';
 
 export type JigeikoListData = NonNullable<Awaited<ReturnType<typeof findJigeikoListData>>>;
 export type JigeikoSummary = JigeikoListData['entries'][number];
-export type JigeikoEditorData = NonNullable<Awaited<ReturnType<typeof findJigeikoEditorData>>>;
+export type JigeikoEditorData = Awaited<ReturnType<typeof getJigeikoEditorData>>;
 
 export function selectPracticeJigeiko({ database }: ServiceContext, practiceId: string) {
   return database
@@ -42,20 +42,28 @@ async function getReunionYears(context: ServiceContext, personId: string | null,
   return calculateReunionYears(previousEntry?.date ?? null, practiceDate);
 }
 
-function findPracticeHeading({ database }: ServiceContext, practiceId: string) {
+/** Also returns a deleted practice, so that an open editor keeps its text when a sync deletes the practice. */
+function getPracticeHeading({ database }: ServiceContext, practiceId: string) {
   return database
-    .selectFrom('practices')
+    .selectFrom('main.practices as practices')
     .leftJoin('dojos', 'dojos.id', 'practices.dojoId')
-    .select(['practices.id', 'date', 'status', 'dojos.name as dojoName', 'deletedDojoId'])
+    .select([
+      'practices.id',
+      'practices.deletedAt',
+      'date',
+      'status',
+      'dojos.name as dojoName',
+      'deletedDojoId',
+    ])
     .select(buildPartnerCountExpression(practiceId).as('partnerCount'))
     .where('practices.id', '=', practiceId)
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow();
 }
 
 /** Returns null when the practice is deleted. */
 export async function findJigeikoListData(context: ServiceContext, practiceId: string) {
-  const practice = await findPracticeHeading(context, practiceId);
-  if (!practice) return null;
+  const practice = await getPracticeHeading(context, practiceId);
+  if (practice.deletedAt !== null) return null;
   const rows = await selectPracticeJigeiko(context, practiceId)
     .leftJoin('persons', 'persons.id', 'jigeiko.personId')
     .select(['persons.name as personName', 'persons.rank as personRank'])
@@ -99,11 +107,9 @@ export async function getPartnerHistory(
   };
 }
 
-/** Returns null when the practice is deleted. */
-export async function findJigeikoEditorData(context: ServiceContext, entryId: string) {
+export async function getJigeikoEditorData(context: ServiceContext, entryId: string) {
   const entry = await getRecord(context, 'jigeiko', entryId);
-  const practice = await findPracticeHeading(context, entry.practiceId);
-  if (!practice) return null;
+  const practice = await getPracticeHeading(context, entry.practiceId);
   const hasDefaultStance = entry.stance === (await getDefaultStance(context, entry.personId, entryId));
   return { entry, practice, hasDefaultStance };
 }
