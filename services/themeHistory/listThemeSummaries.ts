@@ -33,7 +33,8 @@ export const listThemeSummaries = defineTransaction(async (context: ServiceConte
   const { rows } = await sql<LatestRating & { ratingsJson: string }>`
     select themeKey, text, rating as latestRating, date as latestDate, ratingsJson
     from (
-      select *, max(format('%s %016d %s', date, reviewedAt, themeId)) as sortKey,
+      select themeKey, text, rating, date, reviewedAt, "order",
+        max(format('%s %016d %s', date, reviewedAt, themeId)) as sortKey,
         json_group_array(rating order by date, reviewedAt, themeId) as ratingsJson
       from themeRatings group by themeKey
     )

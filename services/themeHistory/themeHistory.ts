@@ -44,11 +44,10 @@ export async function getThemeProgress(context: ServiceContext, text: string) {
 export async function getHistoryPage(context: ServiceContext, text: string, offset: number) {
   await fillThemeKeys(context);
   const { rows } = await sql<HistoryEntry>`
-    select themes.id, themes.practiceId, themeRatings.rating, themeRatings.date, dojos.name as dojoName,
+    select themeId as id, themeRatings.practiceId, rating, themeRatings.date, dojos.name as dojoName,
       deletedDojoId, coalesce(practiceNotes.text, '') as noteText
     from themeRatings
-    cross join themes on themes.id = themeId
-    cross join practices on practices.id = themes.practiceId
+    cross join practices on practices.id = themeRatings.practiceId
     left join dojos on dojos.id = dojoId
     left join practiceNotes on practiceNotes.practiceId = practices.id
     where themeKey = ${toThemeKey(text)}
