@@ -16,7 +16,7 @@ export function ThemeListEditor({ editor }: { editor: PracticeEditor }) {
           key={theme.id}
           label={t('practice.themeField', { number: index + 1 })}
           theme={theme}
-          hasRatingMark={hasRatings}
+          isBadgeHidden={hasRatings}
           onChangeText={(text) => editor.setThemeText(theme.id, text)}
           onRemove={() => editor.setThemeText(theme.id, null)}
         />

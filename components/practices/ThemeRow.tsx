@@ -20,29 +20,30 @@ const MIN_INLINE_WINDOW_WIDTH = 350;
 type ThemeRowProps = {
   label: string;
   theme: FormTheme;
-  /** The mark replaces the carried badge, so that × does not mean both "not achieved" and "times". */
-  hasRatingMark: boolean;
+  /** Set when the list shows ratings, so that × does not mean both "not achieved" and "times". */
+  isBadgeHidden: boolean;
   onChangeText(text: string): void;
   onRemove(): void;
 };
 
-export function ThemeRow({ label, theme, hasRatingMark, onChangeText, onRemove }: ThemeRowProps) {
+export function ThemeRow({ label, theme, isBadgeHidden, onChangeText, onRemove }: ThemeRowProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { text, storedTheme, isDuplicate } = theme;
-  const badge = !hasRatingMark && storedTheme?.carriedFromId ? <CarriedBadge theme={storedTheme} /> : null;
+  const rating = storedTheme?.rating ?? 'none';
+  const badge = !isBadgeHidden && storedTheme?.carriedFromId ? <CarriedBadge theme={storedTheme} /> : null;
   const isBadgeInline = text.length <= MAX_INLINE_TEXT_LENGTH && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        {hasRatingMark && <RatingMarks ratings={[storedTheme?.rating ?? 'none']} />}
+        {rating !== 'none' && <RatingMarks ratings={[rating]} />}
         <FreeTextInput
           {...WRAPPING_LINE_PROPS}
           label={label}
           text={text}
           onChangeText={onChangeText}
           style={styles.input}
-          containerStyle={[LAYOUT.fill, hasRatingMark && styles.ratedInput]}
+          containerStyle={[LAYOUT.fill, rating !== 'none' && styles.ratedInput]}
         />
         {isBadgeInline && badge}
         <IconButton

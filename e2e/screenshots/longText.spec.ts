@@ -17,7 +17,7 @@ const SENTENCES = {
   ja: '左手を中心から外さず腰から攻めて一拍子で打ち切る。',
 };
 
-/** Returns an export whose texts have their maximum length and whose one plan has 50 themes. */
+/** Returns an export whose texts have their maximum length and whose one plan has 50 distinct themes. */
 function buildLongTextExport(language) {
   const createText = (length) => SENTENCES[language].repeat(20).slice(0, length).trim();
   const name = createText(100);
@@ -27,7 +27,7 @@ function buildLongTextExport(language) {
     persons: [buildPerson({ id: 'person', name, rank: createText(60), dojoId: 'dojo' })],
     practices: [buildPractice({ id: 'practice', dojoId: 'dojo', startTime: '19:00', durationMin: 1440 })],
     themes: Array.from({ length: 50 }, (_, order) =>
-      buildTheme({ order, text: createText(200), carriedFromId: 'source' }),
+      buildTheme({ order, text: `${order + 10} ${createText(197)}`, carriedFromId: 'source' }),
     ),
     jigeiko: [buildJigeiko({ advice: createText(400) })],
     suburiTypes: [buildSuburiType({ name })],
@@ -61,6 +61,7 @@ test('long text', async ({ app, page, locale, captureScreen }) => {
   await app.tapControl(t('jigeiko.title'));
   await app.findText(t('jigeiko.stances.chudan')).waitFor();
   await captureScreen('text-jigeiko');
+  await app.goBack();
   await app.goBack();
   await app.goBack();
   await app.openTab('Log');
