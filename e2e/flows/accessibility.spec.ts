@@ -30,6 +30,7 @@ const SCREENS = [
   ['Registry', 'Registry', [], 'Anna Weber'],
   ['a person', 'Registry', ['Anna Weber'], 'History'],
   ['Settings', 'Settings', [], 'Cloud sync'],
+  ['Privacy', 'Settings', ['Privacy'], 'Reading workouts'],
   ['the rank editor', 'Settings', ['Current rank'], 'Date gained'],
   ['the suburi types', 'Settings', ['Suburi types'], 'Wrist cuts'],
   ['the export sheet', 'Settings', ['Export as JSON'], 'Save to this phone'],

@@ -18,6 +18,7 @@ import {
 import { createTextComposer } from './createTextComposer';
 import { generateRatings, type RatedTheme } from './generateRatings';
 
+// With this seed, the latest reviewed practice has a note, a workout and the head teacher's advice.
 const SEED = 342;
 const PRACTICE_COUNT = 290;
 const MATCH_COUNT = 8;
