@@ -54,6 +54,7 @@ test('long text', async ({ app, page, locale, captureScreen }) => {
   await app.tapControl(t('review.start'));
   await captureScreen('text-review');
   await app.tapControl(t('review.editPractice'));
+  await app.findField(t('practice.addTheme')).waitFor();
   await captureScreen('text-practice');
   await app.tapControl(t('suburi.title'));
   await captureScreen('text-suburi', app.findText(t('suburi.hint')));
