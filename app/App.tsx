@@ -13,7 +13,7 @@ import { AppearanceProvider } from './providers/AppearanceProvider';
 import { LocalizationProvider } from './providers/LocalizationProvider';
 import { RuntimeProvider } from './providers/RuntimeProvider';
 
-// RootNavigator or ErrorScreen hides the splash screen.
+// RootNavigator or an error screen hides the splash screen.
 void preventAutoHideAsync();
 
 export function App({ adapters }: { adapters: Adapters }) {

@@ -41,7 +41,11 @@ export function resetDatabase(database: Database): Promise<void> {
   return runWithoutViews(database, recreateTables);
 }
 
+/** Clears isResetPending even when it rejects. */
 export async function finishDatabaseReset(database: Database): Promise<void> {
-  await runWithoutViews(database, discardFreePages);
-  await updateSyncState(database, { isResetPending: 0 });
+  try {
+    await runWithoutViews(database, discardFreePages);
+  } finally {
+    await updateSyncState(database, { isResetPending: 0 });
+  }
 }

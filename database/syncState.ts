@@ -15,7 +15,7 @@ type SyncStateRow = {
 type ChangedRecordRow = {
   tableName: TableName;
   id: string;
-  /** The changeCount after the record's latest write. updatedAt cannot serve: a merge or a derived write sets an old one. */
+  /** The changeCount after the record's latest write. Unlike updatedAt, it is also new after a derived write. */
   changeNumber: number;
   /** 1 once a delta file has held the record. */
   isInDelta: 0 | 1;

@@ -84,6 +84,14 @@ describe('finishPendingDeletion', () => {
     expect(await readSettings(phone)).toEqual(DEFAULT_SETTINGS);
   });
 
+  it('keeps the settings that were saved after the cached exports failed to delete', async () => {
+    fileSharing.deleteCachedFiles.mockRejectedValue(new Error('Injected failure'));
+    await Promise.allSettled([deletePhoneData()]);
+    await updateSettings(phone, { language: 'en' });
+    await finishPendingDeletion(phone, fileSharing);
+    expect((await readSettings(phone)).language).toBe('en');
+  });
+
   it('keeps the settings that were saved after a complete deletion', async () => {
     await deletePhoneData();
     await updateSettings(phone, { language: 'en' });

@@ -14,8 +14,12 @@ export async function finishPendingDeletion(
   const { isResetPending } = await readSyncState(context.database);
   if (!isResetPending) return;
   await context.settingsStorage.removeAllItems();
-  await fileSharing.deleteCachedFiles();
-  await finishDatabaseReset(context.database);
+  try {
+    await fileSharing.deleteCachedFiles();
+  } finally {
+    // A reset that stayed pending would clear the user's new settings at the next launch.
+    await finishDatabaseReset(context.database);
+  }
 }
 
 /**

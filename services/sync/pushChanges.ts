@@ -28,7 +28,7 @@ function isUploadLost({ listedFile }: OwnFile, upload: { revision: string } | nu
   return upload !== null && upload.revision !== listedFile?.revision;
 }
 
-/** Writes this installation's delta or snapshot, if the listed `files` are out of date. Mutates and saves `checkpoint`. */
+/** Writes the own delta or snapshot if the listed `files` are out of date. Mutates and saves `checkpoint`. */
 export async function pushChanges(
   context: ServiceContext,
   cloudArea: CloudArea,
