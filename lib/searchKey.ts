@@ -1,4 +1,5 @@
 import { STANDARD_FORM_BY_VARIANT } from '@/lib/characterVariants';
+import { memoizeTransform } from '@/lib/memoizeTransform';
 
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
@@ -9,8 +10,6 @@ const INVISIBLE_CHARACTER_PATTERN =
 const KATAKANA_PATTERN = /[ァ-ヶヽヾ]/g;
 const VARIANT_PATTERN = new RegExp(`[${[...STANDARD_FORM_BY_VARIANT.keys()].join('')}]`, 'gu');
 const SPACES_AFTER_JAPANESE_PATTERN = /([\u3001-\u9fff]) +/g;
-
-const proseKeysByText = new Map<string, string>();
 
 /**
  * Folds width, diacritics, case, kana script and character variants, and drops invisible characters.
@@ -31,13 +30,7 @@ export function toProseKey(text: string): string {
 }
 
 /** `toProseKey` for texts that recur on every keystroke and are few: single characters and themes. */
-export function toCachedProseKey(text: string): string {
-  const cachedKey = proseKeysByText.get(text);
-  if (cachedKey !== undefined) return cachedKey;
-  const proseKey = toProseKey(text);
-  proseKeysByText.set(text, proseKey);
-  return proseKey;
-}
+export const toCachedProseKey = memoizeTransform(toProseKey);
 
 /** The key that matches, compares and sorts names: `toProseKey` without any whitespace. */
 export function toSearchKey(text: string): string {

@@ -230,6 +230,8 @@ describe('after an earlier search', () => {
   });
 
   it('normalizes no stored text again', async () => {
+    await planPractice(context, '2027-01-12');
+    await searchIds(context, 'hips');
     const normalize = jest.spyOn(String.prototype, 'normalize');
     await searchIds(context, 'hip');
     const normalizedTexts = new Set(normalize.mock.contexts.map(String));

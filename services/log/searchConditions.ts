@@ -28,14 +28,17 @@ function selectOwnerIds(word: string, fields: SearchTextField[]) {
   return sql`select ownerId from searchTexts where field in (${sql.join(fields)}) and instr(searchKey, ${word})`;
 }
 
-function buildPersonCondition(word: string) {
-  return sql`personId in (${selectOwnerIds(word, ['personName', 'phoneticName'])})`;
+function selectPersonIds(word: string) {
+  return selectOwnerIds(word, ['personName', 'phoneticName']);
 }
 
 function buildAdviceCondition(words: string[]) {
+  // `exists` runs once, and saves a lookup for each row when the word is in nobody's name.
   const wordConditions = words.map(
-    (word) =>
-      sql`(instr(searchKey, ${word}) or recordId in (select id from jigeiko where ${buildPersonCondition(word)}))`,
+    (word) => sql`(instr(searchKey, ${word}) or (
+      exists (${selectPersonIds(word)})
+      and (select personId from jigeiko where id = recordId) in (${selectPersonIds(word)})
+    ))`,
   );
   return {
     practice: sql<SqlBool>`+practices.id in (
@@ -48,7 +51,7 @@ function buildAdviceCondition(words: string[]) {
 
 /** `planIds` are the plans that show a theme with `word`. */
 function buildWordCondition(word: string, planIds: string[]) {
-  const hasPerson = buildPersonCondition(word);
+  const hasPerson = sql`personId in (${selectPersonIds(word)})`;
   return {
     // Nearly every text belongs to a practice, so a table scan is faster than a lookup by field.
     practice: sql<SqlBool>`+(
