@@ -4,7 +4,7 @@ export const backup = {
   save: 'この端末に保存',
   saveDetail: '保存先のフォルダを選びます',
   share: '共有',
-  shareDetail: 'メールやほかのアプリに送ります',
+  shareDetail: 'メールやアプリで送ります',
   savedToast: '書き出しファイルを保存しました',
   exportedToast: '書き出しファイルを作成しました',
   exportFailed: '書き出せませんでした。端末の空き容量を確認してください。',

@@ -5,7 +5,7 @@ export const sync = {
   syncing: '同期中…',
   lastSynced: '最終同期：{{time}}',
   paused: '同期を一時停止中',
-  pausedDetail: '変更はこの端末に保存されています。',
+  pausedDetail: '変更はこの端末に保存済みです。',
   reasons: {
     offline: 'オフラインです',
     signedOut: '{{provider}}にサインインしてください',

@@ -5,8 +5,8 @@ import type { ProgressListener } from '@/lib/progress';
 import { TABLE_NAMES, type RecordMetadata, type TableName } from '@/lib/schemas/entities';
 import { createTimeSlicer } from '@/lib/timeSlicer';
 
-/** One batch is one SQL statement, so this times the column count must stay below 32,766 parameters. */
-export const RECORD_BATCH_SIZE = 500;
+/** One batch is one SQL statement, and the unit of work between two yields to the event loop. */
+export const RECORD_BATCH_SIZE = 250;
 
 export function mapTables<Value>(getValue: (tableName: TableName) => Value): Record<TableName, Value> {
   const entries = TABLE_NAMES.map((tableName) => [tableName, getValue(tableName)]);
