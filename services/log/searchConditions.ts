@@ -33,16 +33,15 @@ function selectPersonIds(word: string) {
 }
 
 function buildAdviceCondition(words: string[]) {
-  // `exists` runs once, and saves a lookup for each row when the word is in nobody's name.
   const wordConditions = words.map(
-    (word) => sql`(instr(searchKey, ${word}) or (
-      exists (${selectPersonIds(word)})
-      and (select personId from jigeiko where id = recordId) in (${selectPersonIds(word)})
-    ))`,
+    (word) => sql`(
+      instr(searchKey, ${word}) or recordId in (select id from jigeiko where personId in (${selectPersonIds(word)}))
+    )`,
   );
   return {
+    // The index would read the rows in random order, which is slower than a scan once they exceed the page cache.
     practice: sql<SqlBool>`+practices.id in (
-      select ownerId from searchTexts where field = 'advice' and ${sql.join(wordConditions, sql` and `)}
+      select ownerId from searchTexts not indexed where field = 'advice' and ${sql.join(wordConditions, sql` and `)}
     )`,
     match: sql<SqlBool>`false`,
     grading: sql<SqlBool>`false`,
