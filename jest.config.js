@@ -2,8 +2,9 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const [nodeModulesPattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 
-// SWC is many times faster than Babel, which only React Native's Flow sources, worklets and Expo modules need.
-const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
+const createTransform = (platform) => ({
+  '\\.[jt]sx?$': ['<rootDir>/test/environment/transformer.js', { platform }],
+});
 
 const sharedConfig = {
   moduleNameMapper: {
@@ -22,7 +23,7 @@ function createPlatformProject(platform, testMatch) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    transform: { 'node_modules/(kysely|@react-navigation)/.+\\.js$': SWC_TRANSFORM },
+    transform: createTransform(platform),
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [
       ...sharedConfig.setupFilesAfterEnv,
@@ -37,12 +38,11 @@ module.exports = {
   testTimeout: 180_000,
   // Each screen test file retains its copy of React Native, and a large worker is too slow to exit cleanly.
   workerIdleMemoryLimit: '1GB',
-  testSequencer: '<rootDir>/test/environment/CacheWarmingSequencer.js',
   projects: [
     {
       ...sharedConfig,
       displayName: 'node',
-      transform: { '\\.[jt]s$': SWC_TRANSFORM },
+      transform: createTransform(),
       testEnvironment: '<rootDir>/test/environment/TimeZoneEnvironment.js',
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/adapters/'],

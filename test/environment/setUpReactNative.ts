@@ -14,9 +14,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(), useCalendars: jest.fn() }));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: jest.fn() }));
 
 // React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 6;
+// The preset makes this a mock function, which would record each of React's thousands of calls per render.
+performance.now = Date.now;
 
 beforeEach(() => {
   useLocales.mockReturnValue([{ languageCode: 'en' }]);
