@@ -156,6 +156,7 @@ describe('dojos', () => {
     await deleteOpenRecord();
     await openTab('Log');
     await pressButton('(deleted)');
+    await pressButton('Edit practice');
     expect(screen.getByLabelText('Dojo, (deleted)')).toBeOnTheScreen();
   });
 });

@@ -18,7 +18,7 @@ jest.mock('expo-navigation-bar', () => ({ NavigationBar: jest.fn() }));
 
 // React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 6;
-// The preset makes this a mock function, which would record each of React's thousands of calls per render.
+// The preset makes this a mock function, which would record every call from React's scheduler.
 performance.now = Date.now;
 
 beforeEach(() => {

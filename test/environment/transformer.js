@@ -1,4 +1,4 @@
-// A Jest transformer that uses Babel only where a file needs it, because SWC is about ten times faster.
+// A Jest transformer that uses Babel only where a file needs it, because SWC is many times faster.
 const swcJest = require('@swc/jest');
 const babelJest = require('babel-jest');
 
