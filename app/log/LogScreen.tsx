@@ -84,6 +84,7 @@ export function LogScreen() {
             onChangeText={(searchText) => updateControls({ searchText })}
           />
           <SegmentedControl
+            isCompact
             label={t('log.filter')}
             options={FILTER_OPTIONS}
             getOptionLabel={(option) => t(`log.filters.${option}`)}

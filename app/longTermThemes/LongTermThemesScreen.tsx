@@ -44,6 +44,7 @@ export function LongTermThemesScreen({ navigation }: ScreenProps<'LongTermThemes
         <>
           <StackHeader title={t('longTerm.title')} />
           <SegmentedControl
+            isCompact
             label={t('longTerm.statusFilter')}
             options={STATUSES}
             getOptionLabel={(option) => t(`longTerm.status.${option}`)}

@@ -2,8 +2,8 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { TextColor } from '@/components/theme/palette';
 import {
+  getMaxFontScale,
   MAX_COMPACT_FONT_SCALE,
-  MAX_FONT_SCALE,
   TYPOGRAPHY,
   type TextVariant,
 } from '@/components/theme/typography';
@@ -28,7 +28,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : getMaxFontScale(variant)}
       style={[styles[variant], { color: palette.text[color] }, isCentered && styles.centered, style]}
       {...textProps}
     />

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LAYOUT } from '@/components/theme/layout';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/components/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
+import { useFontScale } from '@/components/theme/useFontScale';
 import { useStyles } from '@/components/theme/usePalette';
 
 import { AppText } from './AppText';
@@ -16,6 +17,7 @@ type ChipProps = Partial<TouchableProps> & {
   /** Rendered before the text when there is no `icon`. */
   leading?: ReactNode;
   trailingIcon?: IconName;
+  /** At 100% text size. Larger text gets more lines, so that it is not truncated earlier. */
   maxLineCount?: number;
   /** When set, the chip is a radio button. */
   isSelected?: boolean;
@@ -33,6 +35,7 @@ export function Chip({
   ...touchableProps
 }: ChipProps) {
   const styles = useStyles(createStyles);
+  const fontScale = useFontScale();
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -51,7 +54,7 @@ export function Chip({
       <AppText
         variant="bodyStrong"
         color={isSelected ? 'onFill' : 'primary'}
-        numberOfLines={maxLineCount}
+        numberOfLines={Math.ceil(maxLineCount * fontScale)}
         style={LAYOUT.shrink}
       >
         {text}
@@ -71,7 +74,7 @@ const createStyles = (palette: Palette) =>
       paddingHorizontal: SPACING.lg,
       borderWidth: 1,
       borderColor: palette.border,
-      borderRadius: RADIUS.pill,
+      borderRadius: MIN_TOUCH_SIZE / 2,
       backgroundColor: palette.cardBackground,
     },
     chipWithTrailingIcon: { gap: 6, paddingLeft: SPACING.md, paddingRight: SPACING.sm },

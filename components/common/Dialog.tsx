@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '@/components/theme/layout';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import type { Palette } from '@/components/theme/palette';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import { useStyles } from '@/components/theme/usePalette';
 import { useOverlay, type OverlayControl } from '@/hooks/common/useOverlay';
 import {
@@ -42,17 +43,23 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const scrollViewRef = useRef<ScrollView>(null);
   const closeWithChoice = (choice: DialogChoice) => control.closeOverlay(() => onChoice(choice));
   return (
     <Overlay label={title} control={{ ...control, closeOverlay: () => closeWithChoice('dismiss') }}>
       <View style={[LAYOUT.center, styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={styles.dialog}>
+          {/* With large text the content overflows, which only the scroll indicator shows. */}
           <ScrollView
+            ref={scrollViewRef}
+            persistentScrollbar
+            onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
             alwaysBounceVertical={false}
             style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
-            <IconTile icon={icon} tone={tone} size="md" />
+            {!isLargeText && <IconTile icon={icon} tone={tone} size="md" />}
             <AppText isCentered role="heading" variant="heading">
               {title}
             </AppText>

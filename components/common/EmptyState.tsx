@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
 import type { Tone } from '@/components/theme/palette';
+import { useFontScale, useIsLargeText } from '@/components/theme/useFontScale';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './Tile';
+
+/** In dp at 100% text size. */
+const MAX_MESSAGE_WIDTH = 272;
 
 type EmptyStateProps = {
   icon: IconName;
@@ -21,6 +25,7 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, tone, title, message, action, isInline }: EmptyStateProps) {
+  const maxWidth = MAX_MESSAGE_WIDTH * useFontScale();
   return (
     <View style={[LAYOUT.center, styles.container, !isInline && LAYOUT.grow]}>
       <IconTile icon={icon} tone={tone} size="xl" />
@@ -28,7 +33,7 @@ export function EmptyState({ icon, tone, title, message, action, isInline }: Emp
         <AppText isCentered role="heading" variant="title">
           {title}
         </AppText>
-        <AppText isCentered color="secondary" style={styles.message}>
+        <AppText isCentered color="secondary" style={[styles.message, { maxWidth }]}>
           {message}
         </AppText>
       </View>
@@ -52,9 +57,10 @@ export function NoResultsState({ onClearSearch }: { onClearSearch(): void }) {
 
 /** The empty state of one card or section. */
 export function EmptyHint({ icon, message }: { icon: IconName; message: string }) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={LAYOUT.row}>
-      <IconTile icon={icon} tone="neutral" />
+      {!isLargeText && <IconTile icon={icon} tone="neutral" />}
       <AppText color="secondary" style={LAYOUT.fill}>
         {message}
       </AppText>
@@ -64,6 +70,6 @@ export function EmptyHint({ icon, message }: { icon: IconName; message: string }
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.md, paddingVertical: SPACING.xxl },
-  message: { alignSelf: 'center', maxWidth: 272 },
+  message: { alignSelf: 'center' },
   action: { marginTop: SPACING.xs, minWidth: 160 },
 });

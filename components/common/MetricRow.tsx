@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 
 import { AppText } from './AppText';
@@ -12,16 +14,18 @@ export type Metric = { value: string | number | null; label: string; detail?: st
 
 type MetricRowProps = { metrics: Metric[]; isCentered?: boolean; isOnHero?: boolean };
 
+/** Shows the metrics in columns, or with large text one per line. */
 export function MetricRow({ metrics, isCentered, isOnHero }: MetricRowProps) {
   const { formatNumber } = useFormatters();
+  const isLargeText = useIsLargeText();
   const valueColor = isOnHero ? 'hero' : 'primary';
   const labelColor = isOnHero ? 'heroSecondary' : 'secondary';
   // The columns are equal, unless a long value needs more of the row.
   const minWidth = `${MIN_TOTAL_WIDTH_PERCENT / metrics.length}%` as const;
   return (
-    <View style={[styles.row, isCentered && styles.centeredRow]}>
+    <View style={isLargeText ? styles.lines : [styles.row, isCentered && styles.centeredRow]}>
       {metrics.map(({ value, label, detail }) => (
-        <View key={label} accessible style={{ minWidth }}>
+        <View key={label} accessible style={isLargeText ? styles.line : { minWidth }}>
           <AppText isCentered={isCentered} variant="title" color={value === null ? labelColor : valueColor}>
             {typeof value === 'number' ? formatNumber(value) : (value ?? MISSING_VALUE_TEXT)}
           </AppText>
@@ -44,4 +48,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   centeredRow: { justifyContent: 'space-around' },
+  lines: { alignSelf: 'stretch', gap: SPACING.xs },
+  line: { ...LAYOUT.wrappingRow, alignItems: 'baseline', rowGap: 0 },
 });

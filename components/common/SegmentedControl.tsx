@@ -10,7 +10,11 @@ import { AppText } from './AppText';
 import type { SingleSelectProps } from './SingleSelectProps';
 import { Touchable } from './Touchable';
 
-export type SegmentedControlProps<Value> = SingleSelectProps<Value> & { selectedTone?: Tone };
+export type SegmentedControlProps<Value> = SingleSelectProps<Value> & {
+  selectedTone?: Tone;
+  /** Limits font scaling, for a control in a fixed header, where a second row would take height from the list. */
+  isCompact?: boolean;
+};
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -19,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   selectedTone = 'accent',
+  isCompact,
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
   return (
@@ -48,7 +53,12 @@ export function SegmentedControl<Value extends string>({
                 isSelected && { backgroundColor: palette.fill[selectedTone] },
               ]}
             >
-              <AppText isCentered variant="bodyStrong" color={isSelected ? 'onFill' : 'secondary'}>
+              <AppText
+                isCentered
+                isCompact={isCompact}
+                variant="bodyStrong"
+                color={isSelected ? 'onFill' : 'secondary'}
+              >
                 {getOptionLabel(option)}
               </AppText>
             </View>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 
 import { DanRing } from './DanRing';
 import type { RankDescription } from './useCountdownDescription';
@@ -16,9 +17,10 @@ export function RankCard({
   ring,
   trailing,
 }: RankDescription & { trailing?: ReactNode }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={[LAYOUT.row, styles.card]}>
-      {ring && <DanRing {...ring} size={56} />}
+      {ring && !isLargeText && <DanRing {...ring} size={56} />}
       <View style={LAYOUT.fill}>
         <AppText variant="caption" color="secondary">
           {caption}

@@ -3,17 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { RatingMark } from '@/components/practices/RatingMark';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import { TYPOGRAPHY } from '@/components/theme/typography';
+import { useFontScale } from '@/components/theme/useFontScale';
 
 import type { LineDescription } from './describeLines';
 import { HighlightedText } from './HighlightedText';
 
 export function EntryLine({ line }: { line: LineDescription }) {
   const { segments } = line;
+  const lineHeight = TYPOGRAPHY.body.lineHeight * useFontScale();
   switch (line.kind) {
     case 'theme':
       return (
         <View style={styles.theme}>
-          <RatingMark rating={line.rating} />
+          <View style={[styles.mark, { minHeight: lineHeight }]}>
+            <RatingMark rating={line.rating} />
+          </View>
           <HighlightedText segments={segments} numberOfLines={line.maxLineCount} style={styles.themeText} />
         </View>
       );
@@ -33,5 +38,7 @@ export function EntryLine({ line }: { line: LineDescription }) {
 
 const styles = StyleSheet.create({
   theme: { flexDirection: 'row', gap: SPACING.sm },
+  // Centers the mark on the first line of the text.
+  mark: { alignSelf: 'flex-start', justifyContent: 'center' },
   themeText: { ...LAYOUT.fill, alignSelf: 'center' },
 });

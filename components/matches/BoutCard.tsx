@@ -10,6 +10,7 @@ import { MISSING_VALUE_TEXT } from '@/components/common/MetricRow';
 import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { Bout } from '@/lib/schemas/entities';
 import type { BoutSummary } from '@/services/matches/bouts';
@@ -28,6 +29,8 @@ export function BoutCard({ bout, onPress }: { bout: BoutSummary; onPress(): void
   const { formatReference, joinList } = useFormatters();
   const title = formatReference(bout.personName, bout.deletedPersonId) ?? t('bout.noOpponent');
   const position = t(`bout.positions.${bout.teamPosition ?? 'individual'}`);
+  const resultBadge = <BoutResultBadge result={bout.result} />;
+  const badgeProps = useIsLargeText() ? { accessory: resultBadge } : { trailing: resultBadge };
   const pointLabels = BOUT_SIDES.flatMap((side) => [
     t(`bout.${side}`),
     joinList(bout[side].map((technique) => t(`bout.techniques.${technique}`))) || t('common.none'),
@@ -38,7 +41,7 @@ export function BoutCard({ bout, onPress }: { bout: BoutSummary; onPress(): void
       onPress={onPress}
     >
       <RowGroup>
-        <ListRow title={title} subtitle={position} trailing={<BoutResultBadge result={bout.result} />} />
+        <ListRow title={title} subtitle={position} {...badgeProps} />
         <Columns minColumnWidth={128} style={styles.points}>
           {BOUT_SIDES.map((side) => (
             <View key={side} style={[LAYOUT.wrappingRow, styles.side]}>

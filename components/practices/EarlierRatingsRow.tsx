@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 3,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.md,
     marginVertical: -SPACING.md,
   },
 });

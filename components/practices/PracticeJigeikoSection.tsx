@@ -11,6 +11,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { JigeikoText } from '@/components/jigeiko/JigeikoText';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { deduplicateBy } from '@/lib/collections';
 import type { PracticePageData } from '@/services/practices/findPracticePageData';
@@ -68,14 +69,16 @@ function QuotedEntryRow({ entry }: { entry: JigeikoEntry }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { id: jigeikoId, practiceId, personName, advice, notes } = entry;
+  const isLargeText = useIsLargeText();
   const name = personName ?? t('common.deleted');
+  const tile = personName === null ? <IconTile icon="person" tone="neutral" /> : <InitialTile text={name} />;
   return (
     <Touchable
       label={useFormatters().joinList([name, advice, notes])}
       onPress={() => navigation.navigate('JigeikoEditor', { practiceId, jigeikoId })}
       style={styles.row}
     >
-      {personName === null ? <IconTile icon="person" tone="neutral" /> : <InitialTile text={name} />}
+      {!isLargeText && tile}
       <View style={LAYOUT.fill}>
         <AppText variant="label">{name}</AppText>
         <JigeikoText advice={advice} notes={notes} />

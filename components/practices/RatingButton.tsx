@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import { usePalette } from '@/components/theme/usePalette';
 import { useTransitionValue } from '@/components/theme/useTransitionValue';
 import type { Rating } from '@/lib/schemas/entities';
@@ -27,6 +28,7 @@ export function RatingButton({ rating, isSelected, onPress }: RatingButtonProps)
     ? { backgroundColor: fillColor, borderColor: fillColor }
     : { borderColor: palette.border };
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isLargeText = useIsLargeText();
   const contentColor = isSelected ? 'onFill' : 'secondary';
 
   return (
@@ -35,7 +37,7 @@ export function RatingButton({ rating, isSelected, onPress }: RatingButtonProps)
       label={t(`rating.${rating}`)}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.button, colorStyle]}
+      style={[styles.button, isLargeText ? styles.horizontal : styles.vertical, colorStyle]}
     >
       <Animated.View style={symbolStyle}>
         <RatingSymbol rating={rating} size={22} color={contentColor} />
@@ -51,10 +53,9 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  vertical: { gap: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  horizontal: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
 });

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { LAYOUT } from '@/components/theme/layout';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import type { Rating } from '@/lib/schemas/entities';
 import type { ReviewTheme } from '@/services/practices/findReviewData';
 
@@ -16,6 +17,7 @@ type ThemeRatingCardProps = { theme: ReviewTheme; onRate(rating: Rating): void }
 
 export function ThemeRatingCard({ theme, onRate }: ThemeRatingCardProps) {
   const { t } = useTranslation();
+  const maxColumnCount = useIsLargeText() ? 1 : SELECTABLE_RATINGS.length;
   const { text, exclusion } = theme;
   return (
     <Card variant="listItem" style={LAYOUT.stack}>
@@ -25,7 +27,7 @@ export function ThemeRatingCard({ theme, onRate }: ThemeRatingCardProps) {
           <EarlierRatingsRow theme={theme} />
         )}
       </View>
-      <Columns role="radiogroup" aria-label={text} minColumnWidth={76}>
+      <Columns role="radiogroup" aria-label={text} minColumnWidth={76} maxColumnCount={maxColumnCount}>
         {SELECTABLE_RATINGS.map((rating) => (
           <RatingButton
             key={rating}

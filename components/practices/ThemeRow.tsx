@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { FieldMessage } from '@/components/fields/FieldMessage';
 import { FreeTextInput, WRAPPING_LINE_PROPS } from '@/components/fields/FreeTextInput';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import { useEffectiveWindowWidth } from '@/components/theme/useFontScale';
 import { MAX_THEME_LENGTH } from '@/lib/limits';
 import { themeField } from '@/lib/schemas/formFields';
 import type { FormTheme } from '@/lib/themeEdits';
@@ -28,11 +29,11 @@ type ThemeRowProps = {
 
 export function ThemeRow({ label, theme, isBadgeHidden, onChangeText, onRemove }: ThemeRowProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const windowWidth = useEffectiveWindowWidth();
   const { text, storedTheme, isDuplicate } = theme;
   const rating = storedTheme?.rating ?? 'none';
   const badge = !isBadgeHidden && storedTheme?.carriedFromId ? <CarriedBadge theme={storedTheme} /> : null;
-  const isBadgeInline = text.length <= MAX_INLINE_TEXT_LENGTH && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
+  const isBadgeInline = text.length <= MAX_INLINE_TEXT_LENGTH && windowWidth >= MIN_INLINE_WINDOW_WIDTH;
   return (
     <View style={styles.container}>
       <View style={styles.row}>

@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Touchable } from '@/components/common/Touchable';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useOverlay } from '@/hooks/common/useOverlay';
 import { useOpponentRanking } from '@/hooks/stats/useStats';
@@ -23,7 +24,6 @@ const MAX_CARD_ROW_COUNT = 5;
 export function RankingCard({ period }: { period: StatsPeriod }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { formatNumber, joinList } = useFormatters();
   const sheet = useOverlay();
   const query = useOpponentRanking(period);
   const ranking = query.data ?? [];
@@ -35,26 +35,15 @@ export function RankingCard({ period }: { period: StatsPeriod }) {
     else navigateToPerson();
   }
 
-  const renderRow = ({ personId, name, jigeikoCount }: OpponentTotal, index: number) => (
-    <Touchable
-      key={personId}
-      label={joinList([String(index + 1), name, t('stats.jigeikoCount', { count: jigeikoCount })])}
-      onPress={() => openPerson(personId)}
-      style={[LAYOUT.row, styles.row]}
-    >
-      <AppText variant="label" color="secondary" style={styles.position}>
-        {index + 1}
-      </AppText>
-      <AppText variant="label" style={LAYOUT.fill}>
-        {name}
-      </AppText>
-      <ProgressBar fraction={jigeikoCount / maxCount} style={styles.bar} />
-      <AppText variant="label" style={styles.count}>
-        {formatNumber(jigeikoCount)}
-      </AppText>
-    </Touchable>
+  const renderRow = (total: OpponentTotal, index: number) => (
+    <RankingRow
+      key={total.personId}
+      total={total}
+      position={index + 1}
+      maxCount={maxCount}
+      onPress={() => openPerson(total.personId)}
+    />
   );
-
   const seeAllButton = ranking.length > MAX_CARD_ROW_COUNT && (
     <Button size="sm" variant="text" label={t('common.seeAll')} onPress={sheet.openOverlay} />
   );
@@ -78,10 +67,41 @@ export function RankingCard({ period }: { period: StatsPeriod }) {
   );
 }
 
+type RankingRowProps = { total: OpponentTotal; position: number; maxCount: number; onPress(): void };
+
+/** The bar is beside the name, or below it with large text. */
+function RankingRow({ total: { name, jigeikoCount }, position, maxCount, onPress }: RankingRowProps) {
+  const { t } = useTranslation();
+  const { formatNumber, joinList } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const fraction = jigeikoCount / maxCount;
+  return (
+    <Touchable
+      label={joinList([String(position), name, t('stats.jigeikoCount', { count: jigeikoCount })])}
+      onPress={onPress}
+    >
+      <View style={[LAYOUT.row, styles.row]}>
+        <AppText variant="label" color="secondary" style={styles.position}>
+          {position}
+        </AppText>
+        <AppText variant="label" style={LAYOUT.fill}>
+          {name}
+        </AppText>
+        {!isLargeText && <ProgressBar fraction={fraction} style={styles.inlineBar} />}
+        <AppText variant="label" style={styles.count}>
+          {formatNumber(jigeikoCount)}
+        </AppText>
+      </View>
+      {isLargeText && <ProgressBar fraction={fraction} style={styles.stackedBar} />}
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   rows: { marginVertical: -SPACING.sm },
   row: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.sm, paddingVertical: SPACING.xs },
   position: { minWidth: 20 },
-  bar: { flex: 0.8 },
+  inlineBar: { flex: 0.8 },
+  stackedBar: { marginBottom: SPACING.md },
   count: { minWidth: 32, textAlign: 'right' },
 });

@@ -7,12 +7,16 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { BOUT_SIDES } from '@/components/matches/PointMark';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import { useFontScale, useIsLargeText } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useTechniqueTotals } from '@/hooks/stats/useStats';
 import type { StatsPeriod } from '@/lib/statsPeriods';
 import type { TechniqueTotal } from '@/services/stats/opponentStats';
 
 import { StatsCard } from './StatsCard';
+
+/** In dp at 100% text size. */
+const MIN_COUNT_WIDTH = 30;
 
 export function TechniqueCard({ period }: { period: StatsPeriod }) {
   const { t } = useTranslation();
@@ -28,7 +32,7 @@ export function TechniqueCard({ period }: { period: StatsPeriod }) {
         <>
           <View style={[LAYOUT.row, LAYOUT.spaceBetween]}>
             {BOUT_SIDES.map((side) => (
-              <AppText key={side} variant="caption" color="secondary">
+              <AppText key={side} variant="caption" color="secondary" style={[LAYOUT.shrink, styles[side]]}>
                 {t(`bout.${side}`)}
               </AppText>
             ))}
@@ -42,6 +46,7 @@ export function TechniqueCard({ period }: { period: StatsPeriod }) {
   );
 }
 
+/** The name is between the bars, or above them with large text. */
 function TechniqueRow({
   technique,
   scoredCount,
@@ -51,31 +56,38 @@ function TechniqueRow({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const name = t(`bout.techniques.${technique}`);
+  const isLargeText = useIsLargeText();
+  const countStyle = { minWidth: MIN_COUNT_WIDTH * useFontScale() };
+  const nameText = (
+    <AppText isCentered variant="label" style={styles.name}>
+      {name}
+    </AppText>
+  );
   return (
     <View
       accessible
       role="img"
       aria-label={t('stats.techniqueSummary', { technique: name, scoredCount, concededCount })}
-      style={[LAYOUT.row, styles.row]}
     >
-      <AppText variant="label" style={styles.count}>
-        {formatNumber(scoredCount)}
-      </AppText>
-      <ProgressBar isReversed fraction={scoredCount / maxCount} style={LAYOUT.fill} />
-      <AppText isCentered variant="label" style={styles.name}>
-        {name}
-      </AppText>
-      <ProgressBar tone="danger" fraction={concededCount / maxCount} style={LAYOUT.fill} />
-      <AppText variant="label" style={[styles.count, styles.concededCount]}>
-        {formatNumber(concededCount)}
-      </AppText>
+      {isLargeText && nameText}
+      <View style={[LAYOUT.row, styles.row]}>
+        <AppText variant="label" style={countStyle}>
+          {formatNumber(scoredCount)}
+        </AppText>
+        <ProgressBar isReversed fraction={scoredCount / maxCount} style={LAYOUT.fill} />
+        {!isLargeText && nameText}
+        <ProgressBar tone="danger" fraction={concededCount / maxCount} style={LAYOUT.fill} />
+        <AppText variant="label" style={[countStyle, styles.conceded]}>
+          {formatNumber(concededCount)}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs },
-  count: { minWidth: 30 },
-  concededCount: { textAlign: 'right' },
+  scored: { textAlign: 'left' },
+  conceded: { textAlign: 'right' },
   name: { minWidth: 76 },
 });

@@ -6,6 +6,8 @@ export const FONT_FAMILY = 'Plus Jakarta Sans';
 export const MAX_FONT_SCALE = 2;
 /** For text inside a fixed grid or shape, such as a calendar cell, a tab or a chart axis. */
 export const MAX_COMPACT_FONT_SCALE = 1.25;
+/** Headlines scale less than body text, as in the text styles of iOS and Android, so that a word fits on a line. */
+const MAX_SCALED_FONT_SIZE = 38;
 
 function createTextStyle(fontSize: number, lineHeight: number, fontWeight: '500' | '700' | '800') {
   return { fontFamily: FONT_FAMILY, fontSize, lineHeight, fontWeight } satisfies TextStyle;
@@ -25,3 +27,8 @@ export const TYPOGRAPHY = {
 };
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Returns the `maxFontSizeMultiplier` of `variant`. React Native ignores a multiplier below 1. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize));
+}

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { RatingMark } from '@/components/practices/RatingMark';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { truncateText } from '@/lib/text';
 import type { HistoryEntry } from '@/services/themeHistory/themeHistory';
@@ -22,17 +23,22 @@ export function HistoryEntryRow({ entry }: { entry: HistoryEntry }) {
   const dayText = formatDay(entry.date);
   const dojoText = formatReference(entry.dojoName, entry.deletedDojoId);
   const noteText = truncateText(entry.noteText.trim(), MAX_NOTE_LENGTH);
+  const isLargeText = useIsLargeText();
+  const mark = <RatingMark rating={entry.rating} size="md" />;
   return (
     <Touchable
       label={joinList([dayText, dojoText, t(`rating.${entry.rating}`), noteText])}
       onPress={() => navigation.navigate('PracticePage', { practiceId: entry.practiceId })}
       style={styles.row}
     >
-      <RatingMark rating={entry.rating} size="md" />
+      {!isLargeText && mark}
       <View style={styles.content}>
         <View style={LAYOUT.row}>
+          {isLargeText && mark}
           <View style={[LAYOUT.wrappingRow, styles.title]}>
-            <AppText variant="label">{dayText}</AppText>
+            <AppText variant="label" style={LAYOUT.shrink}>
+              {dayText}
+            </AppText>
             {dojoText !== null && (
               <AppText variant="bodyStrong" color="secondary" style={LAYOUT.shrink}>
                 {dojoText}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
 import { RatingMarks } from '@/components/practices/RatingMark';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
-import { useFontScale } from '@/components/theme/useFontScale';
+import { useEffectiveWindowWidth } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { Rating } from '@/lib/schemas/entities';
 
@@ -25,7 +25,7 @@ export type RatedRowProps = Pick<ListRowProps, 'title' | 'maxTitleLines' | 'icon
 export function RatedRow({ subtitle, ratings, isStacked, ...rowProps }: RatedRowProps) {
   const { t } = useTranslation();
   const { joinList } = useFormatters();
-  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_INLINE_WINDOW_WIDTH;
+  const isNarrow = useEffectiveWindowWidth() < MIN_INLINE_WINDOW_WIDTH;
   const label = joinList([rowProps.title, subtitle, ...ratings.map((rating) => t(`rating.${rating}`))]);
   const marks = ratings.length > 0 ? <RatingMarks ratings={ratings} /> : undefined;
   if (!isStacked && !isNarrow)
