@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLongTermTheme } from '@/test/builders';
+import { buildLongTermTheme, buildPractice, buildTheme } from '@/test/builders';
 import { advanceTimers, openTab, pressButton, pressElement, renderApp, selectOption } from '@/test/renderApp';
 
 const POSITION = { pageX: 300, pageY: 200 };
@@ -31,6 +31,14 @@ it.each([
   await pressButton('See all');
   await tapTwice(/^Archive “/, intervalMs, secondPosition);
   expect(screen.queryAllByLabelText(/^Archive “/)).toHaveLength(expectedRowCount);
+});
+
+it('removes one theme for a double tap', async () => {
+  const themes = ['A', 'B'].map((text) => buildTheme({ text }));
+  await renderApp({ records: { practices: [buildPractice({ id: 'practice' })], themes } });
+  await pressButton('Next practice');
+  await tapTwice(/^Remove “/, 200);
+  expect(screen.getAllByLabelText(/^Remove “/)).toHaveLength(1);
 });
 
 it('counts both of two rapid taps on a counter', async () => {

@@ -48,10 +48,7 @@ function SheetPanel({ title, isFullHeight, control, children }: BottomSheetProps
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
-      <Animated.View
-        onAccessibilityEscape={() => control.closeOverlay()}
-        style={[styles.panel, isFullHeight && LAYOUT.fill, insetStyle, slideStyle]}
-      >
+      <Animated.View style={[styles.panel, isFullHeight && LAYOUT.fill, insetStyle, slideStyle]}>
         <View style={LAYOUT.row}>
           <AppText isCompact role="heading" variant="heading" style={LAYOUT.fill}>
             {title}

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { LAYOUT } from '@/components/theme/layout';
 import { usePalette } from '@/components/theme/usePalette';
 import type { OverlayControl } from '@/hooks/common/useOverlay';
 
@@ -9,7 +10,7 @@ import { ignoreDoubleTap } from './ignoreDoubleTap';
 
 type OverlayProps = { label: string; control: OverlayControl; children: ReactNode };
 
-/** A native modal over a backdrop. Android Back and a tap on the backdrop close it. */
+/** A native modal over a backdrop. Android Back, VoiceOver's escape gesture and a tap on the backdrop close it. */
 export function Overlay({ label, control, children }: OverlayProps) {
   const { isOpen, closeOverlay, handleDismiss } = control;
   const palette = usePalette();
@@ -29,13 +30,16 @@ export function Overlay({ label, control, children }: OverlayProps) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={() => closeOverlay()}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={ignoreDoubleTap(() => closeOverlay())}
-        style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
-      />
-      {children}
+      {/* React Native would flatten a collapsable view, which then receives no accessibility event. */}
+      <View collapsable={false} onAccessibilityEscape={() => closeOverlay()} style={LAYOUT.fill}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={ignoreDoubleTap(() => closeOverlay())}
+          style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
+        />
+        {children}
+      </View>
       <UnmountListener onUnmount={handleDismiss} />
     </Modal>
   );

@@ -15,7 +15,7 @@ export function ignoreDoubleTap(
   { isRepeatable = false } = {},
 ) {
   return (event: GestureResponderEvent) => {
-    // An activation by a screen reader or keyboard has no position; its distance is NaN, so it always counts.
+    // An activation by TalkBack or a keyboard has no position; its distance is NaN, so it always counts.
     const tap = { time: event.timeStamp, x: event.nativeEvent.pageX, y: event.nativeEvent.pageY };
     const distance = Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y);
     if (Math.abs(tap.time - lastTap.time) < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_RADIUS) return;
