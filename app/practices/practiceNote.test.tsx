@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { getPracticeNoteText, savePracticeNote } from '@/services/practices/practiceNotes';
 import { buildPractice } from '@/test/builders';
-import { advanceTimers, dispatchEvent, pressButton, renderApp, typeText } from '@/test/renderApp';
+import {
+  advanceTimers,
+  dispatchEvent,
+  pressButton,
+  renderApp,
+  typeText,
+  waitUntilIdle,
+} from '@/test/renderApp';
+import { suspendNextCall } from '@/test/transfer';
 
 let app;
 
@@ -51,6 +59,17 @@ it('writes nothing on leaving when no typing is pending', async () => {
   expect(await readNote()).toBe('From another phone');
 });
 
+it('keeps text that is typed again while its earlier write is pending', async () => {
+  const { resumeCall } = suspendNextCall(app.context.sqlDriver, 'executeStatement');
+  await typeAndPause('Seme');
+  await typeAndPause('Semex');
+  await typeText('Practice note', 'Seme');
+  resumeCall();
+  await waitUntilIdle();
+  await advanceTimers(500);
+  expect(await readNote()).toBe('Seme');
+});
+
 it('asks before leaving with a note over the limit', async () => {
   await typeAndPause('a'.repeat(10_001));
   await pressButton('Back');
@@ -74,5 +93,11 @@ describe('after a failed write', () => {
     endFailure();
     await dispatchEvent(getNoteField(), 'blur');
     expect(await readNote()).toBe('Seme');
+  });
+
+  it('is written after the next keystroke', async () => {
+    endFailure();
+    await typeAndPause('Seme.');
+    expect(await readNote()).toBe('Seme.');
   });
 });

@@ -23,7 +23,7 @@ export function usePracticeNote(practiceId: string, storedText: string) {
     if (draft.status === 'saved' || validText === undefined) return;
     const { isSuccess } = await writeNote(practiceId, validText);
     setDraft((latestDraft) =>
-      latestDraft.text === draft.text ? { ...draft, status: isSuccess ? 'saved' : 'failed' } : latestDraft,
+      latestDraft === draft ? { ...draft, status: isSuccess ? 'saved' : 'failed' } : latestDraft,
     );
   }
 

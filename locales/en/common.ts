@@ -61,7 +61,7 @@ export const validation = {
   themeTooLong: 'Use 200 characters or fewer.',
   nameTooLong: 'Use 100 characters or fewer.',
   textTooLong: 'Use 10,000 characters or fewer.',
-  noteNotSaved: 'This note is not saved yet. Tap outside it to try again.',
+  noteNotSaved: 'This note is not saved yet. Type in it to try again.',
   durationOutOfRange: 'Enter a whole number from 1 to 1,440.',
   countOutOfRange: 'Enter a whole number from 0 to 99,999.',
   dateOutOfRange: 'Choose a year from 1900 to 2199.',

@@ -60,7 +60,7 @@ export const validation = {
   themeTooLong: '200文字以内で入力してください。',
   nameTooLong: '100文字以内で入力してください。',
   textTooLong: '10,000文字以内で入力してください。',
-  noteNotSaved: 'メモを保存できませんでした。欄の外をタップすると再試行します。',
+  noteNotSaved: 'メモを保存できませんでした。続けて入力すると再試行します。',
   durationOutOfRange: '1〜1,440の整数で入力してください。',
   countOutOfRange: '0〜99,999の整数で入力してください。',
   dateOutOfRange: '1900年から2199年の日付を選んでください。',
