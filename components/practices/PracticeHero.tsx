@@ -5,11 +5,10 @@ import { HeroCard, HeroDivider, HeroHeading } from '@/components/common/HeroCard
 import { IconButton } from '@/components/common/IconButton';
 import { MetricRow } from '@/components/common/MetricRow';
 import { LAYOUT } from '@/components/theme/layout';
+import { listWorkoutMetrics } from '@/components/workouts/listWorkoutMetrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useWorkoutMetrics } from '@/hooks/workouts/useWorkoutMetrics';
 import type { PracticeSummary } from '@/services/practices/practiceSummaries';
-
-const METRIC_NAMES = ['durationMin', 'avgHr', 'maxHr', 'kcal'] as const;
 
 export function PracticeHero({ practice, onEdit }: { practice: PracticeSummary; onEdit(): void }) {
   const { t } = useTranslation();
@@ -37,13 +36,7 @@ export function PracticeHero({ practice, onEdit }: { practice: PracticeSummary; 
       {hasWorkout && (
         <>
           <HeroDivider />
-          <MetricRow
-            isOnHero
-            metrics={METRIC_NAMES.map((name) => ({
-              value: metricValues[name],
-              label: t(`workout.metrics.${name}`),
-            }))}
-          />
+          <MetricRow isOnHero metrics={listWorkoutMetrics(t, metricValues)} />
         </>
       )}
     </HeroCard>

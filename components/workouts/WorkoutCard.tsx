@@ -6,27 +6,19 @@ import { Badge, type BadgeProps } from '@/components/common/Badge';
 import { RowGroup } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { MetricRow } from '@/components/common/MetricRow';
+import { MetricRow, type Metric } from '@/components/common/MetricRow';
 import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useWorkoutMetrics } from '@/hooks/workouts/useWorkoutMetrics';
 import type { Practice } from '@/lib/schemas/entities';
-import type { Workout, WorkoutMetrics } from '@/lib/workout';
+import type { Workout } from '@/lib/workout';
 import { getWorkoutStart } from '@/lib/workoutImport';
 
+import { listWorkoutMetrics } from './listWorkoutMetrics';
 import { UnlinkButton } from './UnlinkButton';
 
-const METRIC_NAMES = ['durationMin', 'avgHr', 'maxHr', 'kcal'] as const;
-
-type MetricsCardProps = { values: WorkoutMetrics & { durationMin?: number }; children: ReactNode };
-
-function MetricsCard({ values, children }: MetricsCardProps) {
-  const { t } = useTranslation();
-  const metrics = METRIC_NAMES.flatMap((name) => {
-    const value = values[name];
-    return value === undefined ? [] : { value, label: t(`workout.metrics.${name}`) };
-  });
+function MetricsCard({ metrics, children }: { metrics: Metric[]; children: ReactNode }) {
   return (
     <RowGroup>
       {children}
@@ -44,12 +36,11 @@ export function WorkoutCard({ workout, badge, onPress }: WorkoutCardProps) {
   const { formatDay, formatTime, joinDetails, joinList } = useFormatters();
   const { date, startTime } = getWorkoutStart(workout);
   const subtitle = joinDetails([formatTime(startTime), t(`workout.types.${workout.type}`)]);
-  const metricLabels = METRIC_NAMES.map(
-    (name) => workout[name] !== null && `${workout[name]} ${t(`workout.metrics.${name}`)}`,
-  );
+  const metrics = listWorkoutMetrics(t, workout);
+  const metricLabels = metrics.map(({ value, label }) => value !== null && `${value} ${label}`);
   return (
     <Touchable label={joinList([formatDay(date), subtitle, badge?.label, ...metricLabels])} onPress={onPress}>
-      <MetricsCard values={workout}>
+      <MetricsCard metrics={metrics}>
         <ListRow
           icon="watch"
           title={formatDay(date)}
@@ -65,9 +56,9 @@ export function WorkoutCard({ workout, badge, onPress }: WorkoutCardProps) {
 /** Omits the duration: the user can edit the practice's, so it is not the watch's value. */
 export function LinkedWorkoutCard({ practice }: { practice: Practice }) {
   const { t } = useTranslation();
-  const metrics = useWorkoutMetrics(practice);
+  const metrics = listWorkoutMetrics(t, useWorkoutMetrics(practice));
   return (
-    <MetricsCard values={metrics}>
+    <MetricsCard metrics={metrics}>
       <ListRow
         icon="watch"
         title={t('workout.title')}

@@ -11,7 +11,7 @@ import { listBouts } from './bouts';
 export type MatchSummary = Awaited<ReturnType<typeof listMatchSummaries>>[number];
 export type MatchEditorData = Awaited<ReturnType<typeof getMatchEditorData>>;
 
-function countBouts(result: Bout['result']) {
+function buildBoutCountExpression(result: Bout['result']) {
   return sql<number>`(select count(*) from bouts where matchId = matches.id and result = ${result})`;
 }
 
@@ -25,9 +25,9 @@ export async function listMatchSummaries(
     .selectFrom('matches')
     .selectAll()
     .select([
-      countBouts('win').as('winCount'),
-      countBouts('loss').as('lossCount'),
-      countBouts('draw').as('drawCount'),
+      buildBoutCountExpression('win').as('winCount'),
+      buildBoutCountExpression('loss').as('lossCount'),
+      buildBoutCountExpression('draw').as('drawCount'),
     ])
     .where(({ and }) => and(conditions))
     .orderBy(sql`date desc, createdAt desc, id desc`)

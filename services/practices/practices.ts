@@ -1,13 +1,14 @@
 import { defineTransaction } from '@/database/defineTransaction';
 import { getRecord } from '@/database/reads';
 import { deleteRecord, insertRecord, updateRecord } from '@/database/writes';
+import { EMPTY_METRICS } from '@/lib/fillMetrics';
 import type { PracticeInput } from '@/lib/schemas/forms';
 import { assertDateNotAfterTomorrow, type ServiceContext } from '@/services/ServiceContext';
 import { updateSuburiDates } from '@/services/suburi/suburiCounts';
 
 import { saveThemeEdits, storeCopiesFromSource } from './themes';
 
-export const UNLINKED_WORKOUT_FIELDS = { workoutId: null, avgHr: null, maxHr: null, kcal: null };
+export const UNLINKED_WORKOUT_FIELDS = { workoutId: null, ...EMPTY_METRICS };
 
 async function saveThemes(
   context: ServiceContext,
