@@ -84,3 +84,9 @@ it('deletes the practice after a confirmation', async () => {
   await pressButton('Delete');
   expect(screen.getByText('Your log is empty')).toBeOnTheScreen();
 });
+
+it("closes the first page too when the page that a theme's history opened deletes the practice", async () => {
+  await openPracticePage({ themes: [buildTheme({ text: 'A', rating: 'not' })] });
+  for (const name of ['A, Not achieved', /Jan 9/, 'Delete', 'Delete']) await pressButton(name);
+  expect(screen.getByText('Your log is empty')).toBeOnTheScreen();
+});

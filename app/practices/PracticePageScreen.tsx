@@ -12,7 +12,8 @@ import { PracticeJigeikoSection } from '@/components/practices/PracticeJigeikoSe
 import { PracticeNoteField } from '@/components/practices/PracticeNoteField';
 import { PracticeSuburiRow } from '@/components/practices/PracticeSuburiRow';
 import { PracticeThemeSection } from '@/components/practices/PracticeThemeSection';
-import { useDeletePractice, usePracticePageData } from '@/hooks/practices/usePracticePage';
+import { usePracticePageData } from '@/hooks/practices/usePracticePage';
+import { useDeletePractice } from '@/hooks/practices/usePracticeScreens';
 import type { PracticePageData } from '@/services/practices/findPracticePageData';
 
 export function PracticePageScreen({ route }: ScreenProps<'PracticePage'>) {

@@ -5,10 +5,12 @@ import { listLiveRecords } from '@/test/createTestContext';
 import {
   buildPressEvent,
   dispatchEvent,
+  openTab,
   pressButton,
   pressElement,
   renderApp,
   selectOption,
+  typeText,
 } from '@/test/renderApp';
 
 async function openReview(date = '2027-01-09') {
@@ -120,9 +122,18 @@ describe('Finish review with an unrated carried theme', () => {
     expect(screen.queryByText('carried')).toBeNull();
   });
 
-  it('stays in Review when the question is dismissed', async () => {
-    await dispatchEvent(screen.getByLabelText('A carried theme is not rated'), 'requestClose');
+  it.each(['requestClose', 'accessibilityEscape'])('returns to Review after %s', async (eventName) => {
+    await dispatchEvent(screen.getByText('“A”'), eventName);
+    expect(screen.queryByText('“A”')).toBeNull();
     expect(screen.getByRole('button', { name: 'Finish review' })).toBeOnTheScreen();
+  });
+
+  it('does not say later that the deferred theme will not carry', async () => {
+    await pressButton('Keep for next time');
+    await openTab('Log');
+    await pressButton(/Jan 9/);
+    await pressButton('Review');
+    expect(screen.queryByText('Unrated themes do not carry forward.')).toBeNull();
   });
 });
 

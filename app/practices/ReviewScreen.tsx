@@ -10,10 +10,10 @@ import { RowGroup } from '@/components/common/Card';
 import { FooterSummary } from '@/components/common/FooterSummary';
 import { Footnote } from '@/components/common/Footnote';
 import { IconButton } from '@/components/common/IconButton';
-import { ListRow } from '@/components/common/ListRow';
 import { FallbackScreen, Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/ScreenHeader';
 import { PartnersRow } from '@/components/jigeiko/PartnersRow';
+import { AddThemesCard } from '@/components/practices/AddThemesCard';
 import { PracticeNoteField } from '@/components/practices/PracticeNoteField';
 import { PracticeSuburiRow } from '@/components/practices/PracticeSuburiRow';
 import { SkippedPlanRow } from '@/components/practices/SkippedPlanRow';
@@ -42,6 +42,7 @@ function ReviewContent({ data }: { data: ReviewData }) {
   const { id: practiceId, date, dojoName, deletedDojoId, partnerCount } = data.practice;
   const themeCount = themes.length;
   const ratedCount = themes.filter((theme) => theme.rating !== 'none').length;
+  const hasUnratedNotice = themes.some((theme) => theme.rating === 'none' && !theme.isDeferred);
   const openEditor = () => navigation.dispatch(StackActions.push('PracticeEditor', { practiceId }));
 
   return (
@@ -78,16 +79,7 @@ function ReviewContent({ data }: { data: ReviewData }) {
       {themes.map((theme) => (
         <ThemeRatingCard key={theme.id} theme={theme} onRate={(rating) => setRating(theme.id, rating)} />
       ))}
-      {themeCount === 0 && (
-        <RowGroup>
-          <ListRow
-            icon="flag"
-            title={t('review.addThemes')}
-            subtitle={t('review.addThemesDetail')}
-            onPress={openEditor}
-          />
-        </RowGroup>
-      )}
+      {themeCount === 0 && <AddThemesCard onPress={openEditor} />}
       <PracticeNoteField practiceId={practiceId} storedText={data.noteText} />
       <RowGroup>
         <ReviewWorkoutRow practice={data.practice} />
@@ -95,7 +87,7 @@ function ReviewContent({ data }: { data: ReviewData }) {
         <PracticeSuburiRow practiceId={practiceId} counts={data.suburiCounts} />
         {data.isPossiblySkipped && <SkippedPlanRow practice={data.practice} />}
       </RowGroup>
-      {ratedCount < themeCount && <Footnote text={t('review.unratedNotice')} />}
+      {hasUnratedNotice && <Footnote text={t('review.unratedNotice')} />}
     </Screen>
   );
 }

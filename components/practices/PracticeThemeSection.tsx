@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { findAchievedTryNumber, type PracticeTheme } from '@/lib/carryOver';
 
+import { AddThemesCard } from './AddThemesCard';
 import { RatingMark } from './RatingMark';
 
 type PracticeThemeSectionProps = { practiceId: string; themes: PracticeTheme[]; onAddThemes(): void };
@@ -16,18 +17,7 @@ type PracticeThemeSectionProps = { practiceId: string; themes: PracticeTheme[]; 
 export function PracticeThemeSection({ practiceId, themes, onAddThemes }: PracticeThemeSectionProps) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  if (themes.length === 0) {
-    return (
-      <RowGroup>
-        <ListRow
-          icon="flag"
-          title={t('review.addThemes')}
-          subtitle={t('review.addThemesDetail')}
-          onPress={onAddThemes}
-        />
-      </RowGroup>
-    );
-  }
+  if (themes.length === 0) return <AddThemesCard onPress={onAddThemes} />;
   const openReview = () => navigation.navigate('Review', { practiceId });
   return (
     <>

@@ -17,7 +17,7 @@ import {
 import { createPractice, deletePractice, updatePractice } from '@/services/practices/practices';
 import { showToast } from '@/store/toastStore';
 
-import { usePracticeScreenCount } from './usePracticeScreenCount';
+import { usePracticeScreenCount } from './usePracticeScreens';
 import { useThemeEdits } from './useThemeEdits';
 
 export type PracticeEditor = ReturnType<typeof usePracticeEditor>;

@@ -30,5 +30,5 @@ export const practice = {
     movedToast: 'Moved to {{date}}',
   },
   deleteTitle: 'Delete this practice?',
-  deleteMessage: 'The practice on {{date}} will be deleted with its themes, suburi and jigeiko.',
+  deleteMessage: 'The practice on {{date}} will be deleted with its themes, note, suburi and jigeiko.',
 };

@@ -26,5 +26,5 @@ export const practice = {
     movedToast: '予定を{{date}}に移しました',
   },
   deleteTitle: 'この稽古を削除しますか？',
-  deleteMessage: '{{date}}の稽古と、その課題・素振り・地稽古を削除します。',
+  deleteMessage: '{{date}}の稽古と、その課題・メモ・素振り・地稽古を削除します。',
 };
