@@ -4,13 +4,18 @@ import { test } from '@/e2e/support/fixtures';
 
 const RUN_COUNT = 5;
 const IDLE_DELAY_MS = 700;
+// A step on a search field types this text instead of tapping.
+const SEARCH_TEXT = 'hips';
 
 /** Runs in the page. Resolves once the page's text has more matches of `pattern` than before the tap. */
-async function measureTap(element, pattern) {
+async function measureAction(element, { pattern, searchText }) {
   const countMatches = () => document.body.textContent.match(new RegExp(pattern, 'g'))?.length ?? 0;
   const initialMatchCount = countMatches();
   const startTime = performance.now();
-  element.click();
+  if (element.tagName === 'INPUT') {
+    element.focus();
+    document.execCommand('insertText', false, searchText);
+  } else element.click();
   while (countMatches() <= initialMatchCount) await new Promise(requestAnimationFrame);
   return performance.now() - startTime;
 }
@@ -27,12 +32,16 @@ const STEPS = [
 ];
 const LARGE_DATASET_STEPS = {
   Registry: [['Person', 'button', 'Anna Weber', 'History', ['Back']]],
+  Log: [
+    ['Practice page', 'button', /^\w+ 5 Jan/, 'Practice note', ['Back']],
+    ['Search', 'textbox', /^Search/, 'hips', []],
+  ],
+  Stats: [['Theme history', 'button', /of \d+ achieved/, 'Rated \\d+', []]],
   Home: [
     ['Review', 'button', 'Review', 'How did it go', []],
     ['Rating tap', 'radio', 'So-so', '1 of 3 rated', []],
     ['Rating cleared', 'radio', 'So-so', '0 of 3 rated', []],
-    ['Jigeiko list', 'button', 'Who did you practice with?', 'No partners yet', []],
-    ['Partner picker', 'button', 'Add partners', 'dan · ', []],
+    ['Partner picker', 'button', 'Who did you practice with?', 'dan · ', []],
   ],
 };
 
@@ -43,7 +52,9 @@ for (const dataset of ['empty', 'large']) {
     async function measureSteps(steps) {
       for (const [name, role, label, pattern, undoButtonNames] of steps) {
         await page.waitForTimeout(IDLE_DELAY_MS);
-        (durationsByName[name] ??= []).push(await app.findControl(label, role).evaluate(measureTap, pattern));
+        (durationsByName[name] ??= []).push(
+          await app.findControl(label, role).evaluate(measureAction, { pattern, searchText: SEARCH_TEXT }),
+        );
         for (const buttonName of undoButtonNames) await app.tapControl(buttonName);
       }
     }
