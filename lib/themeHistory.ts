@@ -3,6 +3,7 @@ import { getMonthStart } from '@/lib/calendar';
 import { compareStrings } from '@/lib/collections';
 import { shiftDateByMonths, type IsoDate } from '@/lib/dates';
 import type { Rating } from '@/lib/schemas/entities';
+import { toCachedProseKey, toSearchWords } from '@/lib/searchKey';
 
 /** The number of ratings that a row of marks shows. */
 export const LAST_RATING_COUNT = 5;
@@ -50,6 +51,12 @@ export function sortHardestFirst<Theme extends { recentUnmetCount: number; lates
     (left, right) =>
       right.recentUnmetCount - left.recentUnmetCount || compareStrings(right.latestDate, left.latestDate),
   );
+}
+
+/** Returns the `themes` that contain every word of `searchText`. */
+export function filterThemes<Theme extends { text: string }>(themes: Theme[], searchText: string): Theme[] {
+  const words = toSearchWords(searchText);
+  return themes.filter(({ text }) => words.every((word) => toCachedProseKey(text).includes(word)));
 }
 
 /** Returns the 12 months up to the latest rating, or no months until the ratings span two. */

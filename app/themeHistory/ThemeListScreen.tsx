@@ -10,14 +10,15 @@ import { StackHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/fields/SearchField';
 import { SortOrderControl } from '@/components/themeHistory/SortOrderControl';
 import { ThemeSummaryRow } from '@/components/themeHistory/ThemeSummaryRow';
-import { useThemeSearch, useThemeSummaries } from '@/hooks/themeHistory/useThemeHistory';
+import { useThemeSummaries } from '@/hooks/themeHistory/useThemeHistory';
+import { filterThemes } from '@/lib/themeHistory';
 
 export function ThemeListScreen({ route }: ScreenProps<'ThemeList'>) {
   const { t } = useTranslation();
   const [sortOrder, setSortOrder] = useState(route.params.sortOrder);
   const [searchText, setSearchText] = useState('');
   const { query, themes } = useThemeSummaries(sortOrder);
-  const matchingThemes = useThemeSearch(themes, searchText);
+  const matchingThemes = filterThemes(themes, searchText);
   const emptyState =
     themes.length > 0 ? (
       <NoResultsState onClearSearch={() => setSearchText('')} />
@@ -36,6 +37,7 @@ export function ThemeListScreen({ route }: ScreenProps<'ThemeList'>) {
         <>
           <StackHeader title={t('themeHistory.listTitle')} />
           <SearchField
+            autoCapitalize="none"
             label={t('themeHistory.search')}
             searchText={searchText}
             onChangeText={setSearchText}

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { usePagedServiceQuery } from '@/hooks/common/usePagedServiceQuery';
 import { useServiceMutation } from '@/hooks/common/useServiceMutation';
 import { useServiceQuery } from '@/hooks/common/useServiceQuery';
-import { toProseKey, toSearchWords } from '@/lib/searchKey';
 import { sortHardestFirst, type ThemeSortOrder } from '@/lib/themeHistory';
-import { listThemeSummaries, type ThemeSummary } from '@/services/themeHistory/listThemeSummaries';
+import { listThemeSummaries } from '@/services/themeHistory/listThemeSummaries';
 import { addThemeToPlan, findNextPlan } from '@/services/themeHistory/nextPlan';
 import { getHistoryPage, getThemeProgress } from '@/services/themeHistory/themeHistory';
 import { showToast } from '@/store/toastStore';
@@ -18,17 +17,6 @@ export function useThemeSummaries(sortOrder: ThemeSortOrder) {
     return sortOrder === 'hardest' ? sortHardestFirst(recentThemes) : recentThemes;
   }, [query.data, sortOrder]);
   return { query, themes };
-}
-
-/** Returns the `themes` that contain every word of `searchText`. Their keys are computed once per search. */
-export function useThemeSearch(themes: ThemeSummary[], searchText: string): ThemeSummary[] {
-  const words = toSearchWords(searchText);
-  const isSearching = words.length > 0;
-  const proseKeys = useMemo(
-    () => (isSearching ? themes.map(({ text }) => toProseKey(text)) : []),
-    [themes, isSearching],
-  );
-  return themes.filter((_theme, index) => words.every((word) => proseKeys[index]?.includes(word)));
 }
 
 export function useThemeProgress(text: string) {
