@@ -30,7 +30,7 @@ function calculateSearchKey({ field, text }: PendingRow): string {
   return NAME_FIELDS.some((nameField) => nameField === field) ? toSearchKey(text) : toProseKey(text);
 }
 
-/** Returns the number of keys written. The transaction keeps an edit from landing between the read and the write. */
+/** Returns the number of keys written. The transaction prevents an edit between the read and the write. */
 const fillKeyBatch = defineTransaction(async ({ database }: DatabaseContext) => {
   const { rows } = await sql<PendingRow>`
     select rowId, field, text from (

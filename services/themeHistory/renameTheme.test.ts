@@ -43,6 +43,13 @@ describe('renameTheme', () => {
     expect(await listTexts(context, 'longTermThemes')).toEqual(['B', 'B']);
   });
 
+  it('keeps a long-term theme that continues past the 200 code points of oldText', async () => {
+    const oldText = '面'.repeat(200);
+    const context = await createContext({ [oldText]: '○' }, [buildLongTermTheme({ text: `${oldText}小手` })]);
+    await renameTheme(context, oldText, 'B');
+    expect(await listTexts(context, 'longTermThemes')).toEqual([`${oldText}小手`]);
+  });
+
   it('changes the case of a text', async () => {
     const context = await createContext({ seme: '○' });
     await renameTheme(context, 'seme', 'Seme');

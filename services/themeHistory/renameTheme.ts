@@ -70,7 +70,8 @@ async function deleteUnratedDuplicates(context: ServiceContext, text: string): P
 
 /**
  * Rewrites every spelling of `oldText` and of `newText` to `newText`, in all practices and long-term themes.
- * A merge loses no rating: a practice that rated both themes keeps both rows.
+ * A merge loses no rating: a practice that rated both themes keeps both rows. A long-term theme longer than
+ * MAX_THEME_LENGTH stays unchanged, because `oldText` is only its beginning.
  */
 export const renameTheme = defineTransaction(
   async (context: ServiceContext, oldText: string, newText: string) => {
