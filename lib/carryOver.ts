@@ -89,16 +89,14 @@ function refreshStoredCopy(theme: PracticeTheme, index: OutcomeIndex): PracticeT
 function resolveCopy(plan: ThemedPractice, outcome: Outcome, index: OutcomeIndex): PracticeTheme[] {
   const { id, text, themeKey, rootId, rating, order, unmetCount } = outcome.theme;
   const hasSameRoot = (theme: PracticeTheme) => index.byRootId.get(theme.rootId) === outcome;
-  const ownRows = plan.themes.filter((theme) => hasSameRoot(theme) || theme.themeKey === themeKey);
+  // Two phones derive the same id, so they store one row.
+  const copyId = `${plan.id}:${rootId}`;
+  const ownRows = plan.themes.filter(
+    (theme) => theme.id === copyId || hasSameRoot(theme) || theme.themeKey === themeKey,
+  );
   if (ownRows.length === 0 && plan.removedCopies.some(hasSameRoot)) return [];
 
-  // Two phones derive the same id, so they store one row.
-  const newCopy: PracticeTheme = {
-    ...outcome.theme,
-    id: `${plan.id}:${rootId}`,
-    rating: 'none',
-    isDeferred: false,
-  };
+  const newCopy: PracticeTheme = { ...outcome.theme, id: copyId, rating: 'none', isDeferred: false };
   return [
     {
       ...(ownRows.find(isRated) ?? ownRows[0] ?? newCopy),

@@ -2,6 +2,7 @@ import { createTestContext, listLiveRecords } from '@/test/createTestContext';
 import { planWeek, WEEK } from '@/test/plannedWeek';
 import {
   listCarryCounts,
+  listPracticeThemes,
   logPractice,
   planPractice,
   rateThemes,
@@ -37,6 +38,17 @@ describe('a reworded copy', () => {
     await rewordTheme(context, wednesday, 'A', 'A2');
     await reviewPractice(context, wednesday, { A2: rating });
     expect(await listCounts(friday)).toEqual(expected);
+  });
+
+  it('keeps the wording of a save that moved the plan before Monday when the plan moves back', async () => {
+    const { wednesday } = await planWeek(context);
+    const [copy] = await listPracticeThemes(context, wednesday);
+    await updatePractice(context, wednesday, {
+      date: '2027-01-03',
+      themeEdits: [{ id: copy.id, text: 'A2' }],
+    });
+    await updatePractice(context, wednesday, { date: WEEK.wednesday });
+    expect(await listCounts(wednesday)).toEqual([['A2', 1]]);
   });
 
   it.each(['soso', 'not'])('is shown once when it takes the text that Monday rated %s', async (rating) => {
