@@ -5,6 +5,19 @@ const expoConfig = require('eslint-config-expo/flat');
 const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'database', 'adapters', 'lib', 'locales'];
 const NODE_COMPATIBLE_LAYERS = ['services', 'database', 'lib', 'locales'];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const TEST_GLOBALS = [
+  '__dirname',
+  'Buffer',
+  'afterAll',
+  'afterEach',
+  'beforeAll',
+  'beforeEach',
+  'describe',
+  'expect',
+  'it',
+  'jest',
+  'setTimeZone',
+];
 
 const DEV_IMPORT_PATTERN = {
   regex: '^@/(dev|test|e2e|bench)/',
@@ -89,6 +102,12 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    // tsc does not check these files, so a missing import would otherwise fail only when its line runs.
+    files: [...TEST_FILES, '{test,e2e}/**/*.{ts,tsx}'],
+    languageOptions: { globals: Object.fromEntries(TEST_GLOBALS.map((name) => [name, 'readonly'])) },
+    rules: { 'no-undef': 'error' },
+  },
   { files: ['index.ts'], rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORT_PATTERN] }] } },
   ...LAYERS.map(createLayerConfig),
 ]);

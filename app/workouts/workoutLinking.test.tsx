@@ -112,9 +112,13 @@ describe('the practice editor', () => {
   it.each([
     ['2027-01-06', 'Wed, Jan 6'],
     ['2027-01-12', 'Tue, Jan 12'],
-  ])('moves a plan from %s after a question that names both dates', async (date, dateText) => {
-    const { context } = await selectWorkoutFor(buildPlan({ date }));
+  ])('names both dates before it moves a plan from %s', async (date, dateText) => {
+    await selectWorkoutFor(buildPlan({ date }));
     expect(screen.getByText(new RegExp(`is on ${dateText}.+moves it to Fri, Jan 8`))).toBeOnTheScreen();
+  });
+
+  it.each(['2027-01-06', '2027-01-12'])('moves a plan from %s after the confirmation', async (date) => {
+    const { context } = await selectWorkoutFor(buildPlan({ date }));
     await pressButton('Move and link');
     expect(await listLiveRecords(context, 'practices')).toMatchObject([
       { date: WORKOUT_DATE, workoutId: 'workout' },
