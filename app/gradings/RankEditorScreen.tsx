@@ -41,7 +41,7 @@ function CountdownPreview({ currentDan, danDate }: Omit<Rank, 'updatedAt'>) {
   const eligibility = calculateEligibility({ currentDan, danDate }, useToday());
   const countdown = useCountdownDescription(eligibility);
   if (currentDan === null) return <Footnote text={t('rank.editorHint')} />;
-  if (eligibility.status === 'rankUnset') {
+  if (countdown === null) {
     return <Banner icon="event" message={t('rank.dateQuestion', { dan: formatDan(currentDan) })} />;
   }
   return (

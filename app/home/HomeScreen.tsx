@@ -41,9 +41,7 @@ function HomeContent({ data }: { data: HomeData }) {
       {!data.hasPractices && <GettingStarted />}
       {data.pendingReviews && <PendingReviewRow {...data.pendingReviews} />}
       <QuickActions />
-      {hasSummary && (
-        <SummaryCards suburiTotals={data.suburiTotals} eligibility={hasRank ? eligibility : null} />
-      )}
+      {hasSummary && <SummaryCards suburiTotals={data.suburiTotals} eligibility={eligibility} />}
       {!hasRank && <CountdownCard />}
       <LongTermSection {...data.longTermOverview} />
     </>

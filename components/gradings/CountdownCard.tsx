@@ -4,7 +4,5 @@ import { RankEditorLink } from './RankEditorLink';
 import { useCountdownDescription } from './useCountdownDescription';
 
 export function CountdownCard() {
-  const eligibility = useEligibility();
-  const description = useCountdownDescription(eligibility);
-  return <RankEditorLink description={eligibility.status === 'rankUnset' ? null : description} />;
+  return <RankEditorLink description={useCountdownDescription(useEligibility())} />;
 }

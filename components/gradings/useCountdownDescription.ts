@@ -13,12 +13,13 @@ export type RankDescription = {
   ring?: { dan: number; fraction: number };
 };
 
-export function useCountdownDescription(eligibility: Eligibility): RankDescription {
+/** Returns null while the rank or its date is unset. */
+export function useCountdownDescription(eligibility: Eligibility): RankDescription | null {
   const { t } = useTranslation();
   const { formatDan, formatDate, formatDuration } = useFormatters();
   switch (eligibility.status) {
     case 'rankUnset':
-      return { caption: t('rank.nextGrading'), value: t('rank.unsetTitle'), detail: t('rank.unsetDetail') };
+      return null;
     case 'beforeShodan':
       return {
         caption: t('rank.nextGrading'),

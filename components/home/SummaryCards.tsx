@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DanRing } from '@/components/gradings/DanRing';
-import { useCountdownDescription } from '@/components/gradings/useCountdownDescription';
+import { useCountdownDescription, type RankDescription } from '@/components/gradings/useCountdownDescription';
 import { OPACITY, RADIUS, SPACING } from '@/components/theme/metrics';
 import { usePalette } from '@/components/theme/usePalette';
 import { useFormatters } from '@/hooks/common/useLocalization';
@@ -15,14 +15,15 @@ const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 22;
 const MAX_LARGE_COUNTDOWN_LENGTH = 9;
 
-type SummaryCardsProps = { suburiTotals: number[]; eligibility: Eligibility | null };
+type SummaryCardsProps = { suburiTotals: number[]; eligibility: Eligibility };
 
 /** Each card is at least as wide as its unwrapped text. They stack when both do not fit in one row. */
 export function SummaryCards({ suburiTotals, eligibility }: SummaryCardsProps) {
+  const countdown = useCountdownDescription(eligibility);
   return (
     <View style={styles.cards}>
       <SuburiSummaryCard dailyTotals={suburiTotals} />
-      {eligibility && <CountdownSummaryCard eligibility={eligibility} />}
+      {countdown && <CountdownSummaryCard {...countdown} />}
     </View>
   );
 }
@@ -54,9 +55,8 @@ function SuburiSummaryCard({ dailyTotals }: { dailyTotals: number[] }) {
   );
 }
 
-function CountdownSummaryCard({ eligibility }: { eligibility: Eligibility }) {
+function CountdownSummaryCard({ caption, shortCaption = caption, value, ring }: RankDescription) {
   const navigation = useNavigation();
-  const { caption, shortCaption = caption, value, ring } = useCountdownDescription(eligibility);
   return (
     <SummaryCard
       caption={shortCaption}

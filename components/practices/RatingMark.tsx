@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { AppText } from '@/components/common/AppText';
 import { LAYOUT } from '@/components/theme/layout';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import type { TextColor, Tone } from '@/components/theme/palette';
@@ -10,7 +9,6 @@ import { usePalette } from '@/components/theme/usePalette';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { Rating } from '@/lib/schemas/entities';
 
-const MAX_VISIBLE_MARK_COUNT = 5;
 const SYMBOL_SIZES = { xs: 13, sm: 14, md: 17 };
 
 export const SELECTABLE_RATINGS: Rating[] = ['achieved', 'soso', 'not'];
@@ -51,7 +49,6 @@ export function RatingMark({ rating, size = 'sm' }: { rating: Rating; size?: key
 export function RatingMarks({ ratings }: { ratings: Rating[] }) {
   const { t } = useTranslation();
   const { joinList } = useFormatters();
-  const hiddenCount = ratings.length - MAX_VISIBLE_MARK_COUNT;
   return (
     <View
       accessible
@@ -59,10 +56,9 @@ export function RatingMarks({ ratings }: { ratings: Rating[] }) {
       aria-label={joinList(ratings.map((rating) => t(`rating.${rating}`)))}
       style={[LAYOUT.row, styles.marks]}
     >
-      {ratings.slice(0, MAX_VISIBLE_MARK_COUNT).map((rating, index) => (
+      {ratings.map((rating, index) => (
         <RatingMark key={index} rating={rating} />
       ))}
-      {hiddenCount > 0 && <AppText variant="badge" color="secondary">{`+${hiddenCount}`}</AppText>}
     </View>
   );
 }
