@@ -72,9 +72,26 @@ it.each([
   expect(records[tableName]).toEqual([]);
 });
 
-it('keeps the name of a deleted suburi type', async () => {
-  const type = buildSuburiType({ deletedAt: 1 });
-  expect((await exportRecords({ suburiTypes: [type] })).suburiTypes).toContainEqual(type);
+describe('a deleted suburi type', () => {
+  const type = buildSuburiType({ id: 'type', name: 'Private', deletedAt: 1 });
+
+  async function exportType(suburiEntries) {
+    const practices = [buildPractice({ id: 'deletedPractice', deletedAt: 1 })];
+    const { suburiTypes } = await exportRecords({ practices, suburiTypes: [type], suburiEntries });
+    return suburiTypes.find(({ id }) => id === 'type');
+  }
+
+  it('keeps its name when a live entry uses it', async () => {
+    expect(await exportType([buildSuburiEntry({ typeId: 'type' })])).toEqual(type);
+  });
+
+  it.each([
+    ['no entry', []],
+    ['only a deleted entry', [buildSuburiEntry({ typeId: 'type', deletedAt: 1 })]],
+    ['only a deleted practice', [buildSuburiEntry({ typeId: 'type', practiceId: 'deletedPractice' })]],
+  ])('loses its name when %s uses it', async (_title, suburiEntries) => {
+    expect(await exportType(suburiEntries)).toEqual({ ...type, name: '(deleted)' });
+  });
 });
 
 describe('with carried themes', () => {

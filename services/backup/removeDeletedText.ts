@@ -74,13 +74,19 @@ function createChainTombstones(themes: Theme[], hasDeletedParent: (theme: Theme)
 export async function removeDeletedText(records: RecordsByTable): Promise<RecordsByTable> {
   const hasDeletedParent = mapTables((tableName) => createDeletedParentPredicate(records, tableName));
   const chainTombstones = createChainTombstones(records.themes, hasDeletedParent.themes);
+  const usedSuburiTypeIds = new Set(
+    records.suburiEntries
+      .filter((entry) => entry.deletedAt === null && !hasDeletedParent.suburiEntries(entry))
+      .map(({ typeId }) => typeId),
+  );
 
   function toExportedRecord(tableName: TableName, record: AnyRecord): AnyRecord | null {
     const chainTombstone = tableName === 'themes' && chainTombstones.get(record.id);
     if (chainTombstone) return chainTombstone;
     if (hasDeletedParent[tableName](record)) return null;
-    // The history of a deleted suburi type still shows its name.
-    return record.deletedAt === null || tableName === 'suburiTypes' ? record : replaceFreeText(record);
+    // The entries of a deleted suburi type still show its name.
+    const isUsedSuburiType = tableName === 'suburiTypes' && usedSuburiTypeIds.has(record.id);
+    return record.deletedAt === null || isUsedSuburiType ? record : replaceFreeText(record);
   }
 
   const exportedRecords = mapTables((): RecordMetadata[] => []);
