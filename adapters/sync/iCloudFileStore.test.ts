@@ -8,7 +8,7 @@ jest.mock('react-native-cloud-storage', () => ({
 }));
 
 const GZIP_HEADER = Uint8Array.of(0x1f, 0x8b, 0x08, 0x00);
-const FILE = { id: 'a.gz', name: 'a.gz', revision: '1772400600123.5:8', byteCount: 8 };
+const FILE = { id: 'a.gz', name: 'a.gz', revision: '1772400600:8', byteCount: 8 };
 const PENDING_FILE = { ...FILE, revision: 'pending', byteCount: 0 };
 
 /** The container's local directory: each entry's text by name, or null for a subdirectory. */
@@ -56,6 +56,12 @@ describe('listFiles', () => {
   it('derives the revision from the modification time and the size', async () => {
     entries.set('a.gz', 'H4sIAA==');
     expect(await iCloudFileStore.listFiles()).toEqual([FILE]);
+  });
+
+  it('keeps the revision when the modification time loses its fraction of a second', async () => {
+    const writtenFile = await iCloudFileStore.writeFile('a.gz', GZIP_HEADER, null);
+    CloudStorage.stat.mockResolvedValue({ size: 8, mtimeMs: 1772400600000 });
+    expect(await iCloudFileStore.listFiles()).toEqual([writtenFile]);
   });
 
   it('omits directories and hidden files', async () => {

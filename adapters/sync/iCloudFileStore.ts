@@ -87,8 +87,12 @@ async function readFileMetadata(name: string): Promise<CloudFile> {
   return stat ? toCloudFile(name, stat) : { id: name, name, revision: PENDING_REVISION, byteCount: 0 };
 }
 
+/**
+ * The revision uses whole seconds. If iCloud dropped the fraction of `mtimeMs` after an upload, the own file would
+ * look replaced, and every run would upload it again.
+ */
 function toCloudFile(name: string, { mtimeMs, size }: { mtimeMs: number; size: number }): CloudFile {
-  return { id: name, name, revision: `${mtimeMs}:${size}`, byteCount: size };
+  return { id: name, name, revision: `${Math.floor(mtimeMs / 1000)}:${size}`, byteCount: size };
 }
 
 async function startDownload({ name }: CloudFile): Promise<void> {
