@@ -27,7 +27,7 @@ export type FileChange = { file: CloudFile; readContent(): Promise<FileContent> 
 /** The log documents in the user's private cloud area. A failed request rejects with its CloudError. */
 export type CloudArea = {
   pull(since: SyncCursor): Promise<{ files: CloudFile[]; changes: FileChange[] }>;
-  push(records: LogDocument, fileName: string, existingFileId: string | null): Promise<CloudFile>;
+  push(logDocument: LogDocument, fileName: string, existingFileId: string | null): Promise<CloudFile>;
   /** Calls `onDeleteRequest` before the request for each file. */
   deleteAllFiles(onDeleteRequest: () => void): Promise<void>;
 };
@@ -69,9 +69,9 @@ export function createCloudArea(
         .map((file) => ({ file, readContent: () => readContent(file) }));
       return { files, changes };
     },
-    async push(records, fileName, existingFileId) {
-      const logDocument = cloudFileStore.provider === 'iCloud' ? omitMetrics(records) : records;
-      const content = await runAbortable(signal, () => compressText(JSON.stringify(logDocument)));
+    async push(logDocument, fileName, existingFileId) {
+      const cloudDocument = cloudFileStore.provider === 'iCloud' ? omitMetrics(logDocument) : logDocument;
+      const content = await runAbortable(signal, () => compressText(JSON.stringify(cloudDocument)));
       return cloudFileStore.writeFile(fileName, content, existingFileId);
     },
     async deleteAllFiles(onDeleteRequest) {
