@@ -31,6 +31,6 @@ export async function getRecord<Name extends TableName>(
 }
 
 /** Equivalent to `column in (…values)`, but binds one parameter regardless of the number of values. */
-export function isInList(column: string, values: string[]) {
+export function buildInListCondition(column: string, values: string[]) {
   return sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
 }

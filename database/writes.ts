@@ -5,7 +5,7 @@ import { ENTITY_SCHEMAS, type RecordMetadata, type TableName, type Tables } from
 import { PARENT_RELATIONS, REFERENCES } from '@/lib/schemas/relations';
 
 import { toMetadataDatabase, type DatabaseContext } from './Database';
-import { findRecord, getRecord, isInList } from './reads';
+import { findRecord, getRecord, buildInListCondition } from './reads';
 
 export type WriteContext = DatabaseContext & {
   generateId(): string;
@@ -92,7 +92,7 @@ async function writeColumns(
   await toMetadataDatabase(context.database)
     .updateTable(`main.${tableName}`)
     .set({ ...columns, updatedAt })
-    .where(isInList('id', ids))
+    .where(buildInListCondition('id', ids))
     .execute();
 }
 

@@ -16,7 +16,7 @@ export function SelectedPartnerChips({ personIds, onRemove }: SelectedPartnerChi
   const persons = usePersons().data ?? [];
   const selectedPersons = personIds.flatMap((personId) => persons.find(({ id }) => id === personId) ?? []);
 
-  function revealAddedChip(contentWidth: number) {
+  function scrollToAddedChip(contentWidth: number) {
     if (contentWidth > contentWidthRef.current) scrollViewRef.current?.scrollToEnd();
     contentWidthRef.current = contentWidth;
   }
@@ -27,7 +27,7 @@ export function SelectedPartnerChips({ personIds, onRemove }: SelectedPartnerChi
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={revealAddedChip}
+      onContentSizeChange={scrollToAddedChip}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >

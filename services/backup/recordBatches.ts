@@ -1,5 +1,5 @@
 import { toMetadataDatabase, type Database } from '@/database/Database';
-import { isInList } from '@/database/reads';
+import { buildInListCondition } from '@/database/reads';
 import { splitIntoBatches, sumBy } from '@/lib/collections';
 import type { ProgressListener } from '@/lib/progress';
 import { TABLE_NAMES, type RecordMetadata, type TableName } from '@/lib/schemas/entities';
@@ -22,7 +22,7 @@ export function listRecordsById(
   return toMetadataDatabase(database)
     .selectFrom(`main.${tableName}`)
     .selectAll()
-    .where(isInList('id', ids))
+    .where(buildInListCondition('id', ids))
     .execute();
 }
 

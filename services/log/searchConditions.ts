@@ -2,7 +2,7 @@
 // reads the practices by date and stops at a full page, instead of loading and sorting every match.
 import { sql, type SqlBool } from 'kysely';
 
-import { isInList } from '@/database/reads';
+import { buildInListCondition } from '@/database/reads';
 import { CARRY_OVER_DAY_COUNT } from '@/lib/carryOver';
 import { shiftDate } from '@/lib/dates';
 import { toCachedProseKey } from '@/lib/searchKey';
@@ -57,7 +57,7 @@ function buildWordCondition(word: string, planIds: string[]) {
       practices.id in (
         select ownerId from searchTexts where instr(searchKey, ${word}) and recordId not in (${UNMODIFIED_COPY_IDS})
       )
-      or ${isInList('practices.id', planIds)}
+      or ${buildInListCondition('practices.id', planIds)}
       or practices.dojoId in (${selectOwnerIds(word, ['dojoName'])})
       or practices.id in (select practiceId from jigeiko where ${hasPerson})
     )`,

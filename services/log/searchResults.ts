@@ -1,7 +1,7 @@
 // Loads what each found entry shows: its highlighted title and its matching lines.
 import { sql } from 'kysely';
 
-import { isInList } from '@/database/reads';
+import { buildInListCondition } from '@/database/reads';
 import { groupBy } from '@/lib/collections';
 import { highlightWords, type TextSegment } from '@/lib/searchHighlight';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -18,7 +18,7 @@ type FoundEntry = { id: string; dojoId?: string | null; themes?: EntryTexts['the
 /** Themes are left out, because an entry already has the ones that it shows. */
 async function listTextRows({ database }: ServiceContext, ownerIds: string[]): Promise<SearchTextRow[]> {
   const { rows } = await sql<SearchTextRow>`
-    select * from searchTexts where ${isInList('ownerId', ownerIds)} and field != 'theme' and searchKey is not null
+    select * from searchTexts where ${buildInListCondition('ownerId', ownerIds)} and field != 'theme' and searchKey is not null
   `.execute(database);
   return rows;
 }
@@ -29,9 +29,9 @@ async function listParticipants({ database }: ServiceContext, entryIds: string[]
       name.text, name.searchKey, phoneticName.searchKey as phoneticKey
     from (
       select 'partner' as field, practiceId as entryId, id, personId, "order" from jigeiko
-      where ${isInList('practiceId', entryIds)}
+      where ${buildInListCondition('practiceId', entryIds)}
       union all
-      select 'opponent', matchId, id, personId, "order" from bouts where ${isInList('matchId', entryIds)}
+      select 'opponent', matchId, id, personId, "order" from bouts where ${buildInListCondition('matchId', entryIds)}
     ) as participant
     cross join searchTexts as name on name.field = 'personName' and name.recordId = personId
     left join searchTexts as phoneticName on phoneticName.field = 'phoneticName' and phoneticName.recordId = personId

@@ -1,7 +1,7 @@
 // Loads the part of the log that lib/carryOver.ts computes from.
 import { sql } from 'kysely';
 
-import { isInList } from '@/database/reads';
+import { buildInListCondition } from '@/database/reads';
 import {
   calculatePlanThemes,
   CARRY_OVER_DAY_COUNT,
@@ -45,7 +45,7 @@ async function listThemeRows({ database }: ServiceContext, practiceIds: string[]
   const { rows } = await sql<ThemeRow>`
     with recursive chains (themeId, linkId) as (
       select id, id from main.themes
-      where ${isInList('practiceId', practiceIds)} and (deletedAt is null or carriedFromId is not null)
+      where ${buildInListCondition('practiceId', practiceIds)} and (deletedAt is null or carriedFromId is not null)
       union
       select themeId, carriedFromId from chains cross join main.themes on id = linkId
       where carriedFromId is not null

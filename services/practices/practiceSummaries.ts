@@ -1,6 +1,6 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
-import { isInList, NO_LIMIT } from '@/database/reads';
+import { buildInListCondition, NO_LIMIT } from '@/database/reads';
 import { groupBy } from '@/lib/collections';
 import type { IsoDate } from '@/lib/dates';
 import type { Theme } from '@/lib/schemas/entities';
@@ -70,7 +70,7 @@ export async function listPracticeSummaries(
   const themes = await context.database
     .selectFrom('themes')
     .select(['practiceId', 'text', 'rating'])
-    .where(isInList('practiceId', reviewedIds))
+    .where(buildInListCondition('practiceId', reviewedIds))
     .orderBy(sql`"order", createdAt, id`)
     .execute();
   const plans = practices.filter(({ status }) => status === 'planned');

@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 
 import { defineTransaction } from '@/database/defineTransaction';
-import { isInList } from '@/database/reads';
+import { buildInListCondition } from '@/database/reads';
 import { deleteRecord, updateTexts } from '@/database/writes';
 import { toThemeKey } from '@/lib/themeKey';
 import { listThemes } from '@/services/practices/carryOver';
@@ -48,7 +48,9 @@ async function replaceText(
   const table = context.database.selectFrom(`main.${tableName}`);
   const texts = (await table.select('text').distinct().execute()).map(({ text }) => text);
   const oldTexts = texts.filter((text) => text !== newText && themeKeys.includes(toThemeKey(text)));
-  const ids = (await table.select('id').where(isInList('text', oldTexts)).execute()).map(({ id }) => id);
+  const ids = (await table.select('id').where(buildInListCondition('text', oldTexts)).execute()).map(
+    ({ id }) => id,
+  );
   await updateTexts(context, tableName, ids, newText);
 }
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { isInList } from '@/database/reads';
+import { buildInListCondition } from '@/database/reads';
 import type { Practice } from '@/lib/schemas/entities';
 import type { Workout } from '@/lib/workout';
 import {
@@ -35,8 +35,8 @@ export function listRelatedPractices(
     .select(['id', 'date', 'startTime', 'durationMin', 'workoutId']);
   // With `or` instead of `union`, SQLite scans every practice.
   return selection
-    .where(isInList('workoutId', workoutIds))
-    .union(selection.where(isInList('date', listStartDates(workouts))))
+    .where(buildInListCondition('workoutId', workoutIds))
+    .union(selection.where(buildInListCondition('date', listStartDates(workouts))))
     .execute();
 }
 
@@ -49,7 +49,7 @@ export async function listImportableWorkouts(
     await listRelatedPractices(context, workouts),
   );
   const practices = await listPracticeSummaries(context, [
-    isInList('date', listStartDates(importableWorkouts)),
+    buildInListCondition('date', listStartDates(importableWorkouts)),
     sql`workoutId is null`,
   ]);
   return importableWorkouts.map((workout) => ({
