@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -29,16 +29,15 @@ export function JigeikoEditorScreen({ route }: ScreenProps<'JigeikoEditor'>) {
 }
 
 function JigeikoForm({ data }: { data: JigeikoEditorData }) {
-  const navigation = useNavigation();
   const { t } = useTranslation();
   const { formatDate, formatDay, formatReference, joinDetails } = useFormatters();
   const { editor, partnerHistory, changePartner } = useJigeikoEditor(data);
   const { entry, practice } = data;
   const { personId, stance, advice } = editor.values;
   const { reunionYears = null, previousAdvice = null } = partnerHistory ?? {};
-  // With `pop`, a practice screen below this one is returned to instead of opened twice.
+  // popTo returns to the practice's screen when it is in the stack, and otherwise replaces this screen with it.
   const openPractice = () =>
-    navigation.navigate(getPracticeRouteName(practice), { practiceId: practice.id }, { pop: true });
+    editor.closeScreens(StackActions.popTo(getPracticeRouteName(practice), { practiceId: practice.id }));
 
   return (
     <EditorScreen title={t('jigeiko.title')} editor={editor}>

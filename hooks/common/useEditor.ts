@@ -1,3 +1,4 @@
+import type { StackActionType } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +50,8 @@ export type Editor<Values> = {
   /** Validates and writes the form, then calls `nextAction`. After a failure the form keeps its values. */
   saveForm(nextAction: () => unknown): Promise<void>;
   saveAndClose(): Promise<void>;
-  closeScreens(screenCount?: number): void;
+  /** Dispatches `action`, by default a pop of this screen, without asking about unsaved changes. */
+  closeScreens(action?: StackActionType): void;
 };
 
 const isDeepEqual = (left: unknown, right: unknown) => replaceEqualDeep(left, right) === left;

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { findRecord } from '@/database/reads';
@@ -44,7 +45,8 @@ export function useRecordEditor<Values extends FormValues, Output extends FormVa
   });
 
   async function deleteAndClose() {
-    if (await confirmAndDelete(id, options.deletePrompt)) editor.closeScreens(options.screenCount);
+    if (await confirmAndDelete(id, options.deletePrompt))
+      editor.closeScreens(StackActions.pop(options.screenCount));
   }
 
   return { ...editor, deleteAndClose: options.isSaved ? deleteAndClose : null };

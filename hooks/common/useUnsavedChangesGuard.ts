@@ -1,4 +1,9 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type StackActionType,
+} from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,10 +43,10 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean, onCancel?: ()
     });
   }, [hasUnsavedChanges, navigation, onCancel]);
 
-  return (screenCount = 1) => {
+  return (action: StackActionType = StackActions.pop()) => {
     // After a slow save, the user may already have left this screen.
     if (!navigation.isFocused()) return;
     isClosingRef.current = true;
-    navigation.dispatch(StackActions.pop(screenCount));
+    navigation.dispatch(action);
   };
 }
