@@ -5,7 +5,7 @@ import { ENTITY_SCHEMAS, type RecordMetadata, type TableName, type Tables } from
 import { PARENT_RELATIONS, REFERENCES } from '@/lib/schemas/relations';
 
 import { toMetadataDatabase, type DatabaseContext } from './Database';
-import { findRecord, getRecord, buildInListCondition } from './reads';
+import { buildInListCondition, findRecord, getRecord } from './reads';
 
 export type WriteContext = DatabaseContext & {
   generateId(): string;

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { ListRow } from '@/components/common/ListRow';
-import { IconTile, InitialTile } from '@/components/common/Tile';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import type { JigeikoSummary } from '@/services/jigeiko/jigeikoQueries';
 
 import { JigeikoText } from './JigeikoText';
+import { PartnerTile } from './PartnerTile';
 
 export function JigeikoRow({ entry }: { entry: JigeikoSummary }) {
   const navigation = useNavigation();
@@ -24,9 +24,7 @@ export function JigeikoRow({ entry }: { entry: JigeikoSummary }) {
     <ListRow
       isTopAligned
       label={joinList([title, subtitle, reunionText, entry.advice, entry.notes])}
-      leading={
-        entry.personName === null ? <IconTile icon="person" tone="neutral" /> : <InitialTile text={title} />
-      }
+      leading={<PartnerTile personName={entry.personName} />}
       title={title}
       subtitle={subtitle}
       onPress={() =>

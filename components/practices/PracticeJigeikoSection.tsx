@@ -6,9 +6,9 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { IconTile, InitialTile } from '@/components/common/Tile';
 import { Touchable } from '@/components/common/Touchable';
 import { JigeikoText } from '@/components/jigeiko/JigeikoText';
+import { PartnerTile } from '@/components/jigeiko/PartnerTile';
 import { LAYOUT } from '@/components/theme/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
 import { useIsLargeText } from '@/components/theme/useFontScale';
@@ -71,14 +71,13 @@ function QuotedEntryRow({ entry }: { entry: JigeikoEntry }) {
   const { id: jigeikoId, practiceId, personName, advice, notes } = entry;
   const isLargeText = useIsLargeText();
   const name = personName ?? t('common.deleted');
-  const tile = personName === null ? <IconTile icon="person" tone="neutral" /> : <InitialTile text={name} />;
   return (
     <Touchable
       label={useFormatters().joinList([name, advice, notes])}
       onPress={() => navigation.navigate('JigeikoEditor', { practiceId, jigeikoId })}
       style={styles.row}
     >
-      {!isLargeText && tile}
+      {!isLargeText && <PartnerTile personName={personName} />}
       <View style={LAYOUT.fill}>
         <AppText variant="label">{name}</AppText>
         <JigeikoText advice={advice} notes={notes} />

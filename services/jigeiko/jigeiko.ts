@@ -4,12 +4,12 @@ import { getNextOrder } from '@/lib/collections';
 import type { JigeikoInput } from '@/lib/schemas/forms';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-import { getDefaultStance, selectPracticeJigeiko } from './jigeikoQueries';
+import { getDefaultStance, listPracticeJigeiko } from './jigeikoQueries';
 
 /** Appends one entry per person, each with that person's default stance, and returns the entries' ids. */
 export const addPartners = defineTransaction(
   async (context: ServiceContext, practiceId: string, personIds: string[]) => {
-    const firstOrder = getNextOrder(await selectPracticeJigeiko(context, practiceId).execute());
+    const firstOrder = getNextOrder(await listPracticeJigeiko(context, practiceId));
     const entryIds: string[] = [];
     for (const [index, personId] of personIds.entries()) {
       const id = context.generateId();

@@ -10,13 +10,16 @@ export type JigeikoListData = NonNullable<Awaited<ReturnType<typeof findJigeikoL
 export type JigeikoSummary = JigeikoListData['entries'][number];
 export type JigeikoEditorData = Awaited<ReturnType<typeof getJigeikoEditorData>>;
 
-export function selectPracticeJigeiko({ database }: ServiceContext, practiceId: string) {
+export function listPracticeJigeiko({ database }: ServiceContext, practiceId: string) {
   return database
     .selectFrom('jigeiko')
+    .leftJoin('persons', 'persons.id', 'jigeiko.personId')
     .selectAll('jigeiko')
+    .select(['persons.name as personName', 'persons.rank as personRank'])
     .where('jigeiko.practiceId', '=', practiceId)
     .orderBy('jigeiko.order')
-    .orderBy('jigeiko.createdAt');
+    .orderBy('jigeiko.createdAt')
+    .execute();
 }
 
 /** Selects the live jigeiko with one person in live practices, newest first. */
@@ -64,10 +67,7 @@ function getPracticeHeading({ database }: ServiceContext, practiceId: string) {
 export async function findJigeikoListData(context: ServiceContext, practiceId: string) {
   const practice = await getPracticeHeading(context, practiceId);
   if (practice.deletedAt !== null) return null;
-  const rows = await selectPracticeJigeiko(context, practiceId)
-    .leftJoin('persons', 'persons.id', 'jigeiko.personId')
-    .select(['persons.name as personName', 'persons.rank as personRank'])
-    .execute();
+  const rows = await listPracticeJigeiko(context, practiceId);
   const entries = await Promise.all(
     rows.map(async (row) => ({
       ...row,

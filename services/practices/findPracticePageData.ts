@@ -1,4 +1,4 @@
-import { selectPracticeJigeiko } from '@/services/jigeiko/jigeikoQueries';
+import { listPracticeJigeiko } from '@/services/jigeiko/jigeikoQueries';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { findPracticeDetail } from './findPracticeDetail';
@@ -9,9 +9,6 @@ export type PracticePageData = NonNullable<Awaited<ReturnType<typeof findPractic
 export async function findPracticePageData(context: ServiceContext, practiceId: string) {
   const detail = await findPracticeDetail(context, practiceId);
   if (!detail) return null;
-  const jigeikoEntries = await selectPracticeJigeiko(context, practiceId)
-    .leftJoin('persons', 'persons.id', 'jigeiko.personId')
-    .select('persons.name as personName')
-    .execute();
+  const jigeikoEntries = await listPracticeJigeiko(context, practiceId);
   return { ...detail, jigeikoEntries };
 }
