@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { RowGroup } from '@/components/common/Card';
@@ -28,20 +29,22 @@ export function ExportRow({ backup, subtitle }: { backup: BackupControl; subtitl
         onPress={startExport}
       />
       <BottomSheet title={t('backup.export')} control={sheet}>
-        <RowGroup>
-          <ListRow
-            icon="save-alt"
-            title={t('backup.save')}
-            subtitle={t('backup.saveDetail')}
-            onPress={() => sheet.closeOverlay(backup.saveExport)}
-          />
-          <ListRow
-            icon="share"
-            title={t('backup.share')}
-            subtitle={t('backup.shareDetail')}
-            onPress={() => sheet.closeOverlay(backup.shareExport)}
-          />
-        </RowGroup>
+        <ScrollView alwaysBounceVertical={false}>
+          <RowGroup>
+            <ListRow
+              icon="save-alt"
+              title={t('backup.save')}
+              subtitle={t('backup.saveDetail')}
+              onPress={() => sheet.closeOverlay(backup.saveExport)}
+            />
+            <ListRow
+              icon="share"
+              title={t('backup.share')}
+              subtitle={t('backup.shareDetail')}
+              onPress={() => sheet.closeOverlay(backup.shareExport)}
+            />
+          </RowGroup>
+        </ScrollView>
       </BottomSheet>
     </>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
 import type { TextColor } from '@/components/theme/palette';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 
 import { AppText } from './AppText';
@@ -23,8 +24,11 @@ export type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked'> & {
   accessory?: ReactNode;
   /** Overrides the accessibility label, which defaults to the row's text. */
   label?: string;
+  /** `icon` and `leading` are decorative, and are omitted beside large text. */
   icon?: IconName;
   leading?: ReactNode;
+  /** A leading symbol that carries information, so it is shown at any text size. */
+  mark?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   /** Keeps the leading tile beside the title, for a row whose `children` can be many lines. */
@@ -46,6 +50,7 @@ export function ListRow(props: ListRowProps) {
     label,
     icon,
     leading,
+    mark,
     trailing,
     isTopAligned,
     children,
@@ -53,11 +58,13 @@ export function ListRow(props: ListRowProps) {
     ...touchableProps
   } = props;
   const { joinList } = useFormatters();
+  const isLargeText = useIsLargeText();
   const captionText = [subtitle, detail].filter(Boolean).join('\n');
   const tile = icon ? <IconTile icon={icon} /> : leading;
   const content = (
     <>
-      {isTopAligned ? <View style={styles.topAligned}>{tile}</View> : tile}
+      {tile && !isLargeText && <View style={isTopAligned && styles.topAligned}>{tile}</View>}
+      {mark}
       <View style={LAYOUT.fill}>
         <View style={[LAYOUT.wrappingRow, LAYOUT.spaceBetween]}>
           <View style={LAYOUT.shrink}>

@@ -1,14 +1,10 @@
 import { render, renderHook, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { useIsLargeText } from '@/components/theme/useFontScale';
+import { setWindow } from '@/test/setWindow';
 
 import { AppText } from './AppText';
 import { Chip } from './Chip';
-
-function setWindow({ width, fontScale }) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), width, fontScale } });
-}
 
 it.each([
   { width: 320, fontScale: 1, expected: false },

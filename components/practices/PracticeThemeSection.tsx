@@ -43,7 +43,7 @@ function RatedThemeRow({ theme }: { theme: PracticeTheme }) {
   return (
     <ListRow
       label={joinList([theme.text, t(`rating.${theme.rating}`), tryLabel])}
-      leading={<RatingMark rating={theme.rating} size="md" />}
+      mark={<RatingMark rating={theme.rating} size="md" />}
       title={theme.text}
       onPress={() => navigation.navigate('ThemeHistory', { text: theme.text })}
       accessory={

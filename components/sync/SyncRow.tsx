@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { LAYOUT } from '@/components/theme/layout';
 import { SPACING } from '@/components/theme/metrics';
+import { useIsLargeText } from '@/components/theme/useFontScale';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useSync } from '@/hooks/sync/useSync';
 import { toIsoDate, toIsoTime } from '@/lib/dates';
@@ -16,6 +17,7 @@ export function SyncRow() {
   const { t } = useTranslation();
   const { formatRelativeDay, formatShortDate, formatTime, joinList } = useFormatters();
   const { status, setSyncEnabled, retrySync, formatPauseReason } = useSync();
+  const isLargeText = useIsLargeText();
   const rowProps = {
     icon: 'cloud-queue',
     title: t('sync.title'),
@@ -44,7 +46,7 @@ export function SyncRow() {
       >
         <SyncPausedText reason={status.reason} />
       </SwitchRow>
-      <View style={[LAYOUT.row, styles.retryLine]}>
+      <View style={[styles.retryLine, isLargeText ? LAYOUT.stack : styles.indentedRow]}>
         <AppText variant="caption" color="secondary" style={LAYOUT.fill}>
           {t('sync.pausedDetail')}
         </AppText>
@@ -55,5 +57,6 @@ export function SyncRow() {
 }
 
 const styles = StyleSheet.create({
-  retryLine: { marginLeft: 48, marginBottom: SPACING.md },
+  indentedRow: { ...LAYOUT.row, marginLeft: 48 },
+  retryLine: { marginBottom: SPACING.md },
 });
