@@ -17,6 +17,7 @@ type ChipProps = Partial<TouchableProps> & {
   /** Rendered before the text when there is no `icon`. */
   leading?: ReactNode;
   trailingIcon?: IconName;
+  textVariant?: 'bodyStrong' | 'captionStrong';
   /** At 100% text size. Larger text gets more lines, so that it is not truncated earlier. */
   maxLineCount?: number;
   /** When set, the chip is a radio button. */
@@ -29,6 +30,7 @@ export function Chip({
   leading,
   trailingIcon,
   maxLineCount = 1,
+  textVariant = 'bodyStrong',
   isSelected,
   label = text,
   style,
@@ -52,7 +54,7 @@ export function Chip({
     >
       {icon ? <Icon name={icon} size="xs" color="primary" /> : leading}
       <AppText
-        variant="bodyStrong"
+        variant={textVariant}
         color={isSelected ? 'onFill' : 'primary'}
         numberOfLines={Math.ceil(maxLineCount * fontScale)}
         style={LAYOUT.shrink}
@@ -77,6 +79,6 @@ const createStyles = (palette: Palette) =>
       borderRadius: MIN_TOUCH_SIZE / 2,
       backgroundColor: palette.cardBackground,
     },
-    chipWithTrailingIcon: { gap: 6, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+    chipWithTrailingIcon: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
     selectedChip: { borderColor: palette.fill.accent, backgroundColor: palette.fill.accent },
   });

@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     alignSelf: 'center',
-    minWidth: 180,
     maxWidth: '90%',
     borderRadius: RADIUS.card,
     pointerEvents: 'none',

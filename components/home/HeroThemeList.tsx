@@ -11,6 +11,8 @@ import { useStyles } from '@/components/theme/usePalette';
 import type { PracticeTheme } from '@/lib/carryOver';
 
 const MAX_VISIBLE_THEME_COUNT = 6;
+// Long themes would otherwise push the hero's button several screens down.
+const MAX_THEME_LINE_COUNT = 3;
 
 export function HeroThemeList({ themes }: { themes: PracticeTheme[] }) {
   const { t } = useTranslation();
@@ -20,7 +22,12 @@ export function HeroThemeList({ themes }: { themes: PracticeTheme[] }) {
     <View style={styles.list}>
       {themes.slice(0, MAX_VISIBLE_THEME_COUNT).map((theme) => (
         <View key={theme.id} style={[LAYOUT.wrappingRow, LAYOUT.spaceBetween, styles.row]}>
-          <AppText variant="bodyStrong" color="hero" style={LAYOUT.shrink}>
+          <AppText
+            variant="bodyStrong"
+            color="hero"
+            numberOfLines={MAX_THEME_LINE_COUNT}
+            style={LAYOUT.shrink}
+          >
             {theme.text}
           </AppText>
           <CarriedBadge theme={theme} />

@@ -47,6 +47,7 @@ function SuggestionChip({ suggestion, onPress }: { suggestion: ThemeSuggestion; 
         )
       }
       text={text}
+      textVariant="captionStrong"
       maxLineCount={2}
       trailingIcon="add"
       label={t('practice.addSuggestion', { text })}

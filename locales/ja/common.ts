@@ -34,7 +34,7 @@ export const common = {
   noResultsTitle: '見つかりませんでした',
   noResultsMessage: '表記を確認するか、名前の一部で検索してください。',
   discardTitle: '変更を破棄しますか？',
-  discardMessage: '入力した内容はまだ保存されていません。',
+  discardMessage: '入力内容は保存されていません。',
   discard: '破棄',
   keepEditing: '編集を続ける',
 };

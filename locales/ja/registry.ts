@@ -52,7 +52,7 @@ export const dojo = {
   none: '指定しない',
   add: '道場を追加',
   emptyTitle: '道場はまだありません',
-  emptyMessage: '所属する道場や出稽古先を登録しましょう。',
+  emptyMessage: '所属道場や出稽古先を登録しましょう。',
   area: '地域',
   visitCount_one: '稽古回数',
   visitCount_other: '稽古回数',
