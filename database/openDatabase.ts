@@ -24,6 +24,10 @@ export async function openDatabase(sqlDriver: SqlDriver): Promise<Database> {
   const database: Database = new Kysely({ dialect: createDialect(sqlDriver) });
   try {
     await sql`pragma journal_mode = wal`.execute(database);
+    // With a write-ahead log, `normal` survives a killed process, and a power loss cannot corrupt the file.
+    await sql`pragma synchronous = normal`.execute(database);
+    // The default of 2 MB is smaller than the text that one search scans. A negative size is in KiB.
+    await sql`pragma cache_size = -16000`.execute(database);
     await sql`pragma temp_store = memory`.execute(database);
     await applyMigrations({ database });
     await createLiveViews(database);

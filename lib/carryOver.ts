@@ -49,8 +49,12 @@ export function findAchievedTryNumber({ rating, unmetCount }: PracticeTheme): nu
   return rating === 'achieved' && unmetCount > 0 ? unmetCount + 1 : null;
 }
 
+function findLatestSource(reviewedPractices: ThemedPractice[], planDate: IsoDate) {
+  return reviewedPractices.find(({ date }) => date <= planDate);
+}
+
 function filterSources(reviewedPractices: ThemedPractice[], planDate: IsoDate): ThemedPractice[] {
-  const latestSource = reviewedPractices.find(({ date }) => date <= planDate);
+  const latestSource = findLatestSource(reviewedPractices, planDate);
   if (!latestSource) return [];
   const startDate = shiftDate(latestSource.date, -CARRY_OVER_DAY_COUNT);
   return reviewedPractices.filter(({ date }) => startDate <= date && date <= planDate);
@@ -117,12 +121,7 @@ function compareThemes(left: PracticeTheme, right: PracticeTheme): number {
   );
 }
 
-/** Returns the themes that `plan` shows. `reviewedPractices` is ordered newest first. */
-export function calculatePlanThemes(
-  plan: ThemedPractice,
-  reviewedPractices: ThemedPractice[],
-): PracticeTheme[] {
-  const index = indexOutcomes(filterSources(reviewedPractices, plan.date));
+function resolvePlanThemes(plan: ThemedPractice, index: OutcomeIndex): PracticeTheme[] {
   const storedThemes = plan.themes.flatMap((theme) => refreshStoredCopy(theme, index));
   const copies = index.outcomes
     .filter((outcome) => outcome.isOpen)
@@ -137,6 +136,24 @@ export function calculatePlanThemes(
   return themes
     .filter((theme, themeIndex) => isRated(theme) || !isDuplicate(theme, themeIndex))
     .sort(compareThemes);
+}
+
+/** Maps the id of each plan to the themes that it shows. `reviewedPractices` is ordered newest first. */
+export function calculatePlanThemes(
+  plans: ThemedPractice[],
+  reviewedPractices: ThemedPractice[],
+): Map<string, PracticeTheme[]> {
+  // Plans with the same latest source have the same sources, so they share one index.
+  const indexesByLatestSource = new Map<ThemedPractice | undefined, OutcomeIndex>();
+  const themesByPlanId = new Map<string, PracticeTheme[]>();
+  for (const plan of plans) {
+    const latestSource = findLatestSource(reviewedPractices, plan.date);
+    const index =
+      indexesByLatestSource.get(latestSource) ?? indexOutcomes(filterSources(reviewedPractices, plan.date));
+    indexesByLatestSource.set(latestSource, index);
+    themesByPlanId.set(plan.id, resolvePlanThemes(plan, index));
+  }
+  return themesByPlanId;
 }
 
 /** Returns why `plan` lacks `theme`, an open theme of `source`, or null when the plan has it. */

@@ -8,9 +8,15 @@ import { LAYOUT } from '@/components/theme/layout';
 import { listWorkoutMetrics } from '@/components/workouts/listWorkoutMetrics';
 import { useFormatters } from '@/hooks/common/useLocalization';
 import { useWorkoutMetrics } from '@/hooks/workouts/useWorkoutMetrics';
-import type { PracticeSummary } from '@/services/practices/practiceSummaries';
+import type { PracticePageData } from '@/services/practices/findPracticePageData';
 
-export function PracticeHero({ practice, onEdit }: { practice: PracticeSummary; onEdit(): void }) {
+export function PracticeHero({
+  practice,
+  onEdit,
+}: {
+  practice: PracticePageData['practice'];
+  onEdit(): void;
+}) {
   const { t } = useTranslation();
   const { formatDay, formatQuantity, formatReference, formatTime, joinDetails } = useFormatters();
   const metricValues = { ...useWorkoutMetrics(practice), durationMin: practice.durationMin };

@@ -10,6 +10,7 @@ export const VERSION_2 = [
   ...REPAIR_VERSION_1_STATEMENTS,
 
   'alter table themes add column isDeferred integer not null default 0',
+  'create index themesByText on themes (text)',
 
   `create table practiceNotes (${METADATA_COLUMNS},
     practiceId text not null,

@@ -26,6 +26,8 @@ async function listRecentSuburiTotals(context: ServiceContext, today: IsoDate): 
 
 async function isStoreReviewDue(context: ServiceContext): Promise<boolean> {
   const ratedPractices = await selectReviewedPractices(context)
+    .clearSelect()
+    .select('id')
     .where(sql<SqlBool>`exists (select 1 from themes where practiceId = practices.id and rating != 'none')`)
     .limit(STORE_REVIEW_PRACTICE_COUNT)
     .execute();
@@ -42,7 +44,7 @@ export async function getHomeData(context: ServiceContext) {
   const schedule = await getPracticeSchedule(context);
   const nextPlanDate = getNextPlanDate(schedule);
   return {
-    hasPractices: await hasPractices(context),
+    hasPractices: heroPlan !== null || (await hasPractices(context)),
     heroPlan,
     nextPlanDate,
     hasUsualWeekdays: schedule.usualWeekdayIndexes.length > 0,

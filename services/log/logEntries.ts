@@ -50,7 +50,7 @@ function compareCursors(left: LogCursor, right: LogCursor): number {
   );
 }
 
-function isBeforeCursor(recordType: LogRecordType, cursor: LogCursor): Expression<SqlBool> {
+function buildCursorCondition(recordType: LogRecordType, cursor: LogCursor): Expression<SqlBool> {
   const table = sql.table(SOURCES[recordType].tableName);
   return sql`
     (${table}.date, ${SOURCES[recordType].startTime}, ${table}.createdAt, ${table}.id)
@@ -68,9 +68,13 @@ async function listEntries(
   const filterConditions = await buildFilterConditions(context, filter);
   const entries: LogEntry[] = [];
   for (const recordType of filter.recordType ? [filter.recordType] : LOG_RECORD_TYPES) {
+    // Once there are `limit` entries, no older record of another type can be among the newest.
+    const [oldestDate] =
+      limit !== NO_LIMIT && entries.length >= limit ? entries.map(({ date }) => date).sort() : [];
     const conditions = [
+      ...(oldestDate ? [sql<SqlBool>`date >= ${oldestDate}`] : []),
       ...filterConditions.map((condition) => condition[recordType]),
-      ...(cursor ? [isBeforeCursor(recordType, cursor)] : []),
+      ...(cursor ? [buildCursorCondition(recordType, cursor)] : []),
     ];
     entries.push(...(await SOURCES[recordType].listSummaries(context, conditions, limit)));
   }

@@ -55,11 +55,15 @@ function buildWordCondition(word: string, planIds: string[]) {
     // Nearly every text belongs to a practice, so a table scan is faster than a lookup by field.
     practice: sql<SqlBool>`+(
       practices.id in (
-        select ownerId from searchTexts where instr(searchKey, ${word}) and recordId not in (${UNMODIFIED_COPY_IDS})
+        select ownerId from searchTexts
+        where instr(searchKey, ${word}) and (field != 'theme' or recordId not in (${UNMODIFIED_COPY_IDS}))
       )
       or ${buildInListCondition('practices.id', planIds)}
       or practices.dojoId in (${selectOwnerIds(word, ['dojoName'])})
-      or practices.id in (select practiceId from jigeiko where ${hasPerson})
+      or (
+        exists (${selectPersonIds(word)})
+        and exists (select 1 from jigeiko where practiceId = practices.id and +${hasPerson})
+      )
     )`,
     match: sql<SqlBool>`(
       matches.id in (${selectOwnerIds(word, ['eventName', 'award'])})

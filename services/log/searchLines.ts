@@ -142,7 +142,7 @@ function toSearchLine(candidate: Candidate, words: string[]): SearchLine {
   };
 }
 
-export function selectSearchLines(texts: EntryTexts, { words, isAdviceOnly }: LogSearch): SearchLine[] {
+export function createSearchLines(texts: EntryTexts, { words, isAdviceOnly }: LogSearch): SearchLine[] {
   const candidates = isAdviceOnly ? listAdviceCandidates(texts, words) : listAllCandidates(texts, words);
   return rankCandidates(candidates, words)
     .slice(0, MAX_LINE_COUNT)

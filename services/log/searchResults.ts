@@ -7,7 +7,7 @@ import { highlightWords, type TextSegment } from '@/lib/searchHighlight';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import type { LogSearch } from './searchConditions';
-import { selectSearchLines, type EntryTexts, type Participant, type SearchLine } from './searchLines';
+import { createSearchLines, type EntryTexts, type Participant, type SearchLine } from './searchLines';
 import type { SearchTextRow } from './searchTexts';
 
 /** `titleSegments` is the dojo's or event's name, or null when the entry has none. */
@@ -62,7 +62,7 @@ export async function addSearchResults<Entry extends FoundEntry>(
       participants: participantsByEntryId.get(entry.id) ?? [],
       themes: entry.themes ?? [],
     };
-    const lines = selectSearchLines(texts, search);
+    const lines = createSearchLines(texts, search);
     return {
       ...entry,
       searchResult: { titleSegments: titleRow ? highlightWords(titleRow, search.words) : null, lines },

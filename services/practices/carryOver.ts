@@ -84,16 +84,14 @@ function toPracticeTheme(row: ThemeRow): PracticeTheme {
   };
 }
 
-async function loadStoredThemes(
-  context: ServiceContext,
-  practices: DatedPractice[],
-): Promise<ThemedPractice[]> {
+/** Returns a function that adds the stored themes to any of `practices`. */
+async function loadStoredThemes(context: ServiceContext, practices: DatedPractice[]) {
   const rows = await listThemeRows(
     context,
     practices.map(({ id }) => id),
   );
   const rowsByPracticeId = groupBy(rows, (row) => row.practiceId);
-  return practices.map(({ id, date }) => {
+  return ({ id, date }: DatedPractice): ThemedPractice => {
     const practiceRows = rowsByPracticeId.get(id) ?? [];
     return {
       id,
@@ -101,27 +99,27 @@ async function loadStoredThemes(
       themes: practiceRows.filter((row) => row.deletedAt === null).map(toPracticeTheme),
       removedCopies: practiceRows.filter((row) => row.deletedAt !== null).map(toPracticeTheme),
     };
-  });
+  };
 }
 
-/** Returns `plans` with their stored themes, in the same order, and the reviewed practices that they carry from. */
+/** Loads the stored themes of `plans`, and the reviewed practices that they carry from. */
 export async function loadCarryOverLog(context: ServiceContext, plans: DatedPractice[]) {
   const sources = await listSources(
     context,
     plans.map(({ date }) => date),
   );
-  const practices = await loadStoredThemes(context, [...plans, ...sources]);
-  return { plans: practices.slice(0, plans.length), reviewedPractices: practices.slice(plans.length) };
+  const addStoredThemes = await loadStoredThemes(context, [...plans, ...sources]);
+  return { addStoredThemes, reviewedPractices: sources.map(addStoredThemes) };
 }
 
 /** Maps the id of each plan, which may be unsaved, to the themes that it shows. */
 export async function getThemesByPlanId(
   context: ServiceContext,
-  datedPlans: DatedPractice[],
+  plans: DatedPractice[],
 ): Promise<Map<string, PracticeTheme[]>> {
-  if (datedPlans.length === 0) return new Map();
-  const { plans, reviewedPractices } = await loadCarryOverLog(context, datedPlans);
-  return new Map(plans.map((plan) => [plan.id, calculatePlanThemes(plan, reviewedPractices)]));
+  if (plans.length === 0) return new Map();
+  const { addStoredThemes, reviewedPractices } = await loadCarryOverLog(context, plans);
+  return calculatePlanThemes(plans.map(addStoredThemes), reviewedPractices);
 }
 
 /** Returns the themes that a practice shows. A reviewed practice shows its stored rows only. */
@@ -131,5 +129,6 @@ export async function listThemes(
 ): Promise<PracticeTheme[]> {
   if (practice.status === 'planned')
     return (await getThemesByPlanId(context, [practice])).get(practice.id) ?? [];
-  return (await loadStoredThemes(context, [practice])).flatMap(({ themes }) => themes);
+  const addStoredThemes = await loadStoredThemes(context, [practice]);
+  return addStoredThemes(practice).themes;
 }

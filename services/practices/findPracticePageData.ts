@@ -1,6 +1,7 @@
 import { listPracticeJigeiko } from '@/services/jigeiko/jigeikoQueries';
 import type { ServiceContext } from '@/services/ServiceContext';
 
+import { listThemes } from './carryOver';
 import { findPracticeDetail } from './findPracticeDetail';
 
 export type PracticePageData = NonNullable<Awaited<ReturnType<typeof findPracticePageData>>>;
@@ -10,5 +11,5 @@ export async function findPracticePageData(context: ServiceContext, practiceId: 
   const detail = await findPracticeDetail(context, practiceId);
   if (!detail) return null;
   const jigeikoEntries = await listPracticeJigeiko(context, practiceId);
-  return { ...detail, jigeikoEntries };
+  return { ...detail, themes: await listThemes(context, detail.practice), jigeikoEntries };
 }

@@ -1,4 +1,4 @@
-import { findCarryOverExclusion, type PracticeTheme, type ThemedPractice } from '@/lib/carryOver';
+import { calculatePlanThemes, findCarryOverExclusion, type ThemedPractice } from '@/lib/carryOver';
 import { compareStrings } from '@/lib/collections';
 import type { Practice } from '@/lib/schemas/entities';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
@@ -14,33 +14,40 @@ export type ReviewData = NonNullable<Awaited<ReturnType<typeof findReviewData>>>
 export type ReviewTheme = ReviewData['themes'][number];
 
 /**
- * Returns for each of `themes` why the next plan would lack it, if it were rated `not` and the review finished.
- * Review can then show the effect of a rating before the rating is written.
+ * Returns the practice's themes, each with why the next plan would lack it if it were rated `not` and the review
+ * finished. Review can then show the effect of a rating before the rating is written.
  */
-async function listExclusions(context: ServiceContext, practice: Practice, themes: PracticeTheme[]) {
-  const source: ThemedPractice = {
-    id: practice.id,
-    date: getReviewDate(context, practice),
-    themes: themes.map((theme) => ({ ...theme, rating: 'not' })),
-    removedCopies: [],
-  };
+async function listThemesWithExclusions(context: ServiceContext, practice: Practice) {
+  const date = getReviewDate(context, practice);
   const today = getToday(context);
-  const planDate = source.date > today ? source.date : today;
-  const nextPlan = await selectPlansFrom(context, planDate)
+  const planDate = date > today ? date : today;
+  const savedPlan = await selectPlansFrom(context, planDate)
     .where('practices.id', '!=', practice.id)
     .limit(1)
     .executeTakeFirst();
-  const { plans, reviewedPractices } = await loadCarryOverLog(context, [
-    nextPlan ?? { id: 'unsaved', date: planDate },
-  ]);
+  const nextPlan = savedPlan ?? { id: 'unsaved', date: planDate };
+  const { addStoredThemes, reviewedPractices } = await loadCarryOverLog(context, [practice, nextPlan]);
+
+  const isReviewed = practice.status === 'reviewed';
+  const storedPractice = addStoredThemes(practice);
+  const [themes = []] = isReviewed
+    ? [storedPractice.themes]
+    : calculatePlanThemes([storedPractice], reviewedPractices).values();
+  const source: ThemedPractice = {
+    id: practice.id,
+    date,
+    themes: themes.map((theme) => ({ ...theme, rating: 'not' })),
+    removedCopies: [],
+  };
   // A plan becomes the latest review of its date.
-  const practicesAfterReview =
-    practice.status === 'reviewed'
-      ? reviewedPractices.map((other) => (other.id === source.id ? source : other))
-      : [source, ...reviewedPractices].sort((left, right) => compareStrings(right.date, left.date));
-  return plans.flatMap((plan) =>
-    themes.map((theme) => findCarryOverExclusion(theme, source, plan, practicesAfterReview)),
-  );
+  const practicesAfterReview = isReviewed
+    ? reviewedPractices.map((other) => (other.id === source.id ? source : other))
+    : [source, ...reviewedPractices].sort((left, right) => compareStrings(right.date, left.date));
+  const plan = addStoredThemes(nextPlan);
+  return themes.map((theme) => ({
+    ...theme,
+    exclusion: findCarryOverExclusion(theme, source, plan, practicesAfterReview),
+  }));
 }
 
 /** Returns true for a past plan with no sign that it took place. */
@@ -60,14 +67,13 @@ async function isPossiblySkipped(context: ServiceContext, practice: Practice): P
 export async function findReviewData(context: ServiceContext, practiceId: string) {
   const detail = await findPracticeDetail(context, practiceId);
   if (!detail) return null;
-  const { practice, themes } = detail;
-  const exclusions = await listExclusions(context, practice, themes);
+  const { practice } = detail;
+  const themes = await listThemesWithExclusions(context, practice);
   const earlierRatings = await listEarlierRatings(context, practice, themes);
   return {
     ...detail,
     themes: themes.map((theme, index) => ({
       ...theme,
-      exclusion: exclusions[index] ?? null,
       earlierRatings: earlierRatings[index] ?? [],
     })),
     isPossiblySkipped: await isPossiblySkipped(context, practice),

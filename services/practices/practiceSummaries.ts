@@ -44,13 +44,9 @@ export function selectReviewedPractices({ database }: ServiceContext) {
     .orderBy('reviewedAt', 'desc');
 }
 
-/** Returns the live practices that satisfy every condition, newest first, with what a list row shows. */
-export async function listPracticeSummaries(
-  context: ServiceContext,
-  conditions: Expression<SqlBool>[],
-  limit = NO_LIMIT,
-) {
-  const practices = await selectPracticesWithDojo(context)
+/** Selects practices with what a list row shows, apart from their themes. */
+export function selectPracticeSummaries(context: ServiceContext) {
+  return selectPracticesWithDojo(context)
     .select(buildPartnerCountExpression(sql.ref('practices.id')).as('partnerCount'))
     .select(
       sql<string | null>`(
@@ -58,7 +54,16 @@ export async function listPracticeSummaries(
         where practiceId = practices.id and text != ''
       )`.as('notePreview'),
     )
-    .select(buildPendingReviewCondition(getToday(context)).as('isPendingReview'))
+    .select(buildPendingReviewCondition(getToday(context)).as('isPendingReview'));
+}
+
+/** Returns the live practices that satisfy every condition, newest first, with what a list row shows. */
+export async function listPracticeSummaries(
+  context: ServiceContext,
+  conditions: Expression<SqlBool>[],
+  limit = NO_LIMIT,
+) {
+  const practices = await selectPracticeSummaries(context)
     .where(({ and }) => and(conditions))
     .orderBy('practices.date', 'desc')
     .orderBy('practices.startTime', 'desc')

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
+
 import { findRecord } from '@/database/reads';
-import { getWeekdayIndex, shiftDate, type IsoDate } from '@/lib/dates';
+import { shiftDate, type IsoDate } from '@/lib/dates';
 import { getPracticeDefaults } from '@/lib/practiceDefaults';
 import { getNextPlanDate, type PracticeSchedule } from '@/lib/practiceSchedule';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
@@ -11,32 +13,18 @@ const USUAL_WEEKDAY_WINDOW_DAYS = 28;
 // In a younger log, the only known weekday would postpone the second plan by a whole week.
 const MIN_LOG_AGE_DAYS = 7;
 
-function selectPracticeDates({ database }: ServiceContext) {
-  return database.selectFrom('practices').select('date');
-}
-
-async function listUsualWeekdayIndexes(context: ServiceContext, today: IsoDate): Promise<number[]> {
-  const oldPractice = await selectPracticeDates(context)
-    .where('date', '<=', shiftDate(today, -MIN_LOG_AGE_DAYS))
-    .limit(1)
-    .executeTakeFirst();
-  if (!oldPractice) return [];
-  const recentPractices = await selectPracticeDates(context)
-    .where('date', '>=', shiftDate(today, -USUAL_WEEKDAY_WINDOW_DAYS))
-    .where('date', '<=', today)
-    .where('isVisiting', '=', false)
-    .where(buildCountedCondition(today))
-    .execute();
-  return [...new Set(recentPractices.map(({ date }) => getWeekdayIndex(date)))];
-}
-
 export async function getPracticeSchedule(context: ServiceContext): Promise<PracticeSchedule> {
   const today = getToday(context);
-  const upcomingPractices = await selectPracticeDates(context).where('date', '>=', today).execute();
+  const { rows } = await sql<{ date: IsoDate; weekdayIndex: number; isUsual: 0 | 1 }>`
+    select date, cast(strftime('%w', date) as integer) as weekdayIndex,
+      date <= ${today} and not isVisiting and ${buildCountedCondition(today)}
+        and exists (select 1 from practices where date <= ${shiftDate(today, -MIN_LOG_AGE_DAYS)}) as isUsual
+    from practices where date >= ${shiftDate(today, -USUAL_WEEKDAY_WINDOW_DAYS)} order by date
+  `.execute(context.database);
   return {
     today,
-    usualWeekdayIndexes: await listUsualWeekdayIndexes(context, today),
-    practiceDates: upcomingPractices.map(({ date }) => date),
+    usualWeekdayIndexes: [...new Set(rows.filter((row) => row.isUsual).map((row) => row.weekdayIndex))],
+    practiceDates: rows.map((row) => row.date).filter((date) => date >= today),
   };
 }
 

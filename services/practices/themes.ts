@@ -2,7 +2,7 @@ import { findRecord } from '@/database/reads';
 import { deleteRecord, insertRecord, toDerivedWriteContext, updateRecord } from '@/database/writes';
 import type { PracticeTheme } from '@/lib/carryOver';
 import { getNextOrder } from '@/lib/collections';
-import type { Practice } from '@/lib/schemas/entities';
+import type { Practice, Theme } from '@/lib/schemas/entities';
 import type { ThemeEdit } from '@/lib/schemas/forms';
 import { toThemeKey } from '@/lib/themeKey';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -94,15 +94,18 @@ async function removeTheme(
 
 async function addTheme(
   context: ServiceContext,
-  practiceId: string,
   id: string,
-  text: string,
+  fields: Pick<Theme, 'practiceId' | 'text' | 'order'>,
 ): Promise<void> {
   // The row exists when a sync has deleted or hidden the theme while the user was editing its text.
-  if (await findRecord(context, 'themes', id)) return updateRecord(context, 'themes', id, { text });
-  const order = getNextOrder(await listStoredThemes(context, practiceId));
-  const fields = { practiceId, text, order, isDeferred: false, carriedFromId: null };
-  await insertRecord(context, 'themes', { ...fields, rating: 'none' }, id);
+  if (await findRecord(context, 'themes', id))
+    return updateRecord(context, 'themes', id, { text: fields.text });
+  await insertRecord(
+    context,
+    'themes',
+    { ...fields, rating: 'none', isDeferred: false, carriedFromId: null },
+    id,
+  );
 }
 
 /** Rewords or removes the themes that `edits` name, and adds the other texts unless the practice has them. */
@@ -122,9 +125,10 @@ export async function saveThemeEdits(
     if (text) await updateRecord(context, 'themes', theme.id, { text });
     else await removeTheme(context, practice.id, theme, themes);
   }
-  for (const { id, text } of edits) {
+  const firstOrder = getNextOrder(themes);
+  for (const [index, { id, text }] of edits.entries()) {
     if (!text || themeKeys.has(toThemeKey(text))) continue;
     themeKeys.add(toThemeKey(text));
-    await addTheme(context, practice.id, id, text);
+    await addTheme(context, id, { practiceId: practice.id, text, order: firstOrder + index });
   }
 }
