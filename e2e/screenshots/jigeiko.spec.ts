@@ -20,6 +20,7 @@ test('the first partner', async ({ app, captureScreen }) => {
   await app.launchApp();
   await app.tapControl(t('practice.newTitle'));
   await app.tapControl(t('jigeiko.title'));
+  await app.findControl(t('jigeiko.addPartners')).waitFor();
   await captureScreen('jigeiko-empty');
   await app.tapControl(t('jigeiko.addPartners'));
   await captureScreen('jigeiko-first-sheet');

@@ -7,7 +7,7 @@ export const suburi = {
   practiceTotal: '稽古で{{value}}本',
   swingCount_one: '{{value}}本',
   swingCount_other: '{{value}}本',
-  hint: '−・＋の長押しで10本ずつ。数字をタップすると直接入力できます。',
+  hint: '−・＋の長押しで10本ずつ。数字をタップして入力。',
   previousDay: '前の日',
   nextDay: '次の日',
   increase: '{{name}}を増やす',

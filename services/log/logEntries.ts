@@ -18,6 +18,8 @@ import {
 import { addSearchResults, type SearchResult } from './searchResults';
 
 const LOG_PAGE_SIZE = 25;
+// A search runs on each keystroke, and each result needs its lines cut and highlighted.
+const SEARCH_PAGE_SIZE = 12;
 
 const SOURCES = {
   practice: {
@@ -87,12 +89,13 @@ export async function getLogPage(
   filter: LogFilter,
   cursor: LogCursor | null,
 ): Promise<LogPage> {
-  const candidates = await listEntries(context, filter, cursor, LOG_PAGE_SIZE + 1);
-  const entries = candidates.slice(0, LOG_PAGE_SIZE);
+  const pageSize = filter.searchText?.trim() ? SEARCH_PAGE_SIZE : LOG_PAGE_SIZE;
+  const candidates = await listEntries(context, filter, cursor, pageSize + 1);
+  const entries = candidates.slice(0, pageSize);
   const lastEntry = entries.at(-1);
   return {
     entries: await addSearchResults(context, entries, toLogSearch(filter)),
-    nextCursor: lastEntry && candidates.length > LOG_PAGE_SIZE ? toCursor(lastEntry) : null,
+    nextCursor: lastEntry && candidates.length > pageSize ? toCursor(lastEntry) : null,
   };
 }
 

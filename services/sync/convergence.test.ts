@@ -137,11 +137,7 @@ it(
   'converges three installations on the last-writer-wins version of each record',
   async () => {
     // Migrating new databases and preparing their statements would take most of each history's time.
-    const databases = await Promise.all(
-      Array.from({ length: 3 }, () =>
-        openDatabase(openNodeSqlDriver(':memory:', { cachesStatements: true })),
-      ),
-    );
+    const databases = await Promise.all(Array.from({ length: 3 }, () => openDatabase(openNodeSqlDriver())));
     const clockSkewArbitrary = fc.constantFrom(0, 0, -3_600_000, 86_400_000);
     const property = fc.asyncProperty(
       fc.constantFrom('iCloud', 'googleDrive'),
