@@ -1,10 +1,9 @@
-import { sql, type SqlBool } from 'kysely';
-
 import { listDates } from '@/lib/calendar';
 import { shiftDate, type IsoDate } from '@/lib/dates';
 import { getNextPlanDate } from '@/lib/practiceSchedule';
 import { getLongTermOverview } from '@/services/longTermThemes/longTermThemes';
 import { listThemes } from '@/services/practices/carryOver';
+import { buildRatedCondition } from '@/services/practices/practiceConditions';
 import { selectReviewedPractices } from '@/services/practices/practiceSummaries';
 import { getPracticeSchedule } from '@/services/practices/schedule';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
@@ -28,7 +27,7 @@ async function isStoreReviewDue(context: ServiceContext): Promise<boolean> {
   const ratedPractices = await selectReviewedPractices(context)
     .clearSelect()
     .select('id')
-    .where(sql<SqlBool>`exists (select 1 from themes where practiceId = practices.id and rating != 'none')`)
+    .where(buildRatedCondition())
     .limit(STORE_REVIEW_PRACTICE_COUNT)
     .execute();
   return ratedPractices.length === STORE_REVIEW_PRACTICE_COUNT;

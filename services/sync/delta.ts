@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { countChangedRecordsAfter, listChangedRecords, pruneChangedRecords } from '@/database/syncState';
 import { groupBy } from '@/lib/collections';
 import { TABLE_NAMES, type RecordMetadata } from '@/lib/schemas/entities';
@@ -7,8 +9,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 
 import type { Checkpoint } from './checkpoint';
 
-const DAY_MS = 86_400_000;
-const MAX_CHANGE_AGE_MS = 30 * DAY_MS;
+const MAX_CHANGE_AGE_MS = 30 * millisecondsInDay;
 const MAX_CHANGE_BYTE_COUNT = 128 * 1024;
 /** The field names of any record take more JSON than this, which gives a size limit without reading the records. */
 const MIN_RECORD_BYTE_COUNT = 80;
@@ -34,7 +35,7 @@ export async function createDelta(
   if (recordCount * MIN_RECORD_BYTE_COUNT > MAX_CHANGE_BYTE_COUNT) return null;
 
   // iCloud may upload this delta before the latest snapshot, so the records of the previous delta stay for a day.
-  const keepsDeltaRecords = currentTime - snapshot.uploadedAt < DAY_MS;
+  const keepsDeltaRecords = currentTime - snapshot.uploadedAt < millisecondsInDay;
   await pruneChangedRecords(database, snapshot.changeCount, { keepsDeltaRecords });
 
   const keys = await listChangedRecords(database);

@@ -1,8 +1,7 @@
-import { sql, type SqlBool } from 'kysely';
-
 import type { IsoDate } from '@/lib/dates';
 import { toThemeKey } from '@/lib/themeKey';
 import { listThemes } from '@/services/practices/carryOver';
+import { buildRatedCondition } from '@/services/practices/practiceConditions';
 import { updatePractice } from '@/services/practices/practices';
 import { selectPlansFrom } from '@/services/practices/practiceSummaries';
 import { getToday, type ServiceContext } from '@/services/ServiceContext';
@@ -15,9 +14,7 @@ export type NextPlan = { id: string; date: IsoDate; hasTheme: boolean };
  */
 export async function findNextPlan(context: ServiceContext, text: string): Promise<NextPlan | null> {
   const plan = await selectPlansFrom(context, getToday(context))
-    .where(
-      sql<SqlBool>`not exists (select 1 from themes where practiceId = practices.id and rating != 'none')`,
-    )
+    .where((builder) => builder.not(buildRatedCondition()))
     .limit(1)
     .executeTakeFirst();
   if (!plan) return null;
